@@ -1,0 +1,6 @@
+from dev.fakes.mail import FakeMailGateway
+from otonari.gateways import Gateways
+
+
+def create_fake_gateways() -> Gateways:
+    return Gateways(mail=FakeMailGateway())

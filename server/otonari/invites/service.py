@@ -1,0 +1,80 @@
+from datetime import timedelta
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from otonari.audit.service import record_audit_event
+from otonari.auth.codes import generate_invite_code, hash_invite_code
+from otonari.auth.models import AuthSession, Invite
+from otonari.auth.sessions import revoke_sessions
+from otonari.core.clock import get_now
+from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.i18n import translate
+from otonari.core.lookup import lock_record
+from otonari.core.runtime import Transaction
+from otonari.invites.schemas import InviteCodeResponse, InviteCreate
+from otonari.organisations.models import Organisation
+from otonari.users.models import Role, User
+from otonari.users.service import check_email_available
+from otonari.workers.queries import select_visible_workers
+
+INVITE_LIFETIME = timedelta(days=30)
+
+
+async def issue_invite(transaction: Transaction, actor: User | None, user: User) -> InviteCodeResponse:
+    """Replace the user's invite code. For a user who has signed in before, this resets their access."""
+    if not user.is_active:
+        raise ConflictError("account_inactive")
+    worker_id = user.id if user.role == Role.WORKER else None
+    if user.first_signed_in_at:
+        if user.email:
+            raise ConflictError("recover_by_email")
+        user.access_reset_at = get_now()
+        await revoke_sessions(transaction, AuthSession.user_id == user.id)
+        record_audit_event(transaction, actor, "access_reset", user.id, worker_id)
+
+    code = generate_invite_code()
+    expires_at = get_now() + INVITE_LIFETIME
+    await transaction.execute(delete(Invite).where(Invite.user_id == user.id))
+    code_hash = hash_invite_code(transaction.runtime.settings, code)
+    transaction.add(Invite(user_id=user.id, code_hash=code_hash, expires_at=expires_at))
+    record_audit_event(transaction, actor, "invite_issued", user.id, worker_id)
+    return InviteCodeResponse(user_id=user.id, invite_code=code, expires_at=expires_at)
+
+
+def send_invite_email(transaction: Transaction, user: User, code: str) -> None:
+    if user.email:
+        subject = translate("emails.invite.subject", user.language)
+        body = translate("emails.invite.body", user.language, code=code)
+        transaction.register_after_commit(
+            partial(transaction.runtime.gateways.mail.send, user.email, subject, body)
+        )
+
+
+async def create_invited_user(
+    transaction: Transaction, admin: User | None, body: InviteCreate
+) -> InviteCodeResponse:
+    await check_email_available(transaction, body.email)
+    organisation = None
+    if body.role == Role.STAFF:
+        if body.org_id is None:
+            raise InvalidValueError("value_required", field="org_id")
+        organisation = await lock_record(transaction, select(Organisation), body.org_id)
+    user = User(
+        **body.get_values("org_id"),
+        org_id=organisation.id if organisation else None,
+        approved=body.role != Role.SUPPORTER,
+    )
+    transaction.add(user)
+    await transaction.flush()
+    if organisation and organisation.support_lead_id is None:
+        organisation.support_lead_id = user.id
+    invite = await issue_invite(transaction, admin, user)
+    send_invite_email(transaction, user, invite.invite_code)
+    return invite
+
+
+async def invite_worker(transaction: Transaction, staff: User, worker_id: UUID) -> InviteCodeResponse:
+    worker = await lock_record(transaction, select_visible_workers(staff), worker_id)
+    return await issue_invite(transaction, staff, worker.user)

@@ -1,0 +1,20 @@
+"""Production entry point: uvicorn otonari.main:app"""
+
+from pydantic import ValidationError
+
+from otonari.app import create_app
+from otonari.gateways import Gateways
+from otonari.gateways.mail import SmtpMailGateway
+from otonari.settings import Settings
+
+
+def load_settings() -> Settings:
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid settings (see .env.example):\n" + "\n".join(problems)) from error
+
+
+settings = load_settings()
+app = create_app(settings, Gateways(mail=SmtpMailGateway(settings)))

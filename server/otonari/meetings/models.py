@@ -1,0 +1,48 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+
+from otonari.cases.models import CaseRecord
+from otonari.users.models import map_display_name
+from otonari.violation_reports.models import ViolationReport
+
+
+class MeetingStatus(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+    VOIDED = "voided"
+
+
+class Meeting(CaseRecord):
+    """The record of a meeting that was held. An upcoming meeting is a task."""
+
+    __tablename__ = "meetings"
+    __table_args__ = (
+        CheckConstraint("issues_found OR NOT report_needed", name="report_implies_issues"),
+        Index(None, "org_id", "held_at", "id"),
+        Index(None, "worker_id", "held_at", "id"),
+    )
+
+    held_at: Mapped[datetime]
+    attendees: Mapped[list[str]]
+    summary: Mapped[str]
+    issues_found: Mapped[bool]
+    report_needed: Mapped[bool]
+    status: Mapped[MeetingStatus]
+    # The reason for the latest correction or for voiding. The audit log holds the earlier ones.
+    correction_reason: Mapped[str | None]
+    task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
+    recorded_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+
+    recorded_by_name: Mapped[str] = map_display_name(recorded_by_id)
+
+    @declared_attr
+    @classmethod
+    def report_id(cls) -> Mapped[UUID | None]:
+        statement = select(ViolationReport.id).where(ViolationReport.meeting_id == cls.id)
+        return column_property(
+            statement.correlate_except(ViolationReport).scalar_subquery(), expire_on_flush=False
+        )

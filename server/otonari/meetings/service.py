@@ -1,0 +1,118 @@
+from datetime import timedelta
+from uuid import UUID
+
+from otonari.cases.service import publish_case_change
+from otonari.core.clock import CLOCK_SKEW_TOLERANCE, get_now
+from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.lookup import get_record, lock_record
+from otonari.core.runtime import Transaction
+from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.meetings.models import Meeting, MeetingStatus
+from otonari.meetings.queries import select_visible_meetings
+from otonari.meetings.schemas import MeetingCreate, MeetingUpdate
+from otonari.tasks.models import OPEN_TASK_STATUSES, DutyCategory, SupportTask, TaskStatus
+from otonari.tasks.queries import select_visible_tasks
+from otonari.tasks.service import change_task_status
+from otonari.users.models import User
+from otonari.workers.meeting_status import refresh_meeting_status
+from otonari.workers.models import Worker
+from otonari.workers.queries import select_visible_workers
+
+AFFECTED_RESOURCES = ("meetings", "workers")
+# A booking further than this from held_at is for another quarter's meeting.
+BOOKING_MATCH_WINDOW = timedelta(days=30)
+
+
+async def lock_meeting(transaction: Transaction, staff: User, meeting_id: UUID) -> tuple[Worker, Meeting]:
+    """Load an editable meeting under its worker's row lock, which serialises all meeting writes."""
+    meeting = await get_record(transaction, select_visible_meetings(staff), meeting_id)
+    worker = await lock_record(transaction, select_visible_workers(staff), meeting.worker_id)
+    await transaction.refresh(meeting)
+    if meeting.status == MeetingStatus.VOIDED:
+        raise ConflictError("meeting_voided")
+    return worker, meeting
+
+
+def check_meeting_fields(meeting: Meeting) -> None:
+    if meeting.held_at > get_now() + CLOCK_SKEW_TOLERANCE:
+        raise InvalidValueError("date_in_future", field="held_at")
+    if meeting.report_needed and not meeting.issues_found:
+        raise InvalidValueError("report_requires_issues", field="report_needed")
+    if meeting.report_id and not meeting.issues_found:
+        raise ConflictError("meeting_has_report", field="issues_found")
+
+
+def derive_meeting_status(meeting: Meeting) -> MeetingStatus:
+    return MeetingStatus.OPEN if meeting.issues_found and not meeting.report_id else MeetingStatus.CLOSED
+
+
+async def find_booking(transaction: Transaction, staff: User, body: MeetingCreate) -> SupportTask | None:
+    statement = select_visible_tasks(staff).where(
+        SupportTask.worker_id == body.worker_id, SupportTask.category == DutyCategory.MEETING
+    )
+    if body.task_id:
+        return await lock_record(transaction, statement, body.task_id)
+    earliest, latest = body.held_at - BOOKING_MATCH_WINDOW, body.held_at + BOOKING_MATCH_WINDOW
+    return await transaction.scalar(
+        statement.where(
+            SupportTask.status.in_(OPEN_TASK_STATUSES), SupportTask.scheduled_at.between(earliest, latest)
+        )
+        .order_by(SupportTask.scheduled_at)
+        .limit(1)
+        .with_for_update(of=SupportTask)
+    )
+
+
+async def create_meeting(transaction: Transaction, staff: User, body: MeetingCreate) -> Meeting:
+    worker = await lock_record(transaction, select_visible_workers(staff), body.worker_id)
+    meeting = Meeting(**body.get_values("task_id"), org_id=worker.org_id, recorded_by_id=staff.id)
+    check_meeting_fields(meeting)
+    meeting.status = derive_meeting_status(meeting)
+    booking = await find_booking(transaction, staff, body)
+    if booking and booking.status in OPEN_TASK_STATUSES:
+        meeting.task_id = booking.id
+        change_task_status(transaction, staff, booking, TaskStatus.DONE)
+    transaction.add(meeting)
+    await refresh_meeting_status(transaction, worker)
+    publish_case_change(transaction, staff, meeting, "meeting_recorded", AFFECTED_RESOURCES)
+    return meeting
+
+
+async def void_meeting(transaction: Transaction, staff: User, meeting: Meeting) -> None:
+    meeting.status = MeetingStatus.VOIDED
+    if meeting.task_id:
+        booking = await lock_record(transaction, select_visible_tasks(staff), meeting.task_id)
+        if booking.status == TaskStatus.DONE:
+            change_task_status(transaction, staff, booking, TaskStatus.PLANNED)
+
+
+async def update_meeting(
+    transaction: Transaction, staff: User, meeting_id: UUID, body: MeetingUpdate
+) -> None:
+    worker, meeting = await lock_meeting(transaction, staff, meeting_id)
+    check_edit_conflict(meeting, body)
+    changed_fields = apply_changes(meeting, body.get_changes("status", "correction_reason"))
+    check_meeting_fields(meeting)
+    meeting.status = derive_meeting_status(meeting)
+    if body.status == MeetingStatus.CLOSED and meeting.status == MeetingStatus.OPEN:
+        raise ConflictError("meeting_requires_report", field="status")
+    is_voiding = body.status == MeetingStatus.VOIDED
+    if not changed_fields and not is_voiding:
+        return
+    if not body.correction_reason:
+        raise InvalidValueError("value_required", field="correction_reason")
+
+    meeting.correction_reason = body.correction_reason
+    if is_voiding:
+        await void_meeting(transaction, staff, meeting)
+    await refresh_meeting_status(transaction, worker)
+    action = "meeting_voided" if is_voiding else "meeting_corrected"
+    publish_case_change(
+        transaction,
+        staff,
+        meeting,
+        action,
+        AFFECTED_RESOURCES,
+        fields=changed_fields,
+        reason=body.correction_reason,
+    )

@@ -1,0 +1,62 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select
+from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, mapped_column, validates
+
+from otonari.core.orm import Record
+from otonari.organisations.models import Organisation
+from otonari.users.search import normalize_search_text
+
+
+class Role(StrEnum):
+    WORKER = "worker"
+    STAFF = "staff"
+    SUPPORTER = "supporter"
+    ADMIN = "admin"
+
+
+class User(Record):
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint("(org_id IS NOT NULL) = (role IN ('worker', 'staff'))", name="organisation_by_role"),
+        Index(None, "org_id", "role", "search_name", "id"),
+        Index(None, "role", "search_name", "id"),
+    )
+
+    role: Mapped[Role]
+    # Empty after account deletion; the DisplayName schema type renders that as "Deleted user".
+    display_name: Mapped[str]
+    search_name: Mapped[str]
+    email: Mapped[str | None] = mapped_column(unique=True)
+    phone: Mapped[str | None]
+    language: Mapped[str]
+    org_id: Mapped[UUID | None] = mapped_column(ForeignKey("organisations.id"))
+    approved: Mapped[bool] = mapped_column(default=True)
+    # False after deactivation or account deletion.
+    is_active: Mapped[bool] = mapped_column(default=True)
+    first_signed_in_at: Mapped[datetime | None]
+    # When a new invite last replaced the user's sign-in. Private records from before it stay hidden.
+    access_reset_at: Mapped[datetime | None]
+
+    org_name: Mapped[str | None] = column_property(
+        select(Organisation.name)
+        .where(Organisation.id == org_id)
+        .correlate_except(Organisation)
+        .scalar_subquery(),
+        expire_on_flush=False,
+    )
+
+    @validates("display_name")
+    def update_search_name(self, key: str, display_name: str) -> str:
+        self.search_name = normalize_search_text(display_name)
+        return display_name
+
+
+def map_display_name(user_id_column: Any) -> MappedSQLExpression[Any]:
+    """Map the current name of the user in `user_id_column`, so that no record stores a copy."""
+    users = User.__table__.alias()
+    statement = select(users.c.display_name).where(users.c.id == user_id_column).correlate_except(users)
+    return column_property(statement.scalar_subquery(), expire_on_flush=False)

@@ -1,0 +1,63 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
+
+from otonari.core.clock import get_japan_today
+from otonari.core.orm import Base
+from otonari.tasks.models import IS_BOOKED_MEETING, SupportTask
+from otonari.users.models import User, map_display_name
+
+
+class EmploymentStatus(StrEnum):
+    PRE_ENTRY = "pre_entry"
+    EMPLOYED = "employed"
+    JOB_CHANGE = "job_change"
+    DEPARTED = "departed"
+
+
+class Worker(Base):
+    """A worker's case. The name and contact details belong to the user with the same id."""
+
+    __tablename__ = "workers"
+    __table_args__ = (
+        UniqueConstraint("org_id", "case_number"),
+        Index(None, "org_id", "due_sort_date", "id"),
+    )
+
+    id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    org_id: Mapped[UUID] = mapped_column(ForeignKey("organisations.id"))
+    case_number: Mapped[str]
+    nationality: Mapped[str]
+    employer_name: Mapped[str]
+    supervisor_name: Mapped[str] = mapped_column(default="")
+    assigned_staff_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    employment_status: Mapped[EmploymentStatus]
+    arrival_date: Mapped[date | None]
+    residence_app_date: Mapped[date | None]
+    imported_last_meeting_date: Mapped[date | None]
+
+    # Derived from the meetings; only refresh_meeting_status writes these three.
+    last_meeting_at: Mapped[datetime | None]
+    meeting_due_date: Mapped[date | None]
+    pending_report_count: Mapped[int] = mapped_column(default=0)
+    # A non-null pagination key that sorts workers without a due date last.
+    due_sort_date: Mapped[date] = mapped_column(
+        Computed("COALESCE(meeting_due_date, '9999-01-01'::date)", persisted=True)
+    )
+
+    user: Mapped[User] = relationship(foreign_keys=id, lazy="joined", innerjoin=True)
+    assigned_staff_name: Mapped[str | None] = map_display_name(assigned_staff_id)
+    next_meeting_at: Mapped[datetime | None] = column_property(
+        select(func.min(SupportTask.scheduled_at))
+        .where(SupportTask.worker_id == id, IS_BOOKED_MEETING)
+        .correlate_except(SupportTask)
+        .scalar_subquery(),
+        expire_on_flush=False,
+    )
+
+    @property
+    def is_overdue(self) -> bool:
+        return self.meeting_due_date is not None and self.meeting_due_date < get_japan_today()

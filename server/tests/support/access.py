@@ -1,0 +1,46 @@
+"""The vocabulary of tests/<domain>/access_rules.py, which tests/test_access.py executes."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from tests.support.clients import ApiClient
+from tests.support.factory import Factory
+
+ALL_ROLES = ("staff", "worker", "supporter", "admin")
+PUBLIC = ()
+
+
+@dataclass
+class Scenario:
+    """One organisation with a user of each role."""
+
+    factory: Factory
+    staff: ApiClient
+    worker: ApiClient
+    supporter: ApiClient
+    admin: ApiClient
+
+
+@dataclass
+class AccessRule:
+    """Who may call `operation`, such as "GET /tasks/{task_id}".
+
+    `build_request(scenario)` creates a record and returns the `path` and the httpx options of a request
+    for it. That request must succeed for the scenario's user of `roles[0]`, and must give a 404 or an
+    empty list to outsiders. It is None only if the request cannot name another organisation's record.
+    """
+
+    operation: str
+    roles: tuple[str, ...]
+    build_request: Callable | None
+
+    @property
+    def method(self):
+        return self.operation.split()[0]
+
+    @property
+    def path(self):
+        return self.operation.split()[1]
+
+    def __str__(self):
+        return self.operation

@@ -1,0 +1,11 @@
+from datetime import timedelta
+
+from otonari.core.clock import get_japan_today, get_now
+
+
+def format_relative_date(day_offset):
+    return (get_japan_today() + timedelta(days=day_offset)).isoformat()
+
+
+def format_relative_time(**offset):
+    return (get_now() + timedelta(**offset)).isoformat()
