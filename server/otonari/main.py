@@ -5,6 +5,7 @@ from pydantic import ValidationError
 from otonari.app import create_app
 from otonari.gateways import Gateways
 from otonari.gateways.mail import SmtpMailGateway
+from otonari.gateways.room import SelfHostedRoomGateway
 from otonari.settings import Settings
 
 
@@ -17,4 +18,4 @@ def load_settings() -> Settings:
 
 
 settings = load_settings()
-app = create_app(settings, Gateways(mail=SmtpMailGateway(settings)))
+app = create_app(settings, Gateways(mail=SmtpMailGateway(settings), room=SelfHostedRoomGateway(settings)))

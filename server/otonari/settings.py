@@ -11,7 +11,7 @@ def reject_placeholder(secret: str) -> str:
     return secret
 
 
-Secret = Annotated[str, Field(min_length=32, repr=False), AfterValidator(reject_placeholder)]
+Secret = Annotated[str, Field(min_length=32), AfterValidator(reject_placeholder)]
 
 
 class DatabaseSettings(BaseSettings):
@@ -36,3 +36,6 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: str | None = Field(default=None, repr=False)
     mail_sender: EmailStr
+
+    turn_urls: str | None = None
+    turn_secret: Secret | None = None

@@ -1,6 +1,7 @@
 from dev.fakes.mail import FakeMailGateway
+from dev.fakes.room import FakeRoomGateway
 from otonari.gateways import Gateways
 
 
 def create_fake_gateways() -> Gateways:
-    return Gateways(mail=FakeMailGateway())
+    return Gateways(mail=FakeMailGateway(), room=FakeRoomGateway())

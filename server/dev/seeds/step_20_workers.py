@@ -133,4 +133,5 @@ async def seed_records(transaction: Transaction) -> None:
         staff = await get_user_by_name(transaction, staff_name)
         for seed in seeds:
             worker = await create_worker(transaction, staff, build_worker_body(seed))
+            worker.user.first_signed_in_at = get_relative_time(-3, 9) if seed.email else None
             await seed_meetings(transaction, staff, worker, seed)

@@ -67,9 +67,8 @@ async def fetch_page(
     ordering = [column.desc() if descending else column for column in sort_columns]
     records = (await transaction.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
     has_next_page = len(records) > query.limit
-    return Page[
-        item_schema
-    ](  # type: ignore[valid-type]
+    page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
+    return page_schema(
         items=records[: query.limit],
         next_cursor=encode_cursor(records[query.limit - 1], sort_columns) if has_next_page else None,
     )

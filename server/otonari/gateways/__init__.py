@@ -1,8 +1,10 @@
 from dataclasses import dataclass
 
 from otonari.gateways.mail import MailGateway
+from otonari.gateways.room import RoomGateway
 
 
 @dataclass(frozen=True)
 class Gateways:
     mail: MailGateway
+    room: RoomGateway
