@@ -1,0 +1,2 @@
+/** A desktop browser has no haptic engine. */
+export async function playSelectionFeedback() {}

@@ -1,0 +1,3 @@
+import { apiClient } from "./client";
+
+export const checkHealth = () => apiClient.get("/health");

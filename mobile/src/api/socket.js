@@ -1,0 +1,74 @@
+import { observable } from "@legendapp/state";
+import { io } from "socket.io-client";
+
+import { getAdapters } from "../adapters/registry";
+import i18n from "../i18n";
+import { session$ } from "../store/session";
+import { ApiError } from "../utils/errors";
+
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
+const RECONNECT_DELAY_MS = 5000;
+
+export const isSocketConnected$ = observable(false);
+
+// Subscriptions outlive a socket, so a screen can subscribe before the socket opens.
+const subscriptions = new Set();
+let currentSocket = null;
+
+/** `event` is a server event or "connect". Returns the unsubscribe function. */
+export function subscribeToSocketEvent(event, listener) {
+  const subscription = { event, listener };
+  subscriptions.add(subscription);
+  return () => {
+    subscriptions.delete(subscription);
+  };
+}
+
+function dispatchEvent(event, payload) {
+  for (const subscription of [...subscriptions]) {
+    if (subscription.event === event) subscription.listener(payload);
+  }
+}
+
+/** Opens a new socket, so that no emit buffered for an earlier user is sent. Returns the close function. */
+export function openSocket() {
+  const socket = io(getAdapters().environment.apiUrl, {
+    transports: ["websocket"],
+    forceNew: true,
+    auth: (callback) => callback({ token: session$.token.peek() }),
+  });
+  let reconnectTimer;
+
+  socket.onAny(dispatchEvent);
+  socket.on("connect", () => {
+    isSocketConnected$.set(true);
+    dispatchEvent("connect");
+  });
+  // socket.io-client reconnects by itself, except after a rejected handshake or a server disconnect.
+  socket.on("disconnect", (reason) => {
+    isSocketConnected$.set(false);
+    if (reason === "io server disconnect") socket.connect();
+  });
+  socket.on("connect_error", (error) => {
+    if (error.message === "unauthorized") session$.isTokenRejected.set(true);
+    else if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+  });
+  currentSocket = socket;
+
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.disconnect();
+  };
+}
+
+/** Resolves to the acknowledgement's data, or rejects with an ApiError. */
+export async function emitWithAcknowledgement(event, payload) {
+  const networkError = new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
+  if (!currentSocket?.connected) throw networkError;
+  const response = await currentSocket
+    .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+    .emitWithAck(event, payload)
+    .catch(() => Promise.reject(networkError));
+  if (response.error) throw new ApiError({ status: 400, ...response.error });
+  return response.data;
+}

@@ -1,0 +1,40 @@
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { pageContentStyle } from "../../constants/layout";
+import { spacing } from "../../constants/theme";
+import { refetchVisibleQueries } from "../../hooks/useCachedQuery";
+import { useAsyncAction } from "../../hooks/useFeedback";
+import QueryStatus from "../ui/QueryStatus";
+import SkeletonRows from "../ui/SkeletonRows";
+
+/**
+ * The virtualised content of a Screen, for a useRecordList `query`. It loads further pages on scroll and
+ * shows the loading and error states, or the `empty` element, below `header`.
+ */
+export default function ListBody({ query, header, empty, renderRecord, onRefresh = refetchVisibleQueries }) {
+  const [refresh, isRefreshing] = useAsyncAction(onRefresh);
+  return (
+    <FlatList
+      data={query.data ?? []}
+      keyExtractor={(record) => record.id}
+      renderItem={({ item, index }) => renderRecord(item, index)}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <QueryStatus query={query} />
+          {query.data?.length === 0 && empty}
+        </View>
+      }
+      ListFooterComponent={query.hasNextPage && !query.error ? <SkeletonRows rowCount={1} /> : null}
+      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      initialNumToRender={8}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={pageContentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

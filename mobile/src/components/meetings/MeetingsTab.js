@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useWorkerMeetings } from "../../hooks/useMeetings";
+import Notice from "../ui/Notice";
+import QueryContent from "../ui/QueryContent";
+import SectionHeading from "../ui/SectionHeading";
+import StateMessage from "../ui/StateMessage";
+import MeetingBookings from "./MeetingBookings";
+import MeetingCard from "./MeetingCard";
+import MeetingStateTag from "./MeetingStateTag";
+
+export default function MeetingsTab({ worker: { id: workerId } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useWorkerMeetings(workerId);
+
+  function renderMeetings(meetings) {
+    if (meetings.length === 0)
+      return (
+        <StateMessage
+          icon="chatbubbles"
+          title={t("workers:noMeetingYet")}
+          message={t("meetings:staffEmpty")}
+        />
+      );
+    return meetings.map((meeting) => (
+      <MeetingCard
+        key={meeting.id}
+        meeting={meeting}
+        onPress={() => navigation.navigate("MeetingDetail", { workerId, meetingId: meeting.id })}
+      >
+        <MeetingStateTag meeting={meeting} />
+      </MeetingCard>
+    ));
+  }
+
+  return (
+    <>
+      <SectionHeading
+        title={t("meetings:next")}
+        actionLabel={t("meetings:book")}
+        onAction={() =>
+          navigation.navigate("TaskCreate", { workerId, category: "meeting", templateKey: "regular" })
+        }
+      />
+      <MeetingBookings
+        workerId={workerId}
+        empty={<Notice tone="neutral" icon="calendar-outline" message={t("meetings:notBooked")} />}
+      />
+      <SectionHeading
+        title={t("meetings:past")}
+        actionLabel={t("meetings:recordAction")}
+        onAction={() => navigation.navigate("MeetingForm", { workerId })}
+      />
+      <QueryContent query={query} skeletonRowCount={2}>
+        {renderMeetings}
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+
+import { DUTY_ICONS } from "../../constants/duties";
+import { useCurrentUser } from "../../hooks/useSession";
+import { formatAppointment, formatDateTime } from "../../utils/formatDates";
+import {
+  getTaskDisplayStatus,
+  getTaskNotes,
+  getTaskPlace,
+  getTaskTitle,
+  isTaskOpen,
+} from "../../utils/tasks";
+import { joinDetails } from "../../utils/text";
+import SyncTag from "../outbox/SyncTag";
+import Card from "../ui/Card";
+import DetailRow from "../ui/DetailRow";
+import IconTile from "../ui/IconTile";
+import Notice from "../ui/Notice";
+import Row from "../ui/Row";
+import RowGroup from "../ui/RowGroup";
+import TitleBlock from "../ui/TitleBlock";
+import Typography from "../ui/Typography";
+import DutyStatusTag from "./DutyStatusTag";
+
+export default function TaskSummary({ task }) {
+  const { t } = useTranslation();
+  const isWorker = useCurrentUser().role === "worker";
+  const notes = getTaskNotes(task);
+  return (
+    <>
+      <Card>
+        <Row>
+          <IconTile icon={DUTY_ICONS[task.category]} tone={task.category} size={56} />
+          <TitleBlock
+            titleVariant="section"
+            title={getTaskTitle(task)}
+            subtitle={
+              isWorker ? t(`duties:workerNames.${task.category}`) : t(`duties:staffNames.${task.category}`)
+            }
+          />
+        </Row>
+        <Row gap="sm" isWrapping>
+          <DutyStatusTag status={getTaskDisplayStatus(task)} />
+          <SyncTag record={task} />
+        </Row>
+        {notes ? <Typography selectable>{notes}</Typography> : null}
+      </Card>
+      <RowGroup>
+        <DetailRow
+          icon="time-outline"
+          label={t("tasks:fields.scheduledAt")}
+          value={formatAppointment(task.scheduledAt)}
+        />
+        <DetailRow
+          icon={task.guidanceFormat === "video" ? "videocam-outline" : "location-outline"}
+          label={t("tasks:fields.place")}
+          value={getTaskPlace(task)}
+        />
+        {task.assigneeName && (
+          <DetailRow icon="person-outline" label={t("tasks:fields.assignee")} value={task.assigneeName} />
+        )}
+        {task.outcome ? (
+          <DetailRow icon="document-text-outline" label={t("tasks:fields.outcome")} value={task.outcome} />
+        ) : null}
+        {task.closedAt && !isTaskOpen(task) && (
+          <DetailRow
+            icon="shield-checkmark-outline"
+            label={t(`tasks:closedBy.${task.status}`)}
+            value={joinDetails(task.closedByName, formatDateTime(task.closedAt))}
+          />
+        )}
+      </RowGroup>
+      {task.securityGateConfirmed && task.status === "done" && (
+        <Notice tone="success" message={t("tasks:securityGate.confirmed")} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+
+import { colors, radii, spacing } from "../../constants/theme";
+import { useScale } from "../../hooks/useSession";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+import Typography from "./Typography";
+
+const HIT_SLOP = 4;
+
+/** `role` is "radio", "checkbox" or "button". */
+export default function Chip({ label, icon, isSelected = false, role = "radio", onPress }) {
+  const color = isSelected ? "onPrimary" : "textSecondary";
+  const minHeight = useScale().touchTarget - 2 * HIT_SLOP;
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === "button" ? undefined : isSelected}
+      hitSlop={HIT_SLOP}
+      hasHaptics
+      onPress={onPress}
+      style={[styles.chip, { minHeight }, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Typography variant="label" color={color}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.hero,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

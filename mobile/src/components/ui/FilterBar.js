@@ -1,0 +1,32 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import Chip from "./Chip";
+
+/** A scrolling row of exclusive filters. `children` are further chips after them. */
+export default function FilterBar({ options, value, onChange, children }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

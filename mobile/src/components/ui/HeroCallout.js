@@ -1,0 +1,29 @@
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, spacing } from "../../constants/theme";
+import Icon from "./Icon";
+import Row from "./Row";
+import Typography from "./Typography";
+
+/** The inset line of a HeroPanel: one labelled value and an optional `action` element. */
+export default function HeroCallout({ icon, iconColor = "onPrimary", label, value, action }) {
+  return (
+    <Row isWrapping style={styles.callout}>
+      <Icon name={icon} size={22} color={iconColor} />
+      <View style={styles.text}>
+        <Typography variant="secondary" color="onPrimaryMuted">
+          {label}
+        </Typography>
+        <Typography variant="label" color="onPrimary">
+          {value}
+        </Typography>
+      </View>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.darkOverlay },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+});

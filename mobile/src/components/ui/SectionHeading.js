@@ -1,0 +1,20 @@
+import { StyleSheet } from "react-native";
+
+import Button from "./Button";
+import Row from "./Row";
+import Typography from "./Typography";
+
+export default function SectionHeading({ title, actionLabel, onAction }) {
+  return (
+    <Row isSpread style={styles.heading}>
+      <Typography role="heading" variant="section">
+        {title}
+      </Typography>
+      {onAction && <Button variant="text" label={actionLabel} onPress={onAction} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: 48, marginBottom: -10, rowGap: 0, alignContent: "center" },
+});

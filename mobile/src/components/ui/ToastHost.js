@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import ToastContainer from "react-native-toast-notifications";
+
+import { colors, radii, shadows, spacing } from "../../constants/theme";
+import { toastRef } from "../../store/toast";
+import Icon from "./Icon";
+import Typography from "./Typography";
+
+const TOAST_DURATION_MS = 4000;
+const TAB_BAR_CLEARANCE = 96;
+const ICONS = {
+  success: { name: "checkmark-circle", color: "onPrimarySuccess" },
+  warning: { name: "time", color: "onPrimaryWarning" },
+  danger: { name: "alert-circle", color: "onPrimaryDanger" },
+};
+
+function renderToast({ type, message }) {
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon {...ICONS[type]} />
+      <Typography color="onPrimary">{message}</Typography>
+    </View>
+  );
+}
+
+export default function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ToastContainer
+      ref={toastRef}
+      duration={TOAST_DURATION_MS}
+      offsetBottom={bottom + TAB_BAR_CLEARANCE}
+      animationType="zoom-in"
+      swipeEnabled={false}
+      renderToast={renderToast}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    maxWidth: "90%",
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+    boxShadow: shadows.hero,
+    pointerEvents: "none",
+  },
+});

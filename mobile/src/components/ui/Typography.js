@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native";
+
+import { colors, typography } from "../../constants/theme";
+import { useScale } from "../../hooks/useSession";
+
+const DEFAULT_LINE_HEIGHT_RATIO = 1.35;
+// Burmese and Devanagari stack marks above and below the line.
+const LINE_HEIGHT_RATIOS = { my: 1.9, ne: 1.6 };
+
+/**
+ * `variant` is a key of `typography`. `color` is a key of `colors` or a tone's colour.
+ * `language` is for text that is not in the interface language.
+ */
+export default function Typography({ variant = "body", color, isCentered, language, style, ...textProps }) {
+  const { i18n } = useTranslation();
+  const fontSize = typography[variant].fontSize + useScale().fontSizeIncrease;
+  const colorName = color ?? (variant === "secondary" ? "textSecondary" : "text");
+  const textStyle = {
+    fontSize,
+    fontWeight: typography[variant].fontWeight,
+    lineHeight: Math.round(
+      fontSize * (LINE_HEIGHT_RATIOS[language ?? i18n.language] ?? DEFAULT_LINE_HEIGHT_RATIO),
+    ),
+    color: colors[colorName] ?? colorName,
+    textAlign: isCentered ? "center" : "left",
+    flexShrink: 1,
+  };
+  return <Text {...textProps} style={[textStyle, style]} />;
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import FailedChanges from "../outbox/FailedChanges";
+import Notice from "../ui/Notice";
+
+/** What the case needs from staff next. */
+export default function CaseNotices({ worker }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const needsInvite = worker.isActive && !worker.firstSignedInAt && worker.employmentStatus !== "departed";
+  return (
+    <>
+      <FailedChanges recordId={worker.id} />
+      {needsInvite && (
+        <Notice
+          icon="phone-portrait-outline"
+          message={t("workers:invite.notSignedIn")}
+          actionLabel={t("workers:invite.action")}
+          onAction={() => navigation.navigate("WorkerInvite", { workerId: worker.id })}
+        />
+      )}
+    </>
+  );
+}

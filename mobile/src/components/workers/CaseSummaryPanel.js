@@ -1,0 +1,92 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useIsDueDatePending } from "../../hooks/useOutbox";
+import { getCountryName } from "../../utils/countries";
+import { formatDate, formatFullDate } from "../../utils/formatDates";
+import { formatDueCountdown, getMeetingUrgency } from "../../utils/meetingDue";
+import { joinDetails } from "../../utils/text";
+import Avatar from "../ui/Avatar";
+import Button from "../ui/Button";
+import HeroCallout from "../ui/HeroCallout";
+import HeroPanel from "../ui/HeroPanel";
+import Row from "../ui/Row";
+import TitleBlock from "../ui/TitleBlock";
+
+const URGENCY_ICONS = {
+  overdue: { icon: "alert-circle", iconColor: "onPrimaryDanger" },
+  due_soon: { icon: "time", iconColor: "onPrimaryWarning" },
+  on_track: { icon: "checkmark-circle", iconColor: "onPrimarySuccess" },
+};
+
+function MeetingCallout({ worker }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isDueDatePending = useIsDueDatePending(worker.id);
+  const dueDate = worker.meetingDueDate;
+  const label = t("duties:staffNames.meeting");
+  const renderButton = (routeName, buttonLabel) => (
+    <Button
+      variant="onPrimary"
+      label={buttonLabel}
+      onPress={() => navigation.navigate(routeName, { workerId: worker.id })}
+    />
+  );
+  const recordButton = renderButton("MeetingForm", t("meetings:recordShort"));
+
+  if (isDueDatePending)
+    return (
+      <HeroCallout
+        icon="cloud-upload"
+        label={label}
+        value={t("workers:dueDatePending")}
+        action={recordButton}
+      />
+    );
+  if (!dueDate)
+    return (
+      <HeroCallout
+        icon="help-circle"
+        label={label}
+        value={t("workers:needsArrivalDate")}
+        action={renderButton("WorkerForm", t("common:add"))}
+      />
+    );
+  return (
+    <HeroCallout
+      {...URGENCY_ICONS[getMeetingUrgency(dueDate)]}
+      label={joinDetails(label, formatDate(dueDate))}
+      value={formatDueCountdown(dueDate)}
+      action={recordButton}
+    />
+  );
+}
+
+export default function CaseSummaryPanel({ worker }) {
+  const { t } = useTranslation();
+  const { employmentStatus, arrivalDate } = worker;
+
+  function describeStatus() {
+    // The server sets the status, so a worker who is still in the outbox has none.
+    if (!employmentStatus) return t("workers:newWorker");
+    if (arrivalDate && employmentStatus === "employed")
+      return t("workers:employedSince", { date: formatFullDate(arrivalDate) });
+    if (arrivalDate && employmentStatus === "pre_entry")
+      return t("workers:arrivesOn", { date: formatFullDate(arrivalDate) });
+    return t(`workers:statuses.${employmentStatus}`);
+  }
+
+  return (
+    <HeroPanel>
+      <Row>
+        <Avatar name={worker.displayName} size={52} isOnPrimary />
+        <TitleBlock
+          isOnPrimary
+          title={describeStatus()}
+          subtitle={joinDetails(getCountryName(worker.nationality), worker.employerName)}
+        />
+      </Row>
+      {employmentStatus !== "departed" && <MeetingCallout worker={worker} />}
+    </HeroPanel>
+  );
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import { useIsDueDatePending } from "../../hooks/useOutbox";
+import { getCountryName } from "../../utils/countries";
+import { formatDate } from "../../utils/formatDates";
+import { getLastMeetingDate, getMeetingUrgency } from "../../utils/meetingDue";
+import { joinDetails } from "../../utils/text";
+import SyncTag from "../outbox/SyncTag";
+import Avatar from "../ui/Avatar";
+import Card from "../ui/Card";
+import Icon from "../ui/Icon";
+import Row from "../ui/Row";
+import Tag from "../ui/Tag";
+import TitleBlock from "../ui/TitleBlock";
+import Typography from "../ui/Typography";
+import MeetingDueTag from "./MeetingDueTag";
+
+function StatusTag({ worker }) {
+  const { t } = useTranslation();
+  if (worker.employmentStatus === "departed")
+    return <Tag tone="neutral" icon="remove-circle-outline" label={t("workers:statuses.departed")} />;
+  if (!worker.meetingDueDate)
+    return <Tag tone="neutral" icon="help-circle-outline" label={t("workers:needsArrivalDate")} />;
+  if (worker.employmentStatus === "pre_entry" && getMeetingUrgency(worker.meetingDueDate) === "on_track") {
+    return <Tag icon="airplane" label={t("workers:statuses.pre_entry")} />;
+  }
+  return <MeetingDueTag dueDate={worker.meetingDueDate} />;
+}
+
+export default function WorkerCard({ worker, onPress }) {
+  const { t } = useTranslation();
+  const isDueDatePending = useIsDueDatePending(worker.id);
+  const dueDateKey =
+    getMeetingUrgency(worker.meetingDueDate) === "overdue" ? "workers:wasDue" : "workers:due";
+  const dueDateText = worker.meetingDueDate && t(dueDateKey, { date: formatDate(worker.meetingDueDate) });
+  const meetingLines = [
+    isDueDatePending ? t("workers:dueDatePending") : dueDateText,
+    worker.nextMeetingAt && t("workers:bookedFor", { date: formatDate(worker.nextMeetingAt) }),
+    !getLastMeetingDate(worker) && !isDueDatePending && t("workers:noMeetingYet"),
+  ].filter(Boolean);
+
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <Avatar name={worker.displayName} />
+        <TitleBlock
+          title={worker.displayName}
+          subtitle={joinDetails(getCountryName(worker.nationality), worker.caseNumber)}
+        />
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      <Row isSpread>
+        <View style={styles.tags}>
+          <SyncTag record={worker}>
+            <StatusTag worker={worker} />
+          </SyncTag>
+          {worker.pendingReportCount > 0 && (
+            <Tag tone="warning" icon="flag" label={t("workers:filters.to_report")} />
+          )}
+        </View>
+        <View style={styles.dates}>
+          {meetingLines.map((line) => (
+            <Typography key={line} variant="secondary">
+              {line}
+            </Typography>
+          ))}
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexShrink: 1, alignItems: "flex-start", gap: spacing.xs },
+  dates: { flexShrink: 1, alignItems: "flex-end" },
+});

@@ -1,0 +1,52 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { fetchAccount } from "../api/account";
+import { refreshToken } from "../api/auth";
+import { openSocket } from "../api/socket";
+import { resetAccountState, updateSessionToken, updateSessionUser } from "../store/account";
+import { flushOutbox } from "../store/outboxSender";
+import { invalidateResources, queryClient } from "../store/queryClient";
+import { reportError } from "../utils/errors";
+import { useIsSessionExpired } from "./useAuth";
+import { useIsOnline } from "./useConnection";
+import { useOfflinePrefetch } from "./useOfflinePrefetch";
+import { useSocketEvent } from "./useSocket";
+
+function useAccountRefresh(userId) {
+  const { data: account } = useQuery({ queryKey: ["me", "detail", userId], queryFn: fetchAccount });
+  useEffect(() => {
+    if (account) updateSessionUser(account).catch(reportError);
+  }, [account]);
+}
+
+async function renewToken() {
+  const { token } = await refreshToken();
+  await updateSessionToken(token);
+}
+
+/** Keeps the phone in step with the server while `user` is signed in. Mounted once per sign-in. */
+export function useSessionSync(user) {
+  const isOnline = useIsOnline();
+  const isSessionExpired = useIsSessionExpired();
+
+  useEffect(() => {
+    if (isSessionExpired) resetAccountState().catch(reportError);
+  }, [isSessionExpired]);
+
+  useEffect(() => {
+    if (isOnline) flushOutbox();
+  }, [isOnline]);
+
+  useEffect(() => openSocket(), []);
+  useSocketEvent("connect", () => {
+    // Events were missed while the socket was closed.
+    queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    renewToken().catch(reportError);
+  });
+  useSocketEvent("task:updated", () => invalidateResources("tasks", "workers"));
+  useSocketEvent("resource:changed", ({ resources }) => invalidateResources(...resources));
+
+  useAccountRefresh(user.id);
+  useOfflinePrefetch(user);
+}

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import CountBadge from "../components/ui/CountBadge";
+import Icon from "../components/ui/Icon";
+import Touchable from "../components/ui/Touchable";
+import Typography from "../components/ui/Typography";
+import { colors, radii, spacing } from "../constants/theme";
+
+function TabBadge({ useCount }) {
+  return <CountBadge count={useCount()} style={styles.badge} />;
+}
+
+function Tab({ route, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const color = isSelected ? "onPrimary" : "onPrimaryMuted";
+  return (
+    <Touchable role="tab" aria-selected={isSelected} hasHaptics onPress={onPress} style={styles.tab}>
+      {route.isRaised ? (
+        <View style={styles.raisedButton}>
+          <Icon name={route.icon} size={28} color="onPrimary" />
+        </View>
+      ) : (
+        <Icon name={isSelected ? route.icon : `${route.icon}-outline`} size={24} color={color} />
+      )}
+      <Typography variant="badge" color={color} isCentered maxFontSizeMultiplier={1.2}>
+        {t(route.labelKey)}
+      </Typography>
+      {route.useBadgeCount && <TabBadge useCount={route.useBadgeCount} />}
+    </Touchable>
+  );
+}
+
+export default function TabBar({ state, navigation, insets, routes }) {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      {routes.map((route, index) => (
+        <Tab
+          key={route.name}
+          route={route}
+          isSelected={state.index === index}
+          onPress={() => navigation.navigate(route.name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    paddingHorizontal: spacing.xs,
+    borderTopLeftRadius: radii.tabBar,
+    borderTopRightRadius: radii.tabBar,
+    backgroundColor: colors.primaryDark,
+  },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    minHeight: 56,
+    alignItems: "center",
+    gap: 2,
+    paddingTop: spacing.md,
+  },
+  raisedButton: {
+    width: 60,
+    height: 60,
+    marginTop: -35,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 3,
+    borderRadius: radii.round,
+    borderColor: colors.surface,
+    backgroundColor: colors.solidGreen,
+  },
+  badge: { position: "absolute", top: spacing.xs, left: "55%" },
+});

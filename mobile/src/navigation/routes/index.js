@@ -1,0 +1,4 @@
+export { default as common } from "./common";
+export { default as meetings } from "./meetings";
+export { default as tasks } from "./tasks";
+export { default as workers } from "./workers";

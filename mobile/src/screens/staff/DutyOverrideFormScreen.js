@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+
+import DateField from "../../components/form/DateField";
+import FormScreen from "../../components/form/FormScreen";
+import TextField from "../../components/form/TextField";
+import QueryGate from "../../components/layout/QueryGate";
+import ListRow from "../../components/ui/ListRow";
+import RowGroup from "../../components/ui/RowGroup";
+import { DUTY_ICONS } from "../../constants/duties";
+import { createDutyOverride } from "../../hooks/useDuties";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useWorker } from "../../hooks/useWorkers";
+
+function DutyOverrideForm({ worker, category, kind }) {
+  const { t } = useTranslation();
+  const isCompletion = kind === "completed_earlier";
+  const form = useRecordForm({
+    schemaName: "DutyOverrideCreate",
+    defaultValues: { completedOn: null, reason: "" },
+    getRequiredFields: () => [isCompletion ? "completedOn" : "reason"],
+    onSave: (values, formContext) => createDutyOverride(worker, { ...values, category, kind }, formContext),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t(`duties:override.kinds.${kind}`)}
+      eyebrow={worker.displayName}
+      audience={t("common:audience.workerAndStaff")}
+    >
+      <RowGroup>
+        <ListRow icon={DUTY_ICONS[category]} tone={category} title={t(`duties:staffNames.${category}`)} />
+      </RowGroup>
+      {isCompletion && <DateField name="completedOn" label={t("duties:override.completedOn")} />}
+      <TextField
+        name="reason"
+        multiline
+        isOptional={isCompletion}
+        label={t(isCompletion ? "tasks:fields.notes" : "common:reason")}
+      />
+    </FormScreen>
+  );
+}
+
+export default function DutyOverrideFormScreen({ route }) {
+  const { t } = useTranslation();
+  const { workerId, category, kind } = route.params;
+  return (
+    <QueryGate query={useWorker(workerId)} title={t(`duties:override.kinds.${kind}`)}>
+      {(worker) => <DutyOverrideForm worker={worker} category={category} kind={kind} />}
+    </QueryGate>
+  );
+}

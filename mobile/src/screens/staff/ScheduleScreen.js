@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import ListBody from "../../components/layout/ListBody";
+import Screen from "../../components/layout/Screen";
+import TaskRow from "../../components/tasks/TaskRow";
+import MonthCalendar from "../../components/ui/MonthCalendar";
+import RowGroup from "../../components/ui/RowGroup";
+import SectionHeading from "../../components/ui/SectionHeading";
+import StateMessage from "../../components/ui/StateMessage";
+import WorkerCard from "../../components/workers/WorkerCard";
+import { colors } from "../../constants/theme";
+import { concatenateLists } from "../../hooks/useRecordList";
+import { useCurrentUser } from "../../hooks/useSession";
+import { useSchedule, useTasksOnDate } from "../../hooks/useTasks";
+import { useWorkers } from "../../hooks/useWorkers";
+import { getJapanToday } from "../../utils/dates";
+import { formatDay } from "../../utils/formatDates";
+import { sortTasksByTime } from "../../utils/tasks";
+
+export default function ScheduleScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [date, setDate] = useState(getJapanToday);
+  const days = useSchedule(`${date.slice(0, 7)}-01`).data?.days ?? [];
+  const tasksQuery = useTasksOnDate(date);
+  const dueWorkersQuery = useWorkers({ dueFrom: date, dueTo: date });
+  const dayQuery = concatenateLists([
+    { ...tasksQuery, data: tasksQuery.data && sortTasksByTime(tasksQuery.data) },
+    dueWorkersQuery,
+  ]);
+
+  const listMarkedDates = (marker) => days.filter((day) => day[marker]).map((day) => day.date);
+  const markers = [
+    { label: t("tasks:title"), color: colors.primary, dates: listMarkedDates("hasTask") },
+    { label: t("schedule:meetingDue"), color: colors.solidRed, dates: listMarkedDates("hasMeetingDue") },
+  ];
+  const header = (
+    <>
+      <MonthCalendar selectedDate={date} onSelectDate={setDate} markers={markers} />
+      <SectionHeading
+        title={formatDay(date)}
+        actionLabel={t("tasks:new")}
+        onAction={() => navigation.navigate("TaskTemplates", { date })}
+      />
+    </>
+  );
+
+  function renderRecord(record) {
+    if (record.category)
+      return (
+        <RowGroup>
+          <TaskRow task={record} detail={record.workerName} />
+        </RowGroup>
+      );
+    return (
+      <WorkerCard
+        worker={record}
+        onPress={() => navigation.navigate("WorkerCase", { workerId: record.id })}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t("schedule:title")} eyebrow={user.orgName}>
+      <ListBody
+        query={dayQuery}
+        header={header}
+        empty={<StateMessage icon="calendar-clear" message={t("schedule:empty")} />}
+        renderRecord={renderRecord}
+      />
+    </Screen>
+  );
+}

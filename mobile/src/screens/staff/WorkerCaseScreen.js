@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import QueryGate from "../../components/layout/QueryGate";
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import MeetingsTab from "../../components/meetings/MeetingsTab";
+import TasksTab from "../../components/tasks/TasksTab";
+import TabStrip from "../../components/ui/TabStrip";
+import CaseMenuButton from "../../components/workers/CaseMenuButton";
+import CaseNotices from "../../components/workers/CaseNotices";
+import CaseSummaryPanel from "../../components/workers/CaseSummaryPanel";
+import { useWorker } from "../../hooks/useWorkers";
+
+const TAB_COMPONENTS = { tasks: TasksTab, meetings: MeetingsTab };
+
+/** Route params: `workerId`, and optionally the `tab` to open. */
+export default function WorkerCaseScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useWorker(route.params.workerId);
+  const [tab, setTab] = useState(route.params.tab ?? "tasks");
+  const TabComponent = TAB_COMPONENTS[tab];
+  const tabOptions = Object.keys(TAB_COMPONENTS).map((value) => ({
+    value,
+    label: t(`workers:tabs.${value}`),
+  }));
+
+  return (
+    <QueryGate query={query} title={t("workers:case")}>
+      {(worker) => (
+        <Screen
+          title={worker.displayName}
+          eyebrow={worker.caseNumber}
+          headerAction={<CaseMenuButton worker={worker} />}
+        >
+          <ScrollBody isRefreshable>
+            <CaseSummaryPanel worker={worker} />
+            <CaseNotices worker={worker} />
+            <TabStrip options={tabOptions} value={tab} onChange={setTab} />
+            <TabComponent worker={worker} />
+          </ScrollBody>
+        </Screen>
+      )}
+    </QueryGate>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import Button from "../../components/ui/Button";
+import DetailRow from "../../components/ui/DetailRow";
+import QueryContent from "../../components/ui/QueryContent";
+import RowGroup from "../../components/ui/RowGroup";
+import { useWorker } from "../../hooks/useWorkers";
+import { getCountryName } from "../../utils/countries";
+import { formatFullDate } from "../../utils/formatDates";
+
+export default function WorkerDetailsScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { workerId } = route.params;
+  const query = useWorker(workerId);
+  const editButton = (
+    <Button
+      icon="create-outline"
+      label={t("common:edit")}
+      onPress={() => navigation.navigate("WorkerForm", { workerId })}
+    />
+  );
+  return (
+    <Screen title={t("workers:details")} eyebrow={query.data?.displayName} footer={query.data && editButton}>
+      <ScrollBody isRefreshable>
+        <QueryContent query={query}>
+          {(worker) => (
+            <>
+              <RowGroup>
+                <DetailRow
+                  icon="flag-outline"
+                  label={t("workers:fields.nationality")}
+                  value={getCountryName(worker.nationality)}
+                />
+                <DetailRow
+                  icon="language-outline"
+                  label={t("common:language")}
+                  value={t(`common:languages.${worker.language}`)}
+                />
+                <DetailRow icon="mail-outline" label={t("common:email")} value={worker.email} />
+                <DetailRow icon="call-outline" label={t("common:phone")} value={worker.phone} />
+              </RowGroup>
+              <RowGroup>
+                <DetailRow
+                  icon="business-outline"
+                  label={t("workers:fields.employerName")}
+                  value={worker.employerName}
+                />
+                <DetailRow
+                  icon="person-outline"
+                  label={t("workers:fields.supervisorName")}
+                  value={worker.supervisorName}
+                />
+                <DetailRow
+                  icon="id-card-outline"
+                  label={t("workers:fields.assignedStaff")}
+                  value={worker.assignedStaffName}
+                />
+                <DetailRow
+                  icon="document-text-outline"
+                  label={t("workers:fields.residenceAppDate")}
+                  value={worker.residenceAppDate && formatFullDate(worker.residenceAppDate)}
+                />
+                <DetailRow
+                  icon="airplane-outline"
+                  label={t("workers:fields.arrivalDate")}
+                  value={worker.arrivalDate && formatFullDate(worker.arrivalDate)}
+                />
+              </RowGroup>
+            </>
+          )}
+        </QueryContent>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,121 @@
+import pick from "lodash/pick";
+import { useTranslation } from "react-i18next";
+
+import DateField from "../../components/form/DateField";
+import EmailField from "../../components/form/EmailField";
+import FormScreen from "../../components/form/FormScreen";
+import SelectField from "../../components/form/SelectField";
+import TextField from "../../components/form/TextField";
+import QueryGate from "../../components/layout/QueryGate";
+import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
+import { useCurrentUser } from "../../hooks/useSession";
+import { createWorker, updateWorker, useEmployers, useWorker } from "../../hooks/useWorkers";
+import { FALLBACK_LANGUAGE, LANGUAGES } from "../../i18n/languages";
+import { LANGUAGE_BY_NATIONALITY, listCountryOptions } from "../../utils/countries";
+
+const EMPTY_VALUES = {
+  displayName: "",
+  nationality: "",
+  language: "",
+  email: null,
+  phone: null,
+  arrivalDate: null,
+  residenceAppDate: null,
+  importedLastMeetingDate: null,
+  employerName: "",
+  supervisorName: "",
+};
+
+function WorkerForm({ currentWorker }) {
+  const { t } = useTranslation();
+  const worker = useSnapshot(currentWorker);
+  const user = useCurrentUser();
+  const employerNames = useEmployers().data?.employerNames;
+  const form = useRecordForm({
+    schemaName: "WorkerCreate",
+    defaultValues: {
+      ...EMPTY_VALUES,
+      employerName: user.orgName,
+      ...pick(worker, Object.keys(EMPTY_VALUES)),
+    },
+    getRequiredFields: () => ["employerName"],
+    onSave: (values, formContext) =>
+      worker ? updateWorker(worker, values, formContext) : createWorker(values, formContext),
+  });
+  const hasSignedIn = Boolean(worker?.firstSignedInAt);
+
+  function suggestLanguage(nationality) {
+    if (!worker)
+      form.setValue("language", LANGUAGE_BY_NATIONALITY[nationality] ?? FALLBACK_LANGUAGE, {
+        shouldValidate: true,
+      });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(worker ? "workers:form.editTitle" : "workers:form.addTitle")}
+      eyebrow={worker?.caseNumber ?? user.orgName}
+      audience={t("workers:form.audience")}
+    >
+      <TextField
+        name="displayName"
+        label={t("workers:fields.displayName")}
+        hint={t("workers:form.nameHint")}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <SelectField
+        name="nationality"
+        label={t("workers:fields.nationality")}
+        options={listCountryOptions()}
+        onSelect={suggestLanguage}
+      />
+      <SelectField
+        name="language"
+        label={t("common:language")}
+        options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+      />
+      <DateField
+        name="arrivalDate"
+        isOptional
+        label={t("workers:fields.arrivalDate")}
+        hint={t("workers:form.arrivalHint")}
+      />
+      <EmailField
+        isOptional
+        readOnly={hasSignedIn}
+        hint={t(hasSignedIn ? "workers:form.emailLockedHint" : "workers:form.emailHint")}
+      />
+      <TextField name="phone" isOptional label={t("common:phone")} icon="call-outline" inputMode="tel" />
+      <TextField name="employerName" label={t("workers:fields.employerName")} suggestions={employerNames} />
+      <TextField
+        name="supervisorName"
+        isOptional
+        label={t("workers:fields.supervisorName")}
+        autoCapitalize="words"
+      />
+      <DateField
+        name="residenceAppDate"
+        isOptional
+        label={t("workers:fields.residenceAppDate")}
+        hint={t("workers:form.residenceAppHint")}
+      />
+      <DateField
+        name="importedLastMeetingDate"
+        isOptional
+        label={t("workers:fields.importedLastMeetingDate")}
+        hint={t("workers:form.lastMeetingHint")}
+      />
+    </FormScreen>
+  );
+}
+
+export default function WorkerFormScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <QueryGate query={useWorker(route.params?.workerId)} title={t("workers:form.editTitle")}>
+      {(worker) => <WorkerForm currentWorker={worker} />}
+    </QueryGate>
+  );
+}

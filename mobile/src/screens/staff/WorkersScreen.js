@@ -1,0 +1,89 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import ListBody from "../../components/layout/ListBody";
+import Screen from "../../components/layout/Screen";
+import Button from "../../components/ui/Button";
+import FilterBar from "../../components/ui/FilterBar";
+import Row from "../../components/ui/Row";
+import SearchInput from "../../components/ui/SearchInput";
+import StateMessage from "../../components/ui/StateMessage";
+import WorkerCard from "../../components/workers/WorkerCard";
+import WorkerCountsPanel from "../../components/workers/WorkerCountsPanel";
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useCurrentUser } from "../../hooks/useSession";
+import { useWorkerCounts, useWorkers } from "../../hooks/useWorkers";
+
+const FILTERS = ["all", "overdue", "due_soon", "pre_entry", "to_report"];
+
+export default function WorkersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [filter, setFilter] = useState("all");
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  const query = useWorkers({ filter, search });
+  const counts = useWorkerCounts().data;
+  const openWorkerForm = () => navigation.navigate("WorkerForm");
+
+  function clearFilters() {
+    setFilter("all");
+    setSearchText("");
+  }
+
+  const header = (
+    <>
+      <WorkerCountsPanel counts={counts} onSelectFilter={setFilter} />
+      <Row gap="sm">
+        <SearchInput
+          label={t("workers:search")}
+          value={searchText}
+          onChange={setSearchText}
+          style={styles.search}
+        />
+        <Button icon="person-add" label={t("common:add")} onPress={openWorkerForm} />
+      </Row>
+      <FilterBar
+        options={FILTERS.map((value) => ({ value, label: t(`workers:filters.${value}`) }))}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
+  const empty =
+    search || filter !== "all" ? (
+      <StateMessage
+        icon="search"
+        tone="neutral"
+        title={t("workers:noResults")}
+        actionLabel={t("workers:showAll")}
+        onAction={clearFilters}
+      />
+    ) : (
+      <StateMessage
+        icon="people"
+        message={t("workers:empty.message")}
+        actionLabel={t("workers:empty.action")}
+        onAction={openWorkerForm}
+      />
+    );
+
+  return (
+    <Screen title={t("workers:title")} eyebrow={user.orgName}>
+      <ListBody
+        query={query}
+        header={header}
+        empty={empty}
+        renderRecord={(worker) => (
+          <WorkerCard
+            worker={worker}
+            onPress={() => navigation.navigate("WorkerCase", { workerId: worker.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flex: 1 } });

@@ -1,0 +1,63 @@
+import { useTranslation } from "react-i18next";
+
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import DutyStatusTag from "../../components/tasks/DutyStatusTag";
+import TaskRow from "../../components/tasks/TaskRow";
+import Card from "../../components/ui/Card";
+import IconTile from "../../components/ui/IconTile";
+import Notice from "../../components/ui/Notice";
+import QueryContent from "../../components/ui/QueryContent";
+import Row from "../../components/ui/Row";
+import RowGroup from "../../components/ui/RowGroup";
+import Typography from "../../components/ui/Typography";
+import { DUTY_ICONS } from "../../constants/duties";
+import { useChecklist } from "../../hooks/useDuties";
+import { useCurrentUser } from "../../hooks/useSession";
+import { formatFullDate } from "../../utils/formatDates";
+import { joinDetails } from "../../utils/text";
+
+/** One duty of the checklist: what the worker is owed, and its tasks. */
+export default function DutyScreen({ route }) {
+  const { t } = useTranslation();
+  const { category } = route.params;
+  const query = useChecklist(useCurrentUser().id);
+
+  function renderDuty(checklist) {
+    const { status, tasks, override } = checklist.find((duty) => duty.category === category);
+    const overrideText =
+      override &&
+      joinDetails(
+        override.completedOn && t("duties:completedOn", { date: formatFullDate(override.completedOn) }),
+        override.reason,
+      );
+    return (
+      <>
+        <Card>
+          <Row isSpread>
+            <IconTile icon={DUTY_ICONS[category]} tone={category} size={56} />
+            <DutyStatusTag status={status} />
+          </Row>
+          <Typography>{t(`duties:descriptions.${category}`)}</Typography>
+          {override && <Notice tone="neutral" message={overrideText} />}
+          {status === "not_started" && <Notice message={t("duties:notArranged")} />}
+        </Card>
+        {tasks.length > 0 && (
+          <RowGroup>
+            {tasks.map((task) => (
+              <TaskRow key={task.id} task={task} />
+            ))}
+          </RowGroup>
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen title={t(`duties:workerNames.${category}`)} eyebrow={t("duties:checklist.title")}>
+      <ScrollBody isRefreshable>
+        <QueryContent query={query}>{renderDuty}</QueryContent>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+
+import GreetingPanel from "../../components/layout/GreetingPanel";
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import NextMeetingCallout from "../../components/meetings/NextMeetingCallout";
+import TaskRow from "../../components/tasks/TaskRow";
+import QueryContent from "../../components/ui/QueryContent";
+import RowGroup from "../../components/ui/RowGroup";
+import SectionHeading from "../../components/ui/SectionHeading";
+import ShortcutGrid from "../../components/ui/ShortcutGrid";
+import StateMessage from "../../components/ui/StateMessage";
+import { useCurrentUser } from "../../hooks/useSession";
+import { useWorkerTasks } from "../../hooks/useTasks";
+import { useWorker } from "../../hooks/useWorkers";
+import { listUpcomingTasks } from "../../utils/tasks";
+
+const UPCOMING_TASK_COUNT = 3;
+
+export default function WorkerHomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const worker = useWorker(user.id).data;
+  const tasksQuery = useWorkerTasks(user.id);
+  const upcomingTasks = listUpcomingTasks(tasksQuery.data ?? []);
+  const shortcuts = [
+    {
+      label: t("meetings:title"),
+      icon: "calendar",
+      tone: "meeting",
+      onPress: () => navigation.navigate("Meetings"),
+    },
+  ];
+
+  function renderTasks() {
+    if (upcomingTasks.length === 0) return <StateMessage icon="sunny" message={t("home:noTasks")} />;
+    return (
+      <RowGroup>
+        {upcomingTasks.slice(0, UPCOMING_TASK_COUNT).map((task) => (
+          <TaskRow key={task.id} task={task} hidesStatus />
+        ))}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <Screen>
+      <ScrollBody isRefreshable>
+        <GreetingPanel caption={worker?.employerName ?? user.orgName}>
+          {worker && tasksQuery.data && (
+            <NextMeetingCallout
+              dueDate={worker.meetingDueDate}
+              booking={upcomingTasks.find((task) => task.category === "meeting")}
+            />
+          )}
+        </GreetingPanel>
+        <SectionHeading
+          title={t("home:comingUp")}
+          actionLabel={t("common:seeAll")}
+          onAction={() => navigation.navigate("Checklist")}
+        />
+        <QueryContent query={tasksQuery} skeletonRowCount={UPCOMING_TASK_COUNT}>
+          {renderTasks}
+        </QueryContent>
+        <ShortcutGrid shortcuts={shortcuts} />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+// The query persister's storage: keyed by user, and bounded, because Android allows 6 MB in total.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import sortBy from "lodash/sortBy";
+
+import { getSessionUserId } from "./session";
+import { buildUserKey, listCacheKeys, removeKeys } from "./storage";
+
+const MAX_ENTRY_LENGTH = 500_000;
+const MAX_TOTAL_LENGTH = 2_500_000;
+const TRIM_INTERVAL_LENGTH = 500_000;
+
+// Starts at the threshold, so that every launch trims once.
+let lengthWrittenSinceTrim = TRIM_INTERVAL_LENGTH;
+
+const buildCacheKey = (key) => buildUserKey(getSessionUserId(), `cache:${key}`);
+
+const getUpdateTime = (serializedQuery) => Number(/"dataUpdatedAt":(\d+)/.exec(serializedQuery)?.[1] ?? 0);
+
+async function evictOldestEntries() {
+  const entries = await AsyncStorage.multiGet(await listCacheKeys());
+  let totalLength = 0;
+  const excessEntries = sortBy(entries, ([, value]) => -getUpdateTime(value)).filter(([, value]) => {
+    totalLength += value?.length ?? 0;
+    return totalLength > MAX_TOTAL_LENGTH;
+  });
+  await removeKeys(excessEntries.map(([key]) => key));
+}
+
+export const cacheStorage = {
+  getItem: (key) => AsyncStorage.getItem(buildCacheKey(key)),
+  removeItem: (key) => AsyncStorage.removeItem(buildCacheKey(key)),
+  async setItem(key, value) {
+    if (!getSessionUserId() || value.length > MAX_ENTRY_LENGTH) return;
+    await AsyncStorage.setItem(buildCacheKey(key), value);
+    lengthWrittenSinceTrim += value.length;
+    if (lengthWrittenSinceTrim >= TRIM_INTERVAL_LENGTH) {
+      lengthWrittenSinceTrim = 0;
+      await evictOldestEntries();
+    }
+  },
+};
