@@ -1,0 +1,7 @@
+const items = new Map();
+
+export const getItemAsync = jest.fn(async (key) => items.get(key) ?? null);
+
+export const setItemAsync = jest.fn(async (key, value) => items.set(key, value));
+
+export const deleteItemAsync = jest.fn(async (key) => items.delete(key));

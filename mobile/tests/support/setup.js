@@ -1,0 +1,26 @@
+// Tests run the real device adapters over the native-module mocks in mobile/__mocks__.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanup, configure } from "@testing-library/react-native";
+
+import { registerAdapters } from "../../src/adapters/registry";
+import { resetAccountState } from "../../src/store/account";
+import { connection$ } from "../../src/store/connection";
+import { queryClient } from "../../src/store/queryClient";
+import { mockServer } from "./mockServer";
+
+process.env.EXPO_PUBLIC_API_URL = "https://otonari.example.com";
+configure({ asyncUtilTimeout: 30_000 });
+// An infinite gcTime sets no timer, which would keep Jest running.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
+
+// Each adapter loads on first use, as it does under Metro's inline requires.
+registerAdapters(new Proxy({}, { get: (_target, name) => require(`../../src/adapters/device/${name}`) }));
+
+afterEach(async () => {
+  cleanup();
+  await resetAccountState();
+  await AsyncStorage.clear();
+  mockServer.reset();
+  connection$.set({ hasNetwork: true, isServerReachable: true });
+  jest.useRealTimers();
+});
