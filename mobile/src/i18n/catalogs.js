@@ -12,6 +12,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./en/tasks.json"),
     workers: require("./en/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/en/domain/consultations.json"),
       ...require("../../../server/otonari/locales/en/domain/rules.json"),
       ...require("../../../server/otonari/locales/en/domain/tasks.json"),
     },
@@ -28,6 +29,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./ja/tasks.json"),
     workers: require("./ja/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/ja/domain/consultations.json"),
       ...require("../../../server/otonari/locales/ja/domain/rules.json"),
       ...require("../../../server/otonari/locales/ja/domain/tasks.json"),
     },

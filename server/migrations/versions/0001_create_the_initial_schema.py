@@ -106,6 +106,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_code_hash"), "email_codes", ["code_hash"], unique=False)
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("date", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("association", "festival", "other", name="eventkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_events_created_by")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_events_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(
+        op.f("ix_events_created_by_date_id"), "events", ["created_by", "date", "id"], unique=False
+    )
+    op.create_index(op.f("ix_events_org_id_date_id"), "events", ["org_id", "date", "id"], unique=False)
+    op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -170,6 +194,209 @@ def upgrade() -> None:
     op.create_index(op.f("ix_workers_assigned_staff_id"), "workers", ["assigned_staff_id"], unique=False)
     op.create_index(
         op.f("ix_workers_org_id_due_sort_date_id"), "workers", ["org_id", "due_sort_date", "id"], unique=False
+    )
+    op.create_table(
+        "accompany_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose_key",
+            sa.Enum(
+                "hospital",
+                "dentist",
+                "city_hall",
+                "bank",
+                "shopping",
+                "conversation",
+                name="purposekey",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("date", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("meeting_point", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "cancelled",
+                "done",
+                name="accompanystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("escalated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("supporter_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "purpose_key IS NOT NULL OR event_id IS NOT NULL OR purpose <> ''",
+            name=op.f("ck_accompany_requests_has_purpose"),
+        ),
+        sa.ForeignKeyConstraint(["event_id"], ["events.id"], name=op.f("fk_accompany_requests_event_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_accompany_requests_org_id")),
+        sa.ForeignKeyConstraint(
+            ["supporter_id"], ["users.id"], name=op.f("fk_accompany_requests_supporter_id")
+        ),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_accompany_requests_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accompany_requests")),
+    )
+    op.create_index(op.f("ix_accompany_requests_event_id"), "accompany_requests", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_accompany_requests_org_id_date_id"),
+        "accompany_requests",
+        ["org_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_accompany_requests_pending",
+        "accompany_requests",
+        ["org_id", "date", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_accompany_requests_supporter_id_date_id"),
+        "accompany_requests",
+        ["supporter_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_accompany_requests_worker_id_date_id"),
+        "accompany_requests",
+        ["worker_id", "date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_accompany_requests_open_event",
+        "accompany_requests",
+        ["event_id", "worker_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.create_table(
+        "buddy_pairs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("requested", "active", "ended", name="pairstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("supporter_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_buddy_pairs_org_id")),
+        sa.ForeignKeyConstraint(["supporter_id"], ["users.id"], name=op.f("fk_buddy_pairs_supporter_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_buddy_pairs_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_buddy_pairs")),
+    )
+    op.create_index(
+        op.f("ix_buddy_pairs_org_id_status_created_at_id"),
+        "buddy_pairs",
+        ["org_id", "status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_buddy_pairs_supporter_id_status_org_id"),
+        "buddy_pairs",
+        ["supporter_id", "status", "org_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_buddy_pairs_worker_id_created_at_id"),
+        "buddy_pairs",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_buddy_pairs_active",
+        "buddy_pairs",
+        ["worker_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "consultations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "pay",
+                "work",
+                "health",
+                "housing",
+                "documents",
+                "safety",
+                "buddy",
+                "other",
+                name="consultationtopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("statement_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("app", "phone", "in_person", name="consultationchannel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "answered", "resolved", name="consultationstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("result", sa.Text(), nullable=False),
+        sa.Column("referred_to", sa.Text(), nullable=False),
+        sa.Column("handled_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sole_reader_id", sa.Uuid(), nullable=True),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'resolved' OR result <> ''", name=op.f("ck_consultations_resolved_has_result")
+        ),
+        sa.ForeignKeyConstraint(["handled_by_id"], ["users.id"], name=op.f("fk_consultations_handled_by_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_consultations_org_id")),
+        sa.ForeignKeyConstraint(
+            ["sole_reader_id"], ["users.id"], name=op.f("fk_consultations_sole_reader_id")
+        ),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_consultations_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consultations")),
+    )
+    op.create_index(
+        op.f("ix_consultations_org_id_received_at_id"),
+        "consultations",
+        ["org_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_consultations_org_id_status_received_at_id"),
+        "consultations",
+        ["org_id", "status", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_consultations_worker_id_received_at_id"),
+        "consultations",
+        ["worker_id", "received_at", "id"],
+        unique=False,
     )
     op.create_table(
         "duty_overrides",
@@ -304,6 +531,25 @@ def upgrade() -> None:
         op.f("ix_tasks_worker_id_scheduled_at_id"), "tasks", ["worker_id", "scheduled_at", "id"], unique=False
     )
     op.create_table(
+        "consultation_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_consultation_replies_author_id")),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"], ["consultations.id"], name=op.f("fk_consultation_replies_consultation_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_consultation_replies")),
+    )
+    op.create_index(
+        op.f("ix_consultation_replies_consultation_id_created_at_id"),
+        "consultation_replies",
+        ["consultation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "meetings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("held_at", sa.DateTime(timezone=True), nullable=False),
@@ -337,6 +583,35 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_meetings_worker_id_held_at_id"), "meetings", ["worker_id", "held_at", "id"], unique=False
+    )
+    op.create_table(
+        "visit_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("supporter_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_visit_logs_org_id")),
+        sa.ForeignKeyConstraint(
+            ["request_id"], ["accompany_requests.id"], name=op.f("fk_visit_logs_request_id")
+        ),
+        sa.ForeignKeyConstraint(["supporter_id"], ["users.id"], name=op.f("fk_visit_logs_supporter_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_visit_logs_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visit_logs")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_visit_logs_request_id")),
+    )
+    op.create_index(
+        op.f("ix_visit_logs_org_id_date_id"), "visit_logs", ["org_id", "date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visit_logs_supporter_id_date_id"), "visit_logs", ["supporter_id", "date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visit_logs_worker_id_date_id"), "visit_logs", ["worker_id", "date", "id"], unique=False
     )
     op.create_table(
         "violation_reports",
@@ -383,9 +658,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_violation_reports_worker_id"), table_name="violation_reports")
     op.drop_index(op.f("ix_violation_reports_org_id_created_at_id"), table_name="violation_reports")
     op.drop_table("violation_reports")
+    op.drop_index(op.f("ix_visit_logs_worker_id_date_id"), table_name="visit_logs")
+    op.drop_index(op.f("ix_visit_logs_supporter_id_date_id"), table_name="visit_logs")
+    op.drop_index(op.f("ix_visit_logs_org_id_date_id"), table_name="visit_logs")
+    op.drop_table("visit_logs")
     op.drop_index(op.f("ix_meetings_worker_id_held_at_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_org_id_held_at_id"), table_name="meetings")
     op.drop_table("meetings")
+    op.drop_index(
+        op.f("ix_consultation_replies_consultation_id_created_at_id"), table_name="consultation_replies"
+    )
+    op.drop_table("consultation_replies")
     op.drop_index(op.f("ix_tasks_worker_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(
@@ -396,11 +679,40 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_tasks_assignee_id_scheduled_at_id"), table_name="tasks")
     op.drop_table("tasks")
     op.drop_table("duty_overrides")
+    op.drop_index(op.f("ix_consultations_worker_id_received_at_id"), table_name="consultations")
+    op.drop_index(op.f("ix_consultations_org_id_status_received_at_id"), table_name="consultations")
+    op.drop_index(op.f("ix_consultations_org_id_received_at_id"), table_name="consultations")
+    op.drop_table("consultations")
+    op.drop_index(
+        "uq_buddy_pairs_active", table_name="buddy_pairs", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index(op.f("ix_buddy_pairs_worker_id_created_at_id"), table_name="buddy_pairs")
+    op.drop_index(op.f("ix_buddy_pairs_supporter_id_status_org_id"), table_name="buddy_pairs")
+    op.drop_index(op.f("ix_buddy_pairs_org_id_status_created_at_id"), table_name="buddy_pairs")
+    op.drop_table("buddy_pairs")
+    op.drop_index(
+        "uq_accompany_requests_open_event",
+        table_name="accompany_requests",
+        postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.drop_index(op.f("ix_accompany_requests_worker_id_date_id"), table_name="accompany_requests")
+    op.drop_index(op.f("ix_accompany_requests_supporter_id_date_id"), table_name="accompany_requests")
+    op.drop_index(
+        "ix_accompany_requests_pending",
+        table_name="accompany_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_accompany_requests_org_id_date_id"), table_name="accompany_requests")
+    op.drop_index(op.f("ix_accompany_requests_event_id"), table_name="accompany_requests")
+    op.drop_table("accompany_requests")
     op.drop_index(op.f("ix_workers_org_id_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_assigned_staff_id"), table_name="workers")
     op.drop_table("workers")
     op.drop_table("invites")
     op.drop_table("idempotency_keys")
+    op.drop_index(op.f("ix_events_org_id_date_id"), table_name="events")
+    op.drop_index(op.f("ix_events_created_by_date_id"), table_name="events")
+    op.drop_table("events")
     op.drop_index(op.f("ix_email_codes_code_hash"), table_name="email_codes")
     op.drop_table("email_codes")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
