@@ -45,6 +45,7 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=True),
         sa.Column("approved", sa.Boolean(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("first_signed_in_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("access_reset_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -150,6 +151,36 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_invites_user_id")),
     )
     op.create_table(
+        "supporter_profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("languages", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "approval_status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "revoked",
+                name="approvalstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("review_note", sa.Text(), nullable=False),
+        sa.Column("reviewed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_supporter_profiles_id")),
+        sa.ForeignKeyConstraint(
+            ["reviewed_by_id"], ["users.id"], name=op.f("fk_supporter_profiles_reviewed_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_supporter_profiles")),
+    )
+    op.create_index(
+        op.f("ix_supporter_profiles_approval_status"), "supporter_profiles", ["approval_status"], unique=False
+    )
+    op.create_table(
         "workers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -174,6 +205,21 @@ def upgrade() -> None:
         sa.Column("arrival_date", sa.Date(), nullable=True),
         sa.Column("residence_app_date", sa.Date(), nullable=True),
         sa.Column("imported_last_meeting_date", sa.Date(), nullable=True),
+        sa.Column("support_ended_on", sa.Date(), nullable=True),
+        sa.Column(
+            "support_end_reason",
+            sa.Enum(
+                "went_home",
+                "placed_elsewhere",
+                "resigned",
+                "missing",
+                "changed_status",
+                name="supportendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
         sa.Column("last_meeting_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("meeting_due_date", sa.Date(), nullable=True),
         sa.Column("pending_report_count", sa.Integer(), nullable=False),
@@ -708,6 +754,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_workers_org_id_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_assigned_staff_id"), table_name="workers")
     op.drop_table("workers")
+    op.drop_index(op.f("ix_supporter_profiles_approval_status"), table_name="supporter_profiles")
+    op.drop_table("supporter_profiles")
     op.drop_table("invites")
     op.drop_table("idempotency_keys")
     op.drop_index(op.f("ix_events_org_id_date_id"), table_name="events")

@@ -15,6 +15,8 @@ from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.invites.schemas import InviteCodeResponse, InviteCreate
 from otonari.organisations.models import Organisation
+from otonari.supporters.models import SupporterProfile
+from otonari.users.hooks import run_account_hooks
 from otonari.users.models import Role, User
 from otonari.users.service import check_email_available
 from otonari.workers.queries import select_visible_workers
@@ -33,6 +35,7 @@ async def issue_invite(transaction: Transaction, actor: User | None, user: User)
         user.access_reset_at = get_now()
         await revoke_sessions(transaction, AuthSession.user_id == user.id)
         record_audit_event(transaction, actor, "access_reset", user.id, worker_id)
+        await run_account_hooks("handle_access_reset", transaction, actor, user)
 
     code = generate_invite_code()
     expires_at = get_now() + INVITE_LIFETIME
@@ -67,6 +70,8 @@ async def create_invited_user(
         approved=body.role != Role.SUPPORTER,
     )
     transaction.add(user)
+    if user.role == Role.SUPPORTER:
+        transaction.add(SupporterProfile(user=user))
     await transaction.flush()
     if organisation and organisation.support_lead_id is None:
         organisation.support_lead_id = user.id

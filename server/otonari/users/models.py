@@ -37,6 +37,7 @@ class User(Record):
     approved: Mapped[bool] = mapped_column(default=True)
     # False after deactivation or account deletion.
     is_active: Mapped[bool] = mapped_column(default=True)
+    deleted_at: Mapped[datetime | None]
     first_signed_in_at: Mapped[datetime | None]
     # When a new invite last replaced the user's sign-in. Private records from before it stay hidden.
     access_reset_at: Mapped[datetime | None]

@@ -18,6 +18,14 @@ class EmploymentStatus(StrEnum):
     DEPARTED = "departed"
 
 
+class SupportEndReason(StrEnum):
+    WENT_HOME = "went_home"
+    PLACED_ELSEWHERE = "placed_elsewhere"
+    RESIGNED = "resigned"
+    MISSING = "missing"
+    CHANGED_STATUS = "changed_status"
+
+
 class Worker(Base):
     """A worker's case. The name and contact details belong to the user with the same id."""
 
@@ -38,6 +46,9 @@ class Worker(Base):
     arrival_date: Mapped[date | None]
     residence_app_date: Mapped[date | None]
     imported_last_meeting_date: Mapped[date | None]
+    # Both are set while the status is DEPARTED.
+    support_ended_on: Mapped[date | None]
+    support_end_reason: Mapped[SupportEndReason | None]
 
     # Derived from the meetings; only refresh_meeting_status writes these three.
     last_meeting_at: Mapped[datetime | None]

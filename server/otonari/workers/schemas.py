@@ -20,7 +20,7 @@ from otonari.core.schemas import (
     ShortText,
     UpdateSchema,
 )
-from otonari.workers.models import EmploymentStatus
+from otonari.workers.models import EmploymentStatus, SupportEndReason
 
 # Two-letter CLDR regions that ISO 3166-1 does not assign to a country.
 NON_COUNTRY_CODES = {"AC", "CP", "CQ", "DG", "EA", "EU", "EZ", "IC", "QO", "TA", "UN", "XA", "XB", "ZZ"}
@@ -103,6 +103,8 @@ class WorkerResponse(ResponseSchema):
     arrival_date: date | None
     residence_app_date: date | None
     imported_last_meeting_date: date | None
+    support_ended_on: date | None
+    support_end_reason: SupportEndReason | None
     last_meeting_at: datetime | None
     next_meeting_at: datetime | None
     meeting_due_date: date | None
