@@ -14,6 +14,8 @@ export const CATALOG_LOADERS = {
     workers: require("./en/workers.json"),
     domain: {
       ...require("../../../server/otonari/locales/en/domain/consultations.json"),
+      ...require("../../../server/otonari/locales/en/domain/interviews.json"),
+      ...require("../../../server/otonari/locales/en/domain/interviews_office.json"),
       ...require("../../../server/otonari/locales/en/domain/rules.json"),
       ...require("../../../server/otonari/locales/en/domain/tasks.json"),
     },
@@ -32,6 +34,8 @@ export const CATALOG_LOADERS = {
     workers: require("./ja/workers.json"),
     domain: {
       ...require("../../../server/otonari/locales/ja/domain/consultations.json"),
+      ...require("../../../server/otonari/locales/ja/domain/interviews.json"),
+      ...require("../../../server/otonari/locales/ja/domain/interviews_office.json"),
       ...require("../../../server/otonari/locales/ja/domain/rules.json"),
       ...require("../../../server/otonari/locales/ja/domain/tasks.json"),
     },

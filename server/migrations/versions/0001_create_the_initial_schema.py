@@ -139,6 +139,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_keys")),
     )
     op.create_table(
+        "interviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("worker", "supervisor", name="interviewkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("employer_name", sa.Text(), nullable=False),
+        sa.Column("held_on", sa.Date(), nullable=False),
+        sa.Column(
+            "format",
+            sa.Enum("in_person", "online", name="interviewformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("recording_location", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("interpreter_name", sa.Text(), nullable=False),
+        sa.Column("interviewer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "interviewer_role",
+            sa.Enum("support_lead", "support_staff", name="interviewerrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("supervisor_name", sa.Text(), nullable=False),
+        sa.Column("supervisor_title", sa.Text(), nullable=False),
+        sa.Column("supervisor_department", sa.Text(), nullable=False),
+        sa.Column("is_shared", sa.Boolean(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["interviewer_id"], ["users.id"], name=op.f("fk_interviews_interviewer_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_interviews_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_interviews")),
+    )
+    op.create_index(
+        op.f("ix_interviews_org_id_kind_employer_name_held_on_id"),
+        "interviews",
+        ["org_id", "kind", "employer_name", "held_on", "id"],
+        unique=False,
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -577,6 +618,53 @@ def upgrade() -> None:
         op.f("ix_tasks_worker_id_scheduled_at_id"), "tasks", ["worker_id", "scheduled_at", "id"], unique=False
     )
     op.create_table(
+        "briefings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("guidance", "orientation", name="briefingkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("topics", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("sittings", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("interpreter_name", sa.Text(), nullable=False),
+        sa.Column("explainer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "signature_method",
+            sa.Enum("on_screen", "paper", name="signaturemethod", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("signature_path", sa.Text(), nullable=True),
+        sa.Column("signed_on", sa.Date(), nullable=True),
+        sa.Column("signature_recorded_by_id", sa.Uuid(), nullable=True),
+        sa.Column("access_reset_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("no_deposit_declared", sa.Boolean(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(signature_method IS NULL) = (signed_on IS NULL)", name=op.f("ck_briefings_signature_has_date")
+        ),
+        sa.ForeignKeyConstraint(["explainer_id"], ["users.id"], name=op.f("fk_briefings_explainer_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_briefings_org_id")),
+        sa.ForeignKeyConstraint(
+            ["signature_recorded_by_id"], ["users.id"], name=op.f("fk_briefings_signature_recorded_by_id")
+        ),
+        sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_briefings_task_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_briefings_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_briefings")),
+        sa.UniqueConstraint("task_id", name=op.f("uq_briefings_task_id")),
+    )
+    op.create_index(
+        op.f("ix_briefings_worker_id_created_at_id"),
+        "briefings",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "consultation_replies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("consultation_id", sa.Uuid(), nullable=False),
@@ -611,6 +699,8 @@ def upgrade() -> None:
         sa.Column("correction_reason", sa.Text(), nullable=True),
         sa.Column("task_id", sa.Uuid(), nullable=True),
         sa.Column("recorded_by_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_interview_id", sa.Uuid(), nullable=True),
+        sa.Column("supervisor_interview_id", sa.Uuid(), nullable=True),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
@@ -620,12 +710,22 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_meetings_org_id")),
         sa.ForeignKeyConstraint(["recorded_by_id"], ["users.id"], name=op.f("fk_meetings_recorded_by_id")),
+        sa.ForeignKeyConstraint(
+            ["supervisor_interview_id"], ["interviews.id"], name=op.f("fk_meetings_supervisor_interview_id")
+        ),
         sa.ForeignKeyConstraint(["task_id"], ["tasks.id"], name=op.f("fk_meetings_task_id")),
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_meetings_worker_id")),
+        sa.ForeignKeyConstraint(
+            ["worker_interview_id"], ["interviews.id"], name=op.f("fk_meetings_worker_interview_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+        sa.UniqueConstraint("worker_interview_id", name=op.f("uq_meetings_worker_interview_id")),
     )
     op.create_index(
         op.f("ix_meetings_org_id_held_at_id"), "meetings", ["org_id", "held_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_meetings_supervisor_interview_id"), "meetings", ["supervisor_interview_id"], unique=False
     )
     op.create_index(
         op.f("ix_meetings_worker_id_held_at_id"), "meetings", ["worker_id", "held_at", "id"], unique=False
@@ -660,6 +760,44 @@ def upgrade() -> None:
         op.f("ix_visit_logs_worker_id_date_id"), "visit_logs", ["worker_id", "date", "id"], unique=False
     )
     op.create_table(
+        "self_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum(
+                "both",
+                "assigned_staff",
+                "support_lead",
+                name="selfcheckaudience",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
+        sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(audience = 'both') = (recipient_id IS NULL)", name=op.f("ck_self_checks_recipient_by_audience")
+        ),
+        sa.ForeignKeyConstraint(["meeting_id"], ["meetings.id"], name=op.f("fk_self_checks_meeting_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_self_checks_org_id")),
+        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_self_checks_recipient_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_self_checks_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_self_checks")),
+    )
+    op.create_index(
+        op.f("ix_self_checks_worker_id_created_at_id"),
+        "self_checks",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "violation_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("meeting_id", sa.Uuid(), nullable=False),
@@ -672,12 +810,44 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("no_report_reason", sa.Text(), nullable=False),
+        sa.Column("is_breach", sa.Boolean(), nullable=False),
+        sa.Column("breach_date", sa.Date(), nullable=True),
+        sa.Column(
+            "referral_status",
+            sa.Enum(
+                "done", "not_done", "unnecessary", name="breachactionstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("referral_agency", sa.Text(), nullable=False),
+        sa.Column("referral_reason", sa.Text(), nullable=False),
+        sa.Column(
+            "employer_notice_status",
+            sa.Enum(
+                "done", "not_done", "unnecessary", name="breachactionstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("employer_notice_recipient", sa.Text(), nullable=False),
+        sa.Column("employer_notice_date", sa.Date(), nullable=True),
+        sa.Column("employer_notice_reason", sa.Text(), nullable=False),
+        sa.Column(
+            "isa_direction_status",
+            sa.Enum(
+                "done", "not_done", "unnecessary", name="breachactionstatus", native_enum=False, length=40
+            ),
+            nullable=True,
+        ),
+        sa.Column("isa_direction_reason", sa.Text(), nullable=False),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "status <> 'filed' OR filed_at IS NOT NULL", name=op.f("ck_violation_reports_filed_has_date")
+        ),
+        sa.CheckConstraint(
+            "NOT is_breach OR breach_date IS NOT NULL", name=op.f("ck_violation_reports_breach_has_date")
         ),
         sa.ForeignKeyConstraint(
             ["meeting_id"], ["meetings.id"], name=op.f("fk_violation_reports_meeting_id")
@@ -704,17 +874,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_violation_reports_worker_id"), table_name="violation_reports")
     op.drop_index(op.f("ix_violation_reports_org_id_created_at_id"), table_name="violation_reports")
     op.drop_table("violation_reports")
+    op.drop_index(op.f("ix_self_checks_worker_id_created_at_id"), table_name="self_checks")
+    op.drop_table("self_checks")
     op.drop_index(op.f("ix_visit_logs_worker_id_date_id"), table_name="visit_logs")
     op.drop_index(op.f("ix_visit_logs_supporter_id_date_id"), table_name="visit_logs")
     op.drop_index(op.f("ix_visit_logs_org_id_date_id"), table_name="visit_logs")
     op.drop_table("visit_logs")
     op.drop_index(op.f("ix_meetings_worker_id_held_at_id"), table_name="meetings")
+    op.drop_index(op.f("ix_meetings_supervisor_interview_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_org_id_held_at_id"), table_name="meetings")
     op.drop_table("meetings")
     op.drop_index(
         op.f("ix_consultation_replies_consultation_id_created_at_id"), table_name="consultation_replies"
     )
     op.drop_table("consultation_replies")
+    op.drop_index(op.f("ix_briefings_worker_id_created_at_id"), table_name="briefings")
+    op.drop_table("briefings")
     op.drop_index(op.f("ix_tasks_worker_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(
@@ -757,6 +932,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_supporter_profiles_approval_status"), table_name="supporter_profiles")
     op.drop_table("supporter_profiles")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_interviews_org_id_kind_employer_name_held_on_id"), table_name="interviews")
+    op.drop_table("interviews")
     op.drop_table("idempotency_keys")
     op.drop_index(op.f("ix_events_org_id_date_id"), table_name="events")
     op.drop_index(op.f("ix_events_created_by_date_id"), table_name="events")

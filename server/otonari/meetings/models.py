@@ -3,9 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, select
-from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from otonari.cases.models import CaseRecord
+from otonari.interviews.models import Interview
 from otonari.users.models import map_display_name
 from otonari.violation_reports.models import ViolationReport
 
@@ -36,7 +37,13 @@ class Meeting(CaseRecord):
     correction_reason: Mapped[str | None]
     task_id: Mapped[UUID | None] = mapped_column(ForeignKey("tasks.id"))
     recorded_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    worker_interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"), unique=True)
+    supervisor_interview_id: Mapped[UUID | None] = mapped_column(ForeignKey("interviews.id"), index=True)
 
+    worker_interview: Mapped[Interview | None] = relationship(foreign_keys=worker_interview_id, lazy="joined")
+    supervisor_interview: Mapped[Interview | None] = relationship(
+        foreign_keys=supervisor_interview_id, lazy="joined"
+    )
     recorded_by_name: Mapped[str] = map_display_name(recorded_by_id)
 
     @declared_attr

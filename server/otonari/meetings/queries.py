@@ -10,6 +10,7 @@ HAS_PENDING_REPORT = Meeting.issues_found & ~exists().where(
     ViolationReport.meeting_id == Meeting.id,
     (ViolationReport.status == ReportStatus.FILED) | (ViolationReport.no_report_reason != ""),
 )
+LACKS_INTERVIEW = Meeting.worker_interview_id.is_(None) | Meeting.supervisor_interview_id.is_(None)
 
 
 def select_visible_meetings(user: User) -> Select[Meeting]:
