@@ -66,6 +66,33 @@ def upgrade() -> None:
         op.f("ix_users_role_search_name_id"), "users", ["role", "search_name", "id"], unique=False
     )
     op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("parent_type", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_by_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "document", "video", name="filekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("storage_key", sa.Uuid(), nullable=False),
+        sa.Column("is_staff_only", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["uploaded_by_id"], ["users.id"], name=op.f("fk_attachments_uploaded_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    op.create_index(
+        op.f("ix_attachments_parent_id_parent_type_created_at_id"),
+        "attachments",
+        ["parent_id", "parent_type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_attachments_uploaded_by_id"), "attachments", ["uploaded_by_id"], unique=False)
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
@@ -944,6 +971,9 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_events_worker_id_created_at_id"), table_name="audit_events")
     op.drop_table("audit_events")
+    op.drop_index(op.f("ix_attachments_uploaded_by_id"), table_name="attachments")
+    op.drop_index(op.f("ix_attachments_parent_id_parent_type_created_at_id"), table_name="attachments")
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_users_role_search_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_org_id_role_search_name_id"), table_name="users")
     op.drop_table("users")

@@ -1,0 +1,41 @@
+"""Re-encodes photos, which removes their GPS position and all other metadata."""
+
+from pathlib import Path
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from otonari.core.errors import InvalidValueError
+
+MAX_MEGAPIXELS = 70
+IMAGE_QUALITY = 88
+THUMBNAIL_SIZE = (480, 480)
+THUMBNAIL_QUALITY = 75
+# The entries of Image.info that affect how the pixels look.
+RENDERING_INFO_KEYS = ("icc_profile", "transparency")
+
+
+def decode_upright_image(source: BinaryIO, image_format: str) -> Image.Image:
+    try:
+        image = Image.open(source, formats=[image_format])
+        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+            raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_MEGAPIXELS} megapixels")
+        # The EXIF orientation is applied to the pixels, since the tag itself is dropped.
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise InvalidValueError("image_too_large", field="file", limit=MAX_MEGAPIXELS) from error
+    except Exception as error:
+        # Pillow's decoders and its EXIF parser raise many unrelated types for damaged input.
+        raise InvalidValueError("image_unreadable", field="file") from error
+    image.info = {key: image.info[key] for key in RENDERING_INFO_KEYS if key in image.info}
+    return image
+
+
+def write_image(source: BinaryIO, content_type: str, content_path: Path, thumbnail_path: Path) -> None:
+    image_format = content_type.removeprefix("image/").upper()
+    image = decode_upright_image(source, image_format)
+    image.save(content_path, image_format, quality=IMAGE_QUALITY, icc_profile=image.info.get("icc_profile"))
+
+    image.thumbnail(THUMBNAIL_SIZE)
+    thumbnail = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+    thumbnail.convert("RGB").save(thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY)
