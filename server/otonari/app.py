@@ -10,18 +10,22 @@ from otonari.core.errors import ErrorResponse
 from otonari.core.middleware import BodyLimitMiddleware, LanguageMiddleware
 from otonari.core.runtime import Runtime
 from otonari.gateways import Gateways
+from otonari.scheduler.service import start_scheduler
 from otonari.settings import Settings
 
 ERROR_DESCRIPTIONS: dict[int | str, str] = {422: "Invalid value", "4XX": "Rejection", "5XX": "Server error"}
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
-    """Build the application from the router.py and sockets.py of every domain package."""
+    """Build the application from the router.py, sockets.py and jobs.py of every domain package."""
     runtime = Runtime(settings, gateways)
+    gateways.push.attach(runtime)
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        scheduler = start_scheduler(runtime)
         yield
+        scheduler.shutdown()
         await runtime.close()
 
     app = FastAPI(

@@ -6,6 +6,7 @@ from otonari.app import create_app
 from otonari.gateways import Gateways
 from otonari.gateways.mail import SmtpMailGateway
 from otonari.gateways.room import SelfHostedRoomGateway
+from otonari.gateways.socket_push import SocketPushGateway
 from otonari.settings import Settings
 
 
@@ -18,4 +19,7 @@ def load_settings() -> Settings:
 
 
 settings = load_settings()
-app = create_app(settings, Gateways(mail=SmtpMailGateway(settings), room=SelfHostedRoomGateway(settings)))
+gateways = Gateways(
+    mail=SmtpMailGateway(settings), push=SocketPushGateway(), room=SelfHostedRoomGateway(settings)
+)
+app = create_app(settings, gateways)

@@ -219,6 +219,74 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", name=op.f("uq_invites_user_id")),
     )
     op.create_table(
+        "notification_settings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("reminders_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notification_settings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "messages",
+                "tasks",
+                "meetings",
+                "requests",
+                "community",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text_values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("route", sa.Text(), nullable=False),
+        sa.Column("params", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_email_pending", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_notifications_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id",
+            "kind",
+            "deduplication_key",
+            name=op.f("uq_notifications_user_id_kind_deduplication_key"),
+        ),
+    )
+    op.create_index(
+        "ix_notifications_email_pending",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_email_pending"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "supporter_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("area", sa.Text(), nullable=False),
@@ -560,6 +628,15 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_duty_overrides_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_duty_overrides")),
         sa.UniqueConstraint("worker_id", "category", name=op.f("uq_duty_overrides_worker_id_category")),
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["auth_sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_tokens")),
     )
     op.create_table(
         "tasks",
@@ -926,6 +1003,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_assignee_id_scheduled_at_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_table("push_tokens")
     op.drop_table("duty_overrides")
     op.drop_index(op.f("ix_consultations_worker_id_received_at_id"), table_name="consultations")
     op.drop_index(op.f("ix_consultations_org_id_status_received_at_id"), table_name="consultations")
@@ -958,6 +1036,17 @@ def downgrade() -> None:
     op.drop_table("workers")
     op.drop_index(op.f("ix_supporter_profiles_approval_status"), table_name="supporter_profiles")
     op.drop_table("supporter_profiles")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(
+        "ix_notifications_email_pending",
+        table_name="notifications",
+        postgresql_where=sa.text("is_email_pending"),
+    )
+    op.drop_table("notifications")
+    op.drop_table("notification_settings")
     op.drop_table("invites")
     op.drop_index(op.f("ix_interviews_org_id_kind_employer_name_held_on_id"), table_name="interviews")
     op.drop_table("interviews")

@@ -1,0 +1,78 @@
+"""Stores the values of a notification's placeholders, and renders its text in a language."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from itertools import chain
+from typing import Any
+
+from babel.dates import format_skeleton
+from sqlalchemy import ColumnElement, Date, DateTime, Text, func, literal
+from sqlalchemy.orm import QueryableAttribute
+
+from otonari.core.clock import JAPAN_TIME_ZONE
+from otonari.core.i18n import translate
+from otonari.notifications.models import Notification
+from otonari.notifications.schemas import NotificationResponse
+
+
+@dataclass(frozen=True)
+class TextKey:
+    """A placeholder value that is itself a locale key."""
+
+    key: str | ColumnElement[str]
+
+
+def to_expression(value: object) -> ColumnElement[Any]:
+    if isinstance(value, QueryableAttribute):
+        return value.expression
+    if isinstance(value, ColumnElement):
+        return value
+    # jsonb_build_object needs typed parameters, and SQLAlchemy sends None and a StrEnum without a type.
+    return literal(value, Text) if isinstance(value, str | None) else literal(value)
+
+
+def build_json_object(values: dict[str, Any]) -> ColumnElement[Any]:
+    return func.jsonb_build_object(*map(to_expression, chain.from_iterable(values.items())))
+
+
+def encode_text_value(value: object) -> ColumnElement[Any]:
+    if isinstance(value, TextKey):
+        return build_json_object({"key": value.key})
+    match to_expression(value).type:
+        case DateTime():
+            return build_json_object({"datetime": value})
+        case Date():
+            return build_json_object({"date": value})
+        case _:
+            return build_json_object({"text": value})
+
+
+def render_text_value(stored_value: dict[str, Any], language: str) -> str:
+    locale = language.split("-")[0]
+    match stored_value:
+        case {"key": key}:
+            return translate(key, language)
+        case {"datetime": text}:
+            japan_time = datetime.fromisoformat(text).astimezone(JAPAN_TIME_ZONE)
+            return f"{format_skeleton('MMMEd', japan_time.date(), locale=locale)} {japan_time:%H:%M}"
+        case {"date": text}:
+            return format_skeleton("MMMEd", date.fromisoformat(text), locale=locale)
+        case _:
+            return str(stored_value["text"])
+
+
+def render_notification(notification: Notification, language: str) -> NotificationResponse:
+    values = {name: render_text_value(value, language) for name, value in notification.text_values.items()}
+    values["actorName"] = notification.actor_name or translate("deletedUser", language)
+    values["workerName"] = notification.worker_name or translate("deletedUser", language)
+    return NotificationResponse(
+        id=notification.id,
+        kind=notification.kind,
+        category=notification.category,
+        title=translate(f"notifications.{notification.kind}.title", language, **values),
+        body=translate(f"notifications.{notification.kind}.body", language, **values),
+        route=notification.route,
+        params=notification.params,
+        created_at=notification.created_at,
+        read_at=notification.read_at,
+    )
