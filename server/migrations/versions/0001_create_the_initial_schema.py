@@ -356,6 +356,7 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_meeting_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("meeting_due_date", sa.Date(), nullable=True),
         sa.Column("pending_report_count", sa.Integer(), nullable=False),
@@ -373,9 +374,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_workers")),
         sa.UniqueConstraint("org_id", "case_number", name=op.f("uq_workers_org_id_case_number")),
     )
-    op.create_index(op.f("ix_workers_assigned_staff_id"), "workers", ["assigned_staff_id"], unique=False)
+    op.create_index(
+        op.f("ix_workers_assigned_staff_id_due_sort_date_id"),
+        "workers",
+        ["assigned_staff_id", "due_sort_date", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_workers_due_sort_date_id"), "workers", ["due_sort_date", "id"], unique=False)
     op.create_index(
         op.f("ix_workers_org_id_due_sort_date_id"), "workers", ["org_id", "due_sort_date", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_workers_org_id_employer_name_due_sort_date_id"),
+        "workers",
+        ["org_id", "employer_name", "due_sort_date", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_workers_org_id_employment_status_due_sort_date_id"),
+        "workers",
+        ["org_id", "employment_status", "due_sort_date", "id"],
+        unique=False,
     )
     op.create_table(
         "accompany_requests",
@@ -1031,8 +1050,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_accompany_requests_org_id_date_id"), table_name="accompany_requests")
     op.drop_index(op.f("ix_accompany_requests_event_id"), table_name="accompany_requests")
     op.drop_table("accompany_requests")
+    op.drop_index(op.f("ix_workers_org_id_employment_status_due_sort_date_id"), table_name="workers")
+    op.drop_index(op.f("ix_workers_org_id_employer_name_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_org_id_due_sort_date_id"), table_name="workers")
-    op.drop_index(op.f("ix_workers_assigned_staff_id"), table_name="workers")
+    op.drop_index(op.f("ix_workers_due_sort_date_id"), table_name="workers")
+    op.drop_index(op.f("ix_workers_assigned_staff_id_due_sort_date_id"), table_name="workers")
     op.drop_table("workers")
     op.drop_index(op.f("ix_supporter_profiles_approval_status"), table_name="supporter_profiles")
     op.drop_table("supporter_profiles")

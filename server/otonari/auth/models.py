@@ -42,6 +42,8 @@ class Invite(Record):
     code_hash: Mapped[str] = mapped_column(unique=True)
     expires_at: Mapped[datetime]
 
+    user: Mapped[User] = relationship(lazy="raise")
+
 
 class RateLimitCounter(Base):
     __tablename__ = "rate_limit_counters"

@@ -23,6 +23,7 @@ class RateLimit:
 
 CODE_REQUESTS_PER_EMAIL = RateLimit("code_request", 5, timedelta(minutes=15))
 CODE_GUESSES_PER_EMAIL = RateLimit("code_guess", 5, timedelta(minutes=30))
+EMAIL_CHANGES_PER_USER = RateLimit("email_change", 10, timedelta(hours=1))
 # Sized for 100 workers who sign in together behind one dormitory router.
 SIGN_IN_REQUESTS_PER_ADDRESS = RateLimit("client_address", 1000, timedelta(minutes=15))
 

@@ -2,8 +2,10 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
+from pydantic import AliasPath, Field
+
 from otonari.core.i18n import Language
-from otonari.core.schemas import Email, Name, RequestSchema, ResponseSchema
+from otonari.core.schemas import DisplayName, Email, Name, RequestSchema, ResponseSchema
 from otonari.users.models import Role
 
 
@@ -18,4 +20,14 @@ class InviteCreate(RequestSchema):
 class InviteCodeResponse(ResponseSchema):
     user_id: UUID
     invite_code: str
+    expires_at: datetime
+
+
+class InviteResponse(ResponseSchema):
+    id: UUID
+    user_id: UUID
+    display_name: DisplayName = Field(validation_alias=AliasPath("user", "display_name"))
+    role: Role = Field(validation_alias=AliasPath("user", "role"))
+    org_name: str | None = Field(validation_alias=AliasPath("user", "org_name"))
+    created_at: datetime
     expires_at: datetime

@@ -15,10 +15,11 @@ from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.invites.schemas import InviteCodeResponse, InviteCreate
 from otonari.organisations.models import Organisation
+from otonari.organisations.service import set_support_lead
 from otonari.supporters.models import SupporterProfile
 from otonari.users.hooks import run_account_hooks
 from otonari.users.models import Role, User
-from otonari.users.service import check_email_available
+from otonari.users.service import check_email_available, emit_user_changed
 from otonari.workers.queries import select_visible_workers
 
 INVITE_LIFETIME = timedelta(days=30)
@@ -28,13 +29,12 @@ async def issue_invite(transaction: Transaction, actor: User | None, user: User)
     """Replace the user's invite code. For a user who has signed in before, this resets their access."""
     if not user.is_active:
         raise ConflictError("account_inactive")
-    worker_id = user.id if user.role == Role.WORKER else None
     if user.first_signed_in_at:
         if user.email:
             raise ConflictError("recover_by_email")
         user.access_reset_at = get_now()
         await revoke_sessions(transaction, AuthSession.user_id == user.id)
-        record_audit_event(transaction, actor, "access_reset", user.id, worker_id)
+        record_audit_event(transaction, actor, "access_reset", user.id, user.worker_id)
         await run_account_hooks("handle_access_reset", transaction, actor, user)
 
     code = generate_invite_code()
@@ -42,17 +42,21 @@ async def issue_invite(transaction: Transaction, actor: User | None, user: User)
     await transaction.execute(delete(Invite).where(Invite.user_id == user.id))
     code_hash = hash_invite_code(transaction.runtime.settings, code)
     transaction.add(Invite(user_id=user.id, code_hash=code_hash, expires_at=expires_at))
-    record_audit_event(transaction, actor, "invite_issued", user.id, worker_id)
+    record_audit_event(transaction, actor, "invite_issued", user.id, user.worker_id)
     return InviteCodeResponse(user_id=user.id, invite_code=code, expires_at=expires_at)
 
 
-def send_invite_email(transaction: Transaction, user: User, code: str) -> None:
+async def send_invite(transaction: Transaction, admin: User | None, user: User) -> InviteCodeResponse:
+    """Issue an invite, and mail it if the user has an address."""
+    invite = await issue_invite(transaction, admin, user)
     if user.email:
         subject = translate("emails.invite.subject", user.language)
-        body = translate("emails.invite.body", user.language, code=code)
+        body = translate("emails.invite.body", user.language, code=invite.invite_code)
         transaction.register_after_commit(
             partial(transaction.runtime.gateways.mail.send, user.email, subject, body)
         )
+    emit_user_changed(transaction, user)
+    return invite
 
 
 async def create_invited_user(
@@ -74,10 +78,8 @@ async def create_invited_user(
         transaction.add(SupporterProfile(user=user))
     await transaction.flush()
     if organisation and organisation.support_lead_id is None:
-        organisation.support_lead_id = user.id
-    invite = await issue_invite(transaction, admin, user)
-    send_invite_email(transaction, user, invite.invite_code)
-    return invite
+        await set_support_lead(transaction, admin, organisation, user.id)
+    return await send_invite(transaction, admin, user)
 
 
 async def invite_worker(transaction: Transaction, staff: User, worker_id: UUID) -> InviteCodeResponse:

@@ -6,21 +6,26 @@ from fastapi import APIRouter, Query
 from otonari.auth.dependencies import AdminUser, StaffOrAdminUser
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
-from otonari.core.pagination import Page, PageQuery, fetch_page
+from otonari.core.pagination import Page, fetch_page
 from otonari.idempotency.dependencies import Idempotency
 from otonari.organisations import service
 from otonari.organisations.models import Organisation
-from otonari.organisations.queries import select_visible_organisations
-from otonari.organisations.schemas import OrganisationCreate, OrganisationResponse, OrganisationUpdate
+from otonari.organisations.queries import select_matching_organisations, select_visible_organisations
+from otonari.organisations.schemas import (
+    OrganisationCreate,
+    OrganisationListQuery,
+    OrganisationResponse,
+    OrganisationUpdate,
+)
 
 router = APIRouter(prefix="/organisations", tags=["organisations"])
 
 
 @router.get("")
 async def list_organisations(
-    query: Annotated[PageQuery, Query()], user: AdminUser, transaction: RequestTransaction
+    query: Annotated[OrganisationListQuery, Query()], user: AdminUser, transaction: RequestTransaction
 ) -> Page[OrganisationResponse]:
-    statement = select_visible_organisations(user)
+    statement = select_matching_organisations(user, query)
     return await fetch_page(
         transaction, statement, query, OrganisationResponse, [Organisation.name, Organisation.id]
     )

@@ -33,3 +33,8 @@ class SupporterProfile(Base):
 
     user: Mapped[User] = relationship(foreign_keys=id, lazy="joined", innerjoin=True)
     reviewed_by_name: Mapped[str | None] = map_display_name(reviewed_by_id)
+
+    @property
+    def search_name(self) -> str:
+        """The pagination key of a list of supporters."""
+        return self.user.search_name

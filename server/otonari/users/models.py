@@ -50,6 +50,11 @@ class User(Record):
         expire_on_flush=False,
     )
 
+    @property
+    def worker_id(self) -> UUID | None:
+        """The id of the user's own case, which only a worker has."""
+        return self.id if self.role == Role.WORKER else None
+
     @validates("display_name")
     def update_search_name(self, key: str, display_name: str) -> str:
         self.search_name = normalize_search_text(display_name)

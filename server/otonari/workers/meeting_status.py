@@ -5,7 +5,6 @@ from datetime import date
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import func, select
 
-from otonari.core.clock import to_japan_date
 from otonari.core.runtime import Transaction
 from otonari.legal import MEETING_INTERVAL_MONTHS
 from otonari.meetings.models import Meeting, MeetingStatus
@@ -16,9 +15,7 @@ from otonari.workers.models import EmploymentStatus, Worker
 def calculate_meeting_due_date(worker: Worker) -> date | None:
     if worker.employment_status == EmploymentStatus.DEPARTED:
         return None
-    recorded_date = to_japan_date(worker.last_meeting_at) if worker.last_meeting_at else None
-    meeting_dates = [day for day in (recorded_date, worker.imported_last_meeting_date) if day]
-    start_date = max(meeting_dates, default=worker.arrival_date)
+    start_date = worker.meeting_interval_start_date
     # relativedelta clamps to the end of a shorter month.
     return start_date + relativedelta(months=MEETING_INTERVAL_MONTHS) if start_date else None
 

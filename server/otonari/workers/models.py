@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, select
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
-from otonari.core.clock import get_japan_today
+from otonari.core.clock import get_japan_today, to_japan_date
 from otonari.core.orm import Base
 from otonari.tasks.models import IS_BOOKED_MEETING, SupportTask
 from otonari.users.models import User, map_display_name
@@ -32,7 +32,11 @@ class Worker(Base):
     __tablename__ = "workers"
     __table_args__ = (
         UniqueConstraint("org_id", "case_number"),
+        Index(None, "due_sort_date", "id"),
         Index(None, "org_id", "due_sort_date", "id"),
+        Index(None, "org_id", "employer_name", "due_sort_date", "id"),
+        Index(None, "org_id", "employment_status", "due_sort_date", "id"),
+        Index(None, "assigned_staff_id", "due_sort_date", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -41,7 +45,7 @@ class Worker(Base):
     nationality: Mapped[str]
     employer_name: Mapped[str]
     supervisor_name: Mapped[str] = mapped_column(default="")
-    assigned_staff_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    assigned_staff_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     employment_status: Mapped[EmploymentStatus]
     arrival_date: Mapped[date | None]
     residence_app_date: Mapped[date | None]
@@ -49,6 +53,8 @@ class Worker(Base):
     # Both are set while the status is DEPARTED.
     support_ended_on: Mapped[date | None]
     support_end_reason: Mapped[SupportEndReason | None]
+    # When an admin last reminded the organisation of this worker's meeting.
+    reminded_at: Mapped[datetime | None]
 
     # Derived from the meetings; only refresh_meeting_status writes these three.
     last_meeting_at: Mapped[datetime | None]
@@ -68,6 +74,15 @@ class Worker(Base):
         .scalar_subquery(),
         expire_on_flush=False,
     )
+
+    @property
+    def last_meeting_date(self) -> date | None:
+        recorded_date = to_japan_date(self.last_meeting_at) if self.last_meeting_at else None
+        return max(filter(None, (recorded_date, self.imported_last_meeting_date)), default=None)
+
+    @property
+    def meeting_interval_start_date(self) -> date | None:
+        return self.last_meeting_date or self.arrival_date
 
     @property
     def is_overdue(self) -> bool:

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, false, func, select
 from otonari.core.clock import get_japan_today
 from otonari.legal import MEETING_WARNING_DAYS
 from otonari.users.models import Role, User
+from otonari.users.queries import build_name_condition
 from otonari.users.search import normalize_search_text
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.schemas import WorkerFilter, WorkerListQuery
@@ -32,16 +33,14 @@ def build_filter_condition(worker_filter: WorkerFilter) -> ColumnElement[bool]:
             return Worker.employment_status == EmploymentStatus.PRE_ENTRY
         case WorkerFilter.TO_REPORT:
             return Worker.pending_report_count > 0
+        case WorkerFilter.DEPARTED:
+            return Worker.employment_status == EmploymentStatus.DEPARTED
 
 
 def build_search_condition(user: User, search: str) -> ColumnElement[bool]:
-    search_text = normalize_search_text(search)
-    matching_user_ids = select(User.id).where(
-        User.org_id == user.org_id, User.search_name.contains(search_text, autoescape=True)
-    )
-    return Worker.id.in_(matching_user_ids) | Worker.case_number.contains(
-        search_text.upper(), autoescape=True
-    )
+    case_number = normalize_search_text(search).upper()
+    matching_user_ids = select(User.id).where(User.org_id == user.org_id, build_name_condition(search))
+    return Worker.id.in_(matching_user_ids) | Worker.case_number.contains(case_number, autoescape=True)
 
 
 def select_matching_workers(user: User, query: WorkerListQuery) -> Select[Worker]:
@@ -51,6 +50,10 @@ def select_matching_workers(user: User, query: WorkerListQuery) -> Select[Worker
     # A search without a filter also finds departed workers.
     if not (query.search and query.filter == WorkerFilter.ALL):
         statement = statement.where(build_filter_condition(query.filter))
+    if query.assigned_staff_id:
+        statement = statement.where(Worker.assigned_staff_id == query.assigned_staff_id)
+    if query.employer_name:
+        statement = statement.where(Worker.employer_name == query.employer_name)
     if query.due_from:
         statement = statement.where(Worker.due_sort_date >= query.due_from)
     if query.due_to:

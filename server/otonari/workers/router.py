@@ -8,10 +8,13 @@ from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
 from otonari.idempotency.dependencies import Idempotency
-from otonari.workers import queries, service
+from otonari.workers import assignments, lifecycle, queries, service
 from otonari.workers.models import Worker
 from otonari.workers.schemas import (
+    ArrivalConfirmation,
     EmployerListResponse,
+    SupportEnd,
+    WorkerAssignment,
     WorkerCountsResponse,
     WorkerCreate,
     WorkerListQuery,
@@ -68,4 +71,47 @@ async def update_worker(
     idempotency: Idempotency,
 ) -> WorkerResponse:
     await idempotency.run_once(worker_id, lambda: service.update_worker(transaction, user, worker_id, body))
+    return await get_worker(worker_id, user, transaction)
+
+
+@router.post("/assignments", status_code=204)
+async def assign_workers(
+    body: WorkerAssignment, user: StaffUser, transaction: RequestTransaction, idempotency: Idempotency
+) -> None:
+    await idempotency.run_once(
+        body.assigned_staff_id, lambda: assignments.assign_workers(transaction, user, body)
+    )
+
+
+@router.post("/{worker_id}/confirm-arrival")
+async def confirm_arrival(
+    worker_id: UUID,
+    body: ArrivalConfirmation,
+    user: StaffUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
+) -> WorkerResponse:
+    await idempotency.run_once(
+        worker_id, lambda: lifecycle.confirm_arrival(transaction, user, worker_id, body)
+    )
+    return await get_worker(worker_id, user, transaction)
+
+
+@router.post("/{worker_id}/end-support")
+async def end_support(
+    worker_id: UUID,
+    body: SupportEnd,
+    user: StaffUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
+) -> WorkerResponse:
+    await idempotency.run_once(worker_id, lambda: lifecycle.end_support(transaction, user, worker_id, body))
+    return await get_worker(worker_id, user, transaction)
+
+
+@router.post("/{worker_id}/resume-support")
+async def resume_support(
+    worker_id: UUID, user: StaffUser, transaction: RequestTransaction, idempotency: Idempotency
+) -> WorkerResponse:
+    await idempotency.run_once(worker_id, lambda: lifecycle.resume_support(transaction, user, worker_id))
     return await get_worker(worker_id, user, transaction)

@@ -16,6 +16,7 @@ from otonari.core.schemas import (
     Email,
     Name,
     Phone,
+    RequestSchema,
     ResponseSchema,
     ShortText,
     UpdateSchema,
@@ -46,11 +47,14 @@ class WorkerFilter(StrEnum):
     DUE_SOON = "due_soon"
     PRE_ENTRY = "pre_entry"
     TO_REPORT = "to_report"
+    DEPARTED = "departed"
 
 
 class WorkerListQuery(PageQuery):
     filter: WorkerFilter = WorkerFilter.ALL
     search: ShortText = ""
+    assigned_staff_id: UUID | None = None
+    employer_name: ShortText = ""
     due_from: Date | None = None
     due_to: Date | None = None
 
@@ -81,6 +85,21 @@ class WorkerUpdate(UpdateSchema):
     residence_app_date: Date | None = None
     imported_last_meeting_date: Date | None = None
     employment_status: EditableStatus = UNSET
+    assigned_staff_id: UUID = UNSET
+
+
+class WorkerAssignment(RequestSchema):
+    worker_ids: list[UUID] = Field(min_length=1, max_length=500)
+    assigned_staff_id: UUID
+
+
+class ArrivalConfirmation(RequestSchema):
+    arrival_date: Date
+
+
+class SupportEnd(RequestSchema):
+    support_ended_on: Date
+    support_end_reason: SupportEndReason
 
 
 class WorkerResponse(ResponseSchema):
@@ -118,6 +137,7 @@ class WorkerCountsResponse(ResponseSchema):
     due_soon: int
     pre_entry: int
     to_report: int
+    departed: int
 
 
 class EmployerListResponse(ResponseSchema):

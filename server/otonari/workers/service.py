@@ -1,5 +1,5 @@
 from datetime import date
-from typing import Any
+from typing import Any, get_args
 from uuid import UUID
 
 from sqlalchemy import update
@@ -14,11 +14,12 @@ from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import Role, User
-from otonari.users.service import check_email_available
+from otonari.users.service import check_active_staff, check_email_available, lock_active_user
+from otonari.workers.assignments import set_assigned_staff
 from otonari.workers.meeting_status import calculate_meeting_due_date, refresh_meeting_status
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
-from otonari.workers.schemas import WorkerCreate, WorkerUpdate
+from otonari.workers.schemas import EditableStatus, WorkerCreate, WorkerUpdate
 
 USER_FIELDS = ("display_name", "language", "email", "phone")
 
@@ -39,9 +40,13 @@ def get_initial_status(arrival_date: date | None) -> EmploymentStatus:
     return EmploymentStatus.EMPLOYED if has_arrived else EmploymentStatus.PRE_ENTRY
 
 
+def check_not_in_future(value: date | None, *, field: str) -> None:
+    if value and value > get_japan_today():
+        raise InvalidValueError("date_in_future", field=field)
+
+
 def check_last_meeting_date(last_meeting_date: date | None) -> None:
-    if last_meeting_date and last_meeting_date > get_japan_today():
-        raise InvalidValueError("date_in_future", field="imported_last_meeting_date")
+    check_not_in_future(last_meeting_date, field="imported_last_meeting_date")
 
 
 def build_worker(staff: User, body: WorkerCreate, case_number: str) -> Worker:
@@ -78,8 +83,8 @@ async def create_worker(transaction: Transaction, staff: User, body: WorkerCreat
 
 
 async def check_user_changes(transaction: Transaction, user: User, changes: dict[str, Any]) -> None:
-    if changes and not user.is_active:
-        raise ConflictError("account_inactive")
+    if changes:
+        await lock_active_user(transaction, user)
     if changes.get("email", user.email) != user.email:
         # Staff who could redirect the sign-in codes could sign in as the worker.
         if user.first_signed_in_at:
@@ -94,8 +99,16 @@ async def update_worker(transaction: Transaction, staff: User, worker_id: UUID, 
     check_last_meeting_date(body.imported_last_meeting_date)
     user_changes = {name: value for name, value in body.get_changes().items() if name in USER_FIELDS}
     await check_user_changes(transaction, worker.user, user_changes)
+    if body.employment_status and worker.employment_status not in get_args(EditableStatus):
+        raise ConflictError("status_not_editable", field="employment_status")
+    if body.assigned_staff_id:
+        await check_active_staff(
+            transaction, worker.org_id, body.assigned_staff_id, field="assigned_staff_id"
+        )
+        await set_assigned_staff(transaction, staff, [worker], body.assigned_staff_id)
 
     changed_fields = apply_changes(worker.user, user_changes)
     changed_fields += apply_changes(worker, body.get_changes(*USER_FIELDS))
     await refresh_meeting_status(transaction, worker)
-    publish_worker_change(transaction, staff, worker, "worker_updated", fields=changed_fields)
+    if changed_fields:
+        publish_worker_change(transaction, staff, worker, "worker_updated", fields=changed_fields)

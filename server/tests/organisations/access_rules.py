@@ -15,5 +15,11 @@ ACCESS_RULES = [
     AccessRule("GET /organisations/{org_id}", ("staff", "admin"), build_read_request),
     AccessRule("PATCH /organisations/{org_id}", ("admin",), None),
     AccessRule("POST /invites", ("admin",), None),
+    AccessRule("GET /invites", ("admin",), None),
+    AccessRule("DELETE /invites/{invite_id}", ("admin",), None),
+    AccessRule("GET /users/{user_id}", ("admin",), None),
+    AccessRule("POST /users/{user_id}/invite", ("admin",), None),
+    AccessRule("POST /users/{user_id}/deactivate", ("admin",), None),
+    AccessRule("POST /users/{user_id}/reactivate", ("admin",), None),
     AccessRule("GET /users", ("staff", "admin"), build_user_list_request),
 ]

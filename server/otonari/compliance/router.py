@@ -1,0 +1,36 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from otonari.auth.dependencies import AdminUser
+from otonari.compliance import queries
+from otonari.compliance.schemas import (
+    ComplianceListQuery,
+    ComplianceRowResponse,
+    ComplianceTotalsQuery,
+    ComplianceTotalsResponse,
+)
+from otonari.core.dependencies import RequestTransaction
+from otonari.core.pagination import Page, fetch_page
+from otonari.workers.models import Worker
+
+router = APIRouter(prefix="/compliance", tags=["compliance"])
+
+
+@router.get("")
+async def list_compliance_rows(
+    query: Annotated[ComplianceListQuery, Query()], user: AdminUser, transaction: RequestTransaction
+) -> Page[ComplianceRowResponse]:
+    """List the workers of all organisations by meeting due date, earliest first."""
+    statement = queries.select_compliance_rows(query)
+    return await fetch_page(
+        transaction, statement, query, ComplianceRowResponse, [Worker.due_sort_date, Worker.id]
+    )
+
+
+@router.get("/totals")
+async def get_compliance_totals(
+    query: Annotated[ComplianceTotalsQuery, Query()], user: AdminUser, transaction: RequestTransaction
+) -> ComplianceTotalsResponse:
+    result = await transaction.execute(queries.select_compliance_totals(query.org_id))
+    return ComplianceTotalsResponse.model_validate(result.one())
