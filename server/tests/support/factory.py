@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from otonari.auth.sessions import start_session
 from otonari.core.runtime import open_transaction
 from otonari.organisations.models import Organisation
+from otonari.supporters.models import ApprovalStatus, SupporterProfile
 from otonari.users.models import Role, User
 from tests.support.clients import ApiClient
 from tests.support.records import create_worker_record
@@ -30,6 +31,11 @@ class Factory:
         user = User(role=Role(role), **(defaults | columns))
         async with open_transaction(self.runtime) as transaction:
             transaction.add(user)
+            if user.role == Role.SUPPORTER:
+                status = ApprovalStatus.APPROVED if columns.get("approved", True) else ApprovalStatus.PENDING
+                transaction.add(
+                    SupporterProfile(user=user, area="Matsuyama", languages=["ja"], approval_status=status)
+                )
         return await self.sign_in(user.id)
 
     async def create_staff(self, **columns):

@@ -18,6 +18,7 @@ const FOOTER_CLEARANCE = 110;
 /**
  * A screen of fields whose submit button stays above the keyboard.
  * `form` comes from useRecordForm or useRequestForm. `audience` says who will see what is typed.
+ * `footer` replaces the submit button.
  */
 export default function FormScreen({
   form,
@@ -27,6 +28,8 @@ export default function FormScreen({
   audience,
   submitLabel,
   submitVariant,
+  footer,
+  scrollEnabled,
   children,
 }) {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ export default function FormScreen({
       <Screen title={title} eyebrow={eyebrow} headerAction={headerAction}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
+          scrollEnabled={scrollEnabled}
           bottomOffset={FOOTER_CLEARANCE}
           keyboardShouldPersistTaps="handled"
         >
@@ -62,7 +66,9 @@ export default function FormScreen({
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <ScreenFooter>
-            <SubmitButton form={form} label={submitLabel ?? t("common:save")} variant={submitVariant} />
+            {footer ?? (
+              <SubmitButton form={form} label={submitLabel ?? t("common:save")} variant={submitVariant} />
+            )}
           </ScreenFooter>
         </KeyboardStickyView>
       </Screen>
