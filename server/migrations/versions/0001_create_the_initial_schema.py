@@ -10,6 +10,29 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "hotlines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "topic",
+            sa.Enum(
+                "daily_life",
+                "residence",
+                "work",
+                "wellbeing",
+                name="hotlinetopic",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("checked_on", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hotlines")),
+    )
+    op.create_table(
         "organisations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -1092,3 +1115,4 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_organisations_name_id"), table_name="organisations")
     op.drop_table("organisations")
+    op.drop_table("hotlines")

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from otonari.attachments.service import delete_parent_attachments
 from otonari.cases.service import publish_case_change
 from otonari.core.clock import get_japan_today
 from otonari.core.errors import InvalidValueError
@@ -36,6 +37,7 @@ async def create_duty_override(transaction: Transaction, staff: User, body: Duty
 
 async def delete_duty_override(transaction: Transaction, staff: User, override_id: UUID) -> None:
     override = await lock_record(transaction, select_visible_duty_overrides(staff), override_id)
+    await delete_parent_attachments(transaction, "duty_override", [override.id])
     await transaction.delete(override)
     publish_case_change(
         transaction, staff, override, "duty_override_deleted", ["duty-overrides"], category=override.category

@@ -19,6 +19,7 @@ const VARIANTS = {
     borderColor: colors.inputBorder,
   },
   onPrimary: { color: colors.primary, backgroundColor: colors.surface },
+  overlay: { color: colors.onPrimary, backgroundColor: colors.lightOverlay },
   text: { color: colors.primary, paddingHorizontal: spacing.xs },
 };
 

@@ -1,4 +1,5 @@
 export { default as common } from "./common";
+export { default as guide } from "./guide";
 export { default as meetings } from "./meetings";
 export { default as tasks } from "./tasks";
 export { default as workers } from "./workers";

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import logo from "../../../assets/logo.png";
 import EmailSignInForm from "../../components/auth/EmailSignInForm";
 import InviteSignInForm from "../../components/auth/InviteSignInForm";
+import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import Icon from "../../components/ui/Icon";
 import Notice from "../../components/ui/Notice";
@@ -22,7 +23,7 @@ import { signIn, useIsSessionExpired } from "../../hooks/useAuth";
 import { LANGUAGE_ENDONYMS } from "../../i18n/languages";
 import { joinDetails } from "../../utils/text";
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
   const isSessionExpired = useIsSessionExpired();
@@ -75,6 +76,12 @@ export default function SignInScreen() {
         <Typography color="onPrimaryMuted" isCentered>
           {t("auth:noEmailHint")}
         </Typography>
+        <Button
+          variant="overlay"
+          icon="warning"
+          label={t("emergency:title")}
+          onPress={() => navigation.navigate("EmergencyCard")}
+        />
       </KeyboardAwareScrollView>
     </LinearGradient>
   );

@@ -1,0 +1,25 @@
+import { fetchHotline, fetchHotlines } from "../api/hotlines";
+import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../api/mutations";
+import { submitMutation } from "../store/outboxActions";
+import { useRecord } from "./useRecord";
+import { useRecordList } from "./useRecordList";
+
+const resource = "hotlines";
+
+export const defineHotlineList = () => ({ resource, fetchPage: fetchHotlines, loadsAllPages: true });
+
+export const useHotlines = () => useRecordList(defineHotlineList());
+
+export const useHotline = (hotlineId) =>
+  useRecord({ resource, recordId: hotlineId, fetchRecord: fetchHotline });
+
+/** Updates `hotline`, or creates one if it is null. */
+export function saveHotline(hotline, values, formContext) {
+  const mutation = hotline
+    ? buildUpdateMutation(resource, hotline, values)
+    : buildCreateMutation(resource, values);
+  return submitMutation({ ...mutation, title: values.name }, formContext);
+}
+
+export const deleteHotline = (hotline) =>
+  submitMutation({ ...buildDeleteMutation(resource, hotline), title: hotline.name });
