@@ -1,6 +1,7 @@
 // One loader per interface language. The "domain" namespace is the text that the server uses too.
 export const CATALOG_LOADERS = {
   en: () => ({
+    adminOffice: require("./en/adminOffice.json"),
     auth: require("./en/auth.json"),
     common: require("./en/common.json"),
     dates: require("./en/dates.json"),
@@ -13,6 +14,7 @@ export const CATALOG_LOADERS = {
     outbox: require("./en/outbox.json"),
     phrases: require("./en/phrases.json"),
     schedule: require("./en/schedule.json"),
+    supportersOffice: require("./en/supportersOffice.json"),
     tasks: require("./en/tasks.json"),
     workers: require("./en/workers.json"),
     domain: {
@@ -24,6 +26,7 @@ export const CATALOG_LOADERS = {
     },
   }),
   ja: () => ({
+    adminOffice: require("./ja/adminOffice.json"),
     auth: require("./ja/auth.json"),
     common: require("./ja/common.json"),
     dates: require("./ja/dates.json"),
@@ -36,6 +39,7 @@ export const CATALOG_LOADERS = {
     outbox: require("./ja/outbox.json"),
     phrases: require("./ja/phrases.json"),
     schedule: require("./ja/schedule.json"),
+    supportersOffice: require("./ja/supportersOffice.json"),
     tasks: require("./ja/tasks.json"),
     workers: require("./ja/workers.json"),
     domain: {

@@ -28,14 +28,15 @@ def build_organisation_condition(
     return column == org_id if org_id else true()
 
 
+def select_tracked_workers() -> Select[Worker]:
+    """The workers, in any organisation, who have a meeting due date."""
+    statement = select(Worker).options(defer(Worker.next_meeting_at), defer(Worker.assigned_staff_name))
+    return statement.where(Worker.meeting_due_date.is_not(None))
+
+
 def select_compliance_rows(query: ComplianceListQuery) -> Select[Worker]:
-    return (
-        select(Worker)
-        .options(defer(Worker.next_meeting_at), defer(Worker.assigned_staff_name))
-        .where(
-            build_compliance_condition(query.filter),
-            build_organisation_condition(Worker.org_id, query.org_id),
-        )
+    return select_tracked_workers().where(
+        build_compliance_condition(query.filter), build_organisation_condition(Worker.org_id, query.org_id)
     )
 
 

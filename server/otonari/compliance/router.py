@@ -1,9 +1,10 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
 from otonari.auth.dependencies import AdminUser
-from otonari.compliance import queries
+from otonari.compliance import queries, service
 from otonari.compliance.schemas import (
     ComplianceListQuery,
     ComplianceRowResponse,
@@ -11,6 +12,7 @@ from otonari.compliance.schemas import (
     ComplianceTotalsResponse,
 )
 from otonari.core.dependencies import RequestTransaction
+from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
 from otonari.workers.models import Worker
 
@@ -34,3 +36,16 @@ async def get_compliance_totals(
 ) -> ComplianceTotalsResponse:
     result = await transaction.execute(queries.select_compliance_totals(query.org_id))
     return ComplianceTotalsResponse.model_validate(result.one())
+
+
+@router.get("/{worker_id}")
+async def get_compliance_row(
+    worker_id: UUID, user: AdminUser, transaction: RequestTransaction
+) -> ComplianceRowResponse:
+    worker = await get_record(transaction, queries.select_tracked_workers(), worker_id)
+    return ComplianceRowResponse.model_validate(worker)
+
+
+@router.post("/{worker_id}/remind", status_code=204)
+async def send_meeting_reminder(worker_id: UUID, user: AdminUser, transaction: RequestTransaction) -> None:
+    await service.send_meeting_reminder(transaction, user, worker_id)

@@ -6,11 +6,14 @@ from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.notifications.models import NotificationCategory
+from otonari.notifications.service import NotificationContent, notify
 from otonari.supporters.models import ApprovalStatus
 from otonari.supporters.queries import select_visible_supporters
 from otonari.supporters.schemas import SupporterUpdate
 from otonari.users.hooks import run_account_hooks
 from otonari.users.models import User
+from otonari.users.queries import select_admin_ids
 from otonari.users.service import emit_user_changed
 
 STATUS_TRANSITIONS = {
@@ -28,6 +31,16 @@ async def update_supporter(
     check_edit_conflict(profile, body)
     apply_changes(profile, body.get_changes())
     emit_user_changed(transaction, supporter)
+    if profile.approval_status == ApprovalStatus.PENDING:
+        content = NotificationContent(
+            "supporter_applied",
+            NotificationCategory.REQUESTS,
+            route="SupporterReview",
+            params={"supporterId": profile.id},
+            actor_id=supporter.id,
+            deduplication_key=str(profile.id),
+        )
+        await notify(transaction, select_admin_ids(), content)
 
 
 async def review_supporter(
@@ -43,5 +56,8 @@ async def review_supporter(
     profile.reviewed_at = get_now()
     if status == ApprovalStatus.REVOKED:
         await run_account_hooks("release_user", transaction, admin, profile.user)
+    if status == ApprovalStatus.APPROVED:
+        content = NotificationContent("supporter_approved", NotificationCategory.REQUESTS, route="Profile")
+        await notify(transaction, [profile.id], content)
     record_audit_event(transaction, admin, f"supporter_{status}", profile.id)
     emit_user_changed(transaction, profile.user)

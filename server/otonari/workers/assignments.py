@@ -8,6 +8,8 @@ from sqlalchemy import Select, select
 from otonari.audit.service import record_audit_event
 from otonari.core.errors import NotFoundError
 from otonari.core.runtime import Transaction
+from otonari.notifications.models import NotificationCategory
+from otonari.notifications.service import NotificationContent, notify
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
 from otonari.users.queries import select_active_staff
@@ -42,6 +44,15 @@ async def set_assigned_staff(
     staff_ids = select_active_staff(changed_workers[0].org_id).with_only_columns(User.id)
     emit_resource_changed(transaction, staff_ids, "workers", *RESTRICTED_RESOURCES)
     emit_resource_changed(transaction, [worker.id for worker in changed_workers], "workers")
+    if staff_id:
+        content = NotificationContent(
+            "cases_assigned",
+            NotificationCategory.TASKS,
+            route="Workers",
+            values={"caseCount": len(changed_workers)},
+            actor_id=actor.id if actor else None,
+        )
+        await notify(transaction, [staff_id], content)
 
 
 async def assign_workers(transaction: Transaction, staff: User, body: WorkerAssignment) -> None:

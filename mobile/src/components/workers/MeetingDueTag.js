@@ -1,7 +1,7 @@
 import { formatDueCountdown, getMeetingUrgency } from "../../utils/meetingDue";
 import Tag from "../ui/Tag";
 
-const URGENCY_STYLES = {
+export const URGENCY_STYLES = {
   overdue: { tone: "danger", icon: "alert-circle" },
   due_soon: { tone: "warning", icon: "time" },
   on_track: { tone: "success", icon: "checkmark-circle" },

@@ -1,3 +1,4 @@
+export { default as admin } from "./admin";
 export { default as common } from "./common";
 export { default as guide } from "./guide";
 export { default as meetings } from "./meetings";

@@ -1,0 +1,51 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList } from "react-native";
+
+import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useOrganisations } from "../../hooks/useOrganisations";
+import ListRow from "../ui/ListRow";
+import QueryStatus from "../ui/QueryStatus";
+import SearchInput from "../ui/SearchInput";
+import Sheet from "../ui/Sheet";
+import StateMessage from "../ui/StateMessage";
+
+/** Chooses one organisation. With `hasAllOption`, `onSelect` may receive null. */
+export default function OrganisationSheet({ hasAllOption, onSelect, onClose }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const search = useDebouncedValue(searchText.trim());
+  const query = useOrganisations({ search });
+
+  function renderOption(organisation) {
+    const selectOrganisation = () => {
+      onSelect(organisation);
+      onClose();
+    };
+    return (
+      <ListRow
+        isCompact
+        icon={organisation ? "business" : "apps"}
+        title={organisation?.name ?? t("adminOffice:organisations.all")}
+        trailing={null}
+        onPress={selectOrganisation}
+      />
+    );
+  }
+
+  const emptyTitle = t(search ? "adminOffice:noResults" : "adminOffice:organisations.emptyMessage");
+  return (
+    <Sheet isVisible isFullHeight title={t("adminOffice:organisation")} onClose={onClose}>
+      <SearchInput label={t("adminOffice:search")} value={searchText} onChange={setSearchText} />
+      <FlatList
+        data={query.data ?? []}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+        ListHeaderComponent={hasAllOption ? renderOption(null) : null}
+        ListFooterComponent={<QueryStatus query={query} />}
+        ListEmptyComponent={query.data && <StateMessage icon="search" tone="neutral" title={emptyTitle} />}
+        renderItem={({ item }) => renderOption(item)}
+      />
+    </Sheet>
+  );
+}

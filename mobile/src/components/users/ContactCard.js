@@ -1,0 +1,41 @@
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import Avatar from "../ui/Avatar";
+import ListRow from "../ui/ListRow";
+import RowGroup from "../ui/RowGroup";
+
+/** A person, with rows that call or mail them. `children` are further rows. */
+export default function ContactCard({ person, subtitle, trailing, children }) {
+  const { t } = useTranslation();
+  const { email, phone } = person;
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={person.displayName} userId={person.id} size={56} />}
+        title={person.displayName}
+        subtitle={subtitle}
+        trailing={trailing}
+      />
+      {phone && (
+        <ListRow
+          isCompact
+          icon="call"
+          title={phone}
+          subtitle={t("common:phone")}
+          onPress={() => Linking.openURL(`tel:${phone.replace(/[^+\d]/g, "")}`)}
+        />
+      )}
+      {email && (
+        <ListRow
+          isCompact
+          icon="mail"
+          title={email}
+          subtitle={t("common:email")}
+          onPress={() => Linking.openURL(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
+        />
+      )}
+      {children}
+    </RowGroup>
+  );
+}
