@@ -1,18 +1,29 @@
 """Converts every exception to the API's one error format."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import DBAPIError, IntegrityError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from otonari.core.errors import ApiError, ErrorResponse
 from otonari.core.i18n import DEFAULT_LANGUAGE, load_catalog, translate
 
 UNIQUE_VIOLATION_SQLSTATE = "23505"
+# Connection exception, transaction rollback, insufficient resources, operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+
+logger = logging.getLogger(__name__)
+
+
+def get_sqlstate(error: DBAPIError) -> str:
+    return getattr(error.orig, "sqlstate", None) or ""
 
 
 def translate_validation_error(error: Mapping[str, Any]) -> str:
@@ -54,9 +65,23 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(IntegrityError)
     async def handle_integrity_error(request: Request, error: IntegrityError) -> JSONResponse:
-        if getattr(error.orig, "sqlstate", None) != UNIQUE_VIOLATION_SQLSTATE:
+        if get_sqlstate(error) != UNIQUE_VIOLATION_SQLSTATE:
             raise error
         return build_response(409, ApiError("duplicate_record").body)
+
+    @app.exception_handler(OSError)
+    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(asyncpg.InternalClientError)
+    async def handle_outage(request: Request, error: Exception) -> JSONResponse:
+        """A 503 makes the app's outbox retry without limit."""
+        logger.error("The database or the attachment directory is unavailable", exc_info=error)
+        return build_response(503, ApiError("unavailable").body)
+
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+        if error.connection_invalidated or get_sqlstate(error).startswith(TRANSIENT_SQLSTATE_CLASSES):
+            return await handle_outage(request, error)
+        raise error
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:

@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor holds the sort values of the previous page's last record."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from typing import Annotated, Any, Generic, TypeVar
 
@@ -59,6 +59,7 @@ async def fetch_page(
     sort_columns: Sequence[QueryableAttribute[Any]],
     *,
     descending: bool = False,
+    build_item: Callable[[Any], ItemT] | None = None,
 ) -> Page[ItemT]:
     """`sort_columns` must be non-null attributes of the selected model, unique in combination."""
     if query.cursor:
@@ -69,6 +70,6 @@ async def fetch_page(
     has_next_page = len(records) > query.limit
     page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
     return page_schema(
-        items=records[: query.limit],
+        items=list(map(build_item or item_schema.model_validate, records[: query.limit])),
         next_cursor=encode_cursor(records[query.limit - 1], sort_columns) if has_next_page else None,
     )

@@ -38,6 +38,8 @@ class Runtime:
         self.engine = create_engine(settings.database_url)
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
+            logger=logging.getLogger("socketio"),
+            engineio_logger=logging.getLogger("engineio"),
             transports=["websocket"],
             # Android sends an Origin header. The handshake carries a token, never a cookie.
             cors_allowed_origins="*",

@@ -1,4 +1,5 @@
 import asyncio
+import re
 import ssl
 from email import message_from_bytes, policy
 
@@ -12,13 +13,15 @@ from dev.database import create_temporary_database
 class Mailbox:
     def __init__(self):
         self.messages = asyncio.Queue()
+        self.response = "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         self.messages.put_nowait(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+        return self.response
 
-    async def wait_for_message(self):
-        return await asyncio.wait_for(self.messages.get(), 30)
+    async def wait_for_code(self):
+        message = await asyncio.wait_for(self.messages.get(), 30)
+        return re.search(r"\d{6}", message.get_content())[0]
 
 
 @pytest.fixture(scope="package")

@@ -1,27 +1,11 @@
-import os
-import re
-import subprocess
-import sys
 
 import aiosmtplib
 import httpx
 import pytest
 
 from dev.server_process import run_server_process
-from otonari.core.discovery import SERVER_DIRECTORY
 from otonari.gateways.mail import SmtpMailGateway
-from tests.support.factory import generate_email
-
-
-def run_module(arguments, environment, working_directory):
-    """Runs outside the server directory, so that a developer's .env file is not read."""
-    return subprocess.run(
-        [sys.executable, "-m", *arguments],
-        cwd=working_directory,
-        env=os.environ | environment | {"PYTHONPATH": str(SERVER_DIRECTORY)},
-        capture_output=True,
-        text=True,
-    )
+from tests.production.commands import create_admin, run_module
 
 
 @pytest.mark.parametrize(
@@ -40,15 +24,12 @@ def test_server_does_not_start_without_a_required_setting(production_environment
 
 
 async def test_first_admin_signs_in_with_a_code_sent_by_smtp(production_environment, mailbox, tmp_path):
-    email = generate_email()
-    run_module(
-        ["otonari.create_admin", "--name", "Yuki", "--email", email], production_environment, tmp_path
-    ).check_returncode()
+    email = create_admin(production_environment, tmp_path)
 
     with run_server_process(["otonari.main:app"], production_environment) as server:
         async with httpx.AsyncClient(base_url=server.url, timeout=60) as client:
             await client.post("/auth/email-code", json={"email": email})
-            code = re.search(r"\d{6}", (await mailbox.wait_for_message()).get_content())[0]
+            code = await mailbox.wait_for_code()
             response = await client.post("/auth/verify", json={"email": email, "code": code})
 
     assert response.json()["user"]["role"] == "admin"
