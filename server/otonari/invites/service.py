@@ -25,6 +25,16 @@ from otonari.workers.queries import select_visible_workers
 INVITE_LIFETIME = timedelta(days=30)
 
 
+def add_invite(transaction: Transaction, actor: User | None, user: User) -> InviteCodeResponse:
+    """The caller has deleted the user's earlier invite."""
+    code = generate_invite_code()
+    expires_at = get_now() + INVITE_LIFETIME
+    code_hash = hash_invite_code(transaction.runtime.settings, code)
+    transaction.add(Invite(user_id=user.id, code_hash=code_hash, expires_at=expires_at))
+    record_audit_event(transaction, actor, "invite_issued", user.id, user.worker_id)
+    return InviteCodeResponse(user_id=user.id, invite_code=code, expires_at=expires_at)
+
+
 async def issue_invite(transaction: Transaction, actor: User | None, user: User) -> InviteCodeResponse:
     """Replace the user's invite code. For a user who has signed in before, this resets their access."""
     if not user.is_active:
@@ -37,13 +47,8 @@ async def issue_invite(transaction: Transaction, actor: User | None, user: User)
         record_audit_event(transaction, actor, "access_reset", user.id, user.worker_id)
         await run_account_hooks("handle_access_reset", transaction, actor, user)
 
-    code = generate_invite_code()
-    expires_at = get_now() + INVITE_LIFETIME
     await transaction.execute(delete(Invite).where(Invite.user_id == user.id))
-    code_hash = hash_invite_code(transaction.runtime.settings, code)
-    transaction.add(Invite(user_id=user.id, code_hash=code_hash, expires_at=expires_at))
-    record_audit_event(transaction, actor, "invite_issued", user.id, user.worker_id)
-    return InviteCodeResponse(user_id=user.id, invite_code=code, expires_at=expires_at)
+    return add_invite(transaction, actor, user)
 
 
 async def send_invite(transaction: Transaction, admin: User | None, user: User) -> InviteCodeResponse:

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { pageContentStyle } from "../../constants/layout";
 import { colors, radii, spacing } from "../../constants/theme";
 import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { countDaysUntil } from "../../utils/dates";
 import { getMeetingUrgency } from "../../utils/meetingDue";
 import Tag from "../ui/Tag";
 import { URGENCY_STYLES } from "../workers/MeetingDueTag";
