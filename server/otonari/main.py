@@ -3,6 +3,7 @@
 from pydantic import ValidationError
 
 from otonari.app import create_app
+from otonari.core.logs import configure_logging
 from otonari.gateways import Gateways
 from otonari.gateways.mail import SmtpMailGateway
 from otonari.gateways.room import SelfHostedRoomGateway
@@ -18,6 +19,7 @@ def load_settings() -> Settings:
         raise SystemExit("Invalid settings (see .env.example):\n" + "\n".join(problems)) from error
 
 
+configure_logging()
 settings = load_settings()
 gateways = Gateways(
     mail=SmtpMailGateway(settings), push=SocketPushGateway(), room=SelfHostedRoomGateway(settings)

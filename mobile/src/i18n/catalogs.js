@@ -18,6 +18,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./en/tasks.json"),
     workers: require("./en/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/en/domain/chat.json"),
       ...require("../../../server/otonari/locales/en/domain/consultations.json"),
       ...require("../../../server/otonari/locales/en/domain/interviews.json"),
       ...require("../../../server/otonari/locales/en/domain/interviews_office.json"),
@@ -43,6 +44,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./ja/tasks.json"),
     workers: require("./ja/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/ja/domain/chat.json"),
       ...require("../../../server/otonari/locales/ja/domain/consultations.json"),
       ...require("../../../server/otonari/locales/ja/domain/interviews.json"),
       ...require("../../../server/otonari/locales/ja/domain/interviews_office.json"),

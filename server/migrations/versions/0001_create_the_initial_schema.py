@@ -89,6 +89,29 @@ def upgrade() -> None:
         op.f("ix_users_role_search_name_id"), "users", ["role", "search_name", "id"], unique=False
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("template_key", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("recipient_count", sa.Integer(), nullable=False),
+        sa.Column("read_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "body IS NOT NULL OR template_key IS NOT NULL", name=op.f("ck_announcements_has_content")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_announcements_org_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_announcements_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_org_id_created_at_id"),
+        "announcements",
+        ["org_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("parent_type", sa.Text(), nullable=False),
@@ -259,6 +282,7 @@ def upgrade() -> None:
             "category",
             sa.Enum(
                 "messages",
+                "announcements",
                 "tasks",
                 "meetings",
                 "requests",
@@ -505,6 +529,22 @@ def upgrade() -> None:
         ["event_id", "worker_id"],
         unique=True,
         postgresql_where=sa.text("status IN ('pending', 'accepted')"),
+    )
+    op.create_table(
+        "announcement_recipients",
+        sa.Column("announcement_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["announcement_id"], ["announcements.id"], name=op.f("fk_announcement_recipients_announcement_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["workers.id"], name=op.f("fk_announcement_recipients_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("announcement_id", "worker_id", name=op.f("pk_announcement_recipients")),
+    )
+    op.create_index(
+        op.f("ix_announcement_recipients_worker_id"), "announcement_recipients", ["worker_id"], unique=False
     )
     op.create_table(
         "buddy_pairs",
@@ -764,6 +804,29 @@ def upgrade() -> None:
         op.f("ix_tasks_worker_id_scheduled_at_id"), "tasks", ["worker_id", "scheduled_at", "id"], unique=False
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("direct", "case", name="threadkind", native_enum=False, length=40), nullable=False
+        ),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("supporter_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("history_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(worker_id, staff_id, supporter_id) = CASE kind WHEN 'direct' THEN 2 ELSE 1 END",
+            name=op.f("ck_threads_participants_by_kind"),
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_threads_org_id")),
+        sa.ForeignKeyConstraint(["staff_id"], ["users.id"], name=op.f("fk_threads_staff_id")),
+        sa.ForeignKeyConstraint(["supporter_id"], ["users.id"], name=op.f("fk_threads_supporter_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_threads_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+    )
+    op.create_table(
         "briefings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("task_id", sa.Uuid(), nullable=False),
@@ -875,6 +938,54 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_meetings_worker_id_held_at_id"), "meetings", ["worker_id", "held_at", "id"], unique=False
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "phrase", "photo", "access_reset", name="messagekind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("phrase_key", sa.Text(), nullable=True),
+        sa.Column("attachment_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "thread_id", "sequence_number", name=op.f("uq_messages_thread_id_sequence_number")
+        ),
+    )
+    op.create_table(
+        "thread_members",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_received_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_thread_members_thread_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_members")),
+    )
+    op.create_index(
+        "ix_thread_members_unread",
+        "thread_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("last_read_sequence_number < last_received_sequence_number"),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_last_message_at_thread_id"),
+        "thread_members",
+        ["user_id", "last_message_at", "thread_id"],
+        unique=False,
     )
     op.create_table(
         "visit_logs",
@@ -1026,6 +1137,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_visit_logs_supporter_id_date_id"), table_name="visit_logs")
     op.drop_index(op.f("ix_visit_logs_org_id_date_id"), table_name="visit_logs")
     op.drop_table("visit_logs")
+    op.drop_index(op.f("ix_thread_members_user_id_last_message_at_thread_id"), table_name="thread_members")
+    op.drop_index(
+        "ix_thread_members_unread",
+        table_name="thread_members",
+        postgresql_where=sa.text("last_read_sequence_number < last_received_sequence_number"),
+    )
+    op.drop_table("thread_members")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_meetings_worker_id_held_at_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_supervisor_interview_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_org_id_held_at_id"), table_name="meetings")
@@ -1036,6 +1155,7 @@ def downgrade() -> None:
     op.drop_table("consultation_replies")
     op.drop_index(op.f("ix_briefings_worker_id_created_at_id"), table_name="briefings")
     op.drop_table("briefings")
+    op.drop_table("threads")
     op.drop_index(op.f("ix_tasks_worker_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(op.f("ix_tasks_org_id_scheduled_at_id"), table_name="tasks")
     op.drop_index(
@@ -1058,6 +1178,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_buddy_pairs_supporter_id_status_org_id"), table_name="buddy_pairs")
     op.drop_index(op.f("ix_buddy_pairs_org_id_status_created_at_id"), table_name="buddy_pairs")
     op.drop_table("buddy_pairs")
+    op.drop_index(op.f("ix_announcement_recipients_worker_id"), table_name="announcement_recipients")
+    op.drop_table("announcement_recipients")
     op.drop_index(
         "uq_accompany_requests_open_event",
         table_name="accompany_requests",
@@ -1108,6 +1230,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attachments_uploaded_by_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_parent_id_parent_type_created_at_id"), table_name="attachments")
     op.drop_table("attachments")
+    op.drop_index(op.f("ix_announcements_org_id_created_at_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_users_role_search_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_org_id_role_search_name_id"), table_name="users")
     op.drop_table("users")

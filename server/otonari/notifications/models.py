@@ -14,6 +14,7 @@ class NotificationCategory(StrEnum):
     """The groups that a user can mute."""
 
     MESSAGES = "messages"
+    ANNOUNCEMENTS = "announcements"
     TASKS = "tasks"
     MEETINGS = "meetings"
     REQUESTS = "requests"

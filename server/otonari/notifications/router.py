@@ -1,9 +1,8 @@
 from functools import partial
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import RootModel
 
 from otonari.auth.dependencies import CurrentSession, CurrentUser
 from otonari.core.dependencies import RequestTransaction
@@ -34,9 +33,15 @@ async def list_notifications(
     if query.unread:
         statement = statement.where(Notification.read_at.is_(None))
     sort_columns = [Notification.created_at, Notification.id]
-    page = await fetch_page(transaction, statement, query, RootModel[Any], sort_columns, descending=True)
-    items = [render_notification(item.root, user.language) for item in page.items]
-    return Page(items=items, next_cursor=page.next_cursor)
+    return await fetch_page(
+        transaction,
+        statement,
+        query,
+        NotificationResponse,
+        sort_columns,
+        descending=True,
+        build_item=partial(render_notification, language=user.language),
+    )
 
 
 @router.get("/notifications/unread-count")

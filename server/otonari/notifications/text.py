@@ -4,15 +4,18 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import chain
 from typing import Any
+from uuid import UUID
 
 from babel.dates import format_skeleton
-from sqlalchemy import ColumnElement, Date, DateTime, Text, func, literal
+from sqlalchemy import ColumnElement, Date, DateTime, Text, Uuid, func, literal
 from sqlalchemy.orm import QueryableAttribute
 
 from otonari.core.clock import JAPAN_TIME_ZONE
 from otonari.core.i18n import translate
 from otonari.notifications.models import Notification
 from otonari.notifications.schemas import NotificationResponse
+
+MAX_PREVIEW_LENGTH = 120
 
 
 @dataclass(frozen=True)
@@ -22,12 +25,18 @@ class TextKey:
     key: str | ColumnElement[str]
 
 
+def truncate_preview(text: str) -> str:
+    return text if len(text) <= MAX_PREVIEW_LENGTH else f"{text[:MAX_PREVIEW_LENGTH]}…"
+
+
 def to_expression(value: object) -> ColumnElement[Any]:
     if isinstance(value, QueryableAttribute):
         return value.expression
     if isinstance(value, ColumnElement):
         return value
-    # jsonb_build_object needs typed parameters, and SQLAlchemy sends None and a StrEnum without a type.
+    # jsonb_build_object needs typed parameters. SQLAlchemy types neither None, a StrEnum nor asyncpg's UUID.
+    if isinstance(value, UUID):
+        return literal(value, Uuid)
     return literal(value, Text) if isinstance(value, str | None) else literal(value)
 
 

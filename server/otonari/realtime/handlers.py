@@ -27,7 +27,9 @@ def register_event_handler(
 ) -> None:
     """Handle `event` and acknowledge it with {"data": result} or {"error": ErrorResponse}."""
 
-    async def handle_event(socket_id: str, payload: object = None) -> dict[str, Any]:
+    async def handle_event(
+        socket_id: str, payload: object = None, *extra_arguments: object
+    ) -> dict[str, Any]:
         token = (await runtime.socket_server.get_session(socket_id))["token"]
         try:
             async with open_transaction(runtime) as transaction:

@@ -1,4 +1,3 @@
-
 import aiosmtplib
 import httpx
 import pytest
