@@ -663,6 +663,69 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "deadlines",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "breach",
+                "contract_end",
+                "employment_difficulty",
+                "support_plan_change",
+                "address_registration",
+                "residence_renewal",
+                "annual_notification",
+                name="deadlinekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("trigger_date", sa.Date(), nullable=False),
+        sa.Column("opens_on", sa.Date(), nullable=False),
+        sa.Column("due_on", sa.Date(), nullable=False),
+        sa.Column("next_reminder_on", sa.Date(), nullable=False),
+        sa.Column("closed_on", sa.Date(), nullable=True),
+        sa.Column("closed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["closed_by_id"], ["users.id"], name=op.f("fk_deadlines_closed_by_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_deadlines_org_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_deadlines_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deadlines")),
+    )
+    op.create_index(
+        "ix_deadlines_next_reminder",
+        "deadlines",
+        ["next_reminder_on"],
+        unique=False,
+        postgresql_where=sa.text("closed_on IS NULL"),
+    )
+    op.create_index(
+        "ix_deadlines_open",
+        "deadlines",
+        ["org_id", "due_on", "id"],
+        unique=False,
+        postgresql_where=sa.text("closed_on IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_deadlines_org_id_due_on_id"), "deadlines", ["org_id", "due_on", "id"], unique=False
+    )
+    op.create_index(op.f("ix_deadlines_source_id_kind"), "deadlines", ["source_id", "kind"], unique=False)
+    op.create_index(
+        op.f("ix_deadlines_worker_id_due_on_id"), "deadlines", ["worker_id", "due_on", "id"], unique=False
+    )
+    op.create_index(
+        "uq_deadlines_open_source",
+        "deadlines",
+        ["source_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("closed_on IS NULL"),
+    )
+    op.create_table(
         "duty_overrides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -719,6 +782,23 @@ def upgrade() -> None:
             ["session_id"], ["auth_sessions.id"], name=op.f("fk_push_tokens_session_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_tokens")),
+    )
+    op.create_table(
+        "residence_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("card_name", sa.Text(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("sex", sa.Enum("male", "female", name="sex", native_enum=False, length=40), nullable=True),
+        sa.Column("encrypted_card_number", sa.Text(), nullable=True),
+        sa.Column("card_expiry_date", sa.Date(), nullable=True),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_residence_records_org_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_residence_records_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_residence_records")),
+        sa.UniqueConstraint("worker_id", name=op.f("uq_residence_records_worker_id")),
     )
     op.create_table(
         "tasks",
@@ -1165,8 +1245,20 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_assignee_id_scheduled_at_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_table("residence_records")
     op.drop_table("push_tokens")
     op.drop_table("duty_overrides")
+    op.drop_index(
+        "uq_deadlines_open_source", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")
+    )
+    op.drop_index(op.f("ix_deadlines_worker_id_due_on_id"), table_name="deadlines")
+    op.drop_index(op.f("ix_deadlines_source_id_kind"), table_name="deadlines")
+    op.drop_index(op.f("ix_deadlines_org_id_due_on_id"), table_name="deadlines")
+    op.drop_index("ix_deadlines_open", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL"))
+    op.drop_index(
+        "ix_deadlines_next_reminder", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")
+    )
+    op.drop_table("deadlines")
     op.drop_index(op.f("ix_consultations_worker_id_received_at_id"), table_name="consultations")
     op.drop_index(op.f("ix_consultations_org_id_status_received_at_id"), table_name="consultations")
     op.drop_index(op.f("ix_consultations_org_id_received_at_id"), table_name="consultations")

@@ -1,0 +1,111 @@
+"""Creates deadlines from their events. Any service may call this one, so it imports no feature service."""
+
+from datetime import date
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from otonari.audit.service import record_audit_event
+from otonari.core.clock import get_japan_today
+from otonari.core.runtime import Transaction
+from otonari.deadlines.dates import calculate_filing_window
+from otonari.deadlines.models import Deadline, DeadlineKind
+from otonari.organisations.models import Organisation
+from otonari.realtime.service import emit_resource_changed
+from otonari.users.models import User
+from otonari.users.queries import select_active_staff
+from otonari.workers.models import Worker
+
+AFFECTED_RESOURCES = ("deadlines", "schedule", "readiness")
+# One source triggers these again, such as a housing record at each move.
+RECURRING_KINDS = (
+    DeadlineKind.ADDRESS_REGISTRATION,
+    DeadlineKind.ANNUAL_NOTIFICATION,
+    DeadlineKind.CONTRACT_END,
+    DeadlineKind.RESIDENCE_RENEWAL,
+)
+
+DeadlineOwner = Worker | Organisation
+
+
+def set_trigger_date(deadline: Deadline, trigger_date: date) -> None:
+    deadline.trigger_date = trigger_date
+    deadline.opens_on, deadline.due_on = calculate_filing_window(deadline.kind, trigger_date)
+    deadline.next_reminder_on = deadline.opens_on
+
+
+def build_deadline(kind: DeadlineKind, owner: DeadlineOwner, source_id: UUID, trigger_date: date) -> Deadline:
+    org_id, worker_id = (owner.org_id, owner.id) if isinstance(owner, Worker) else (owner.id, None)
+    deadline = Deadline(id=uuid4(), org_id=org_id, worker_id=worker_id, kind=kind, source_id=source_id)
+    set_trigger_date(deadline, trigger_date)
+    return deadline
+
+
+def publish_deadline_change(
+    transaction: Transaction, actor: User | None, deadline: Deadline, action: str
+) -> None:
+    record_audit_event(
+        transaction,
+        actor,
+        action,
+        deadline.id,
+        deadline.worker_id,
+        deadline_kind=deadline.kind,
+        due_on=deadline.due_on,
+        closed_on=deadline.closed_on,
+    )
+    staff_ids = select_active_staff(deadline.org_id).with_only_columns(User.id)
+    emit_resource_changed(transaction, staff_ids, *AFFECTED_RESOURCES)
+
+
+async def list_source_deadlines(
+    transaction: Transaction, kind: DeadlineKind, source_id: UUID
+) -> list[Deadline]:
+    statement = select(Deadline).where(Deadline.source_id == source_id, Deadline.kind == kind)
+    return list(await transaction.scalars(statement.with_for_update(of=Deadline)))
+
+
+def add_deadline(transaction: Transaction, actor: User | None, deadline: Deadline) -> None:
+    transaction.add(deadline)
+    publish_deadline_change(transaction, actor, deadline, "deadline_created")
+
+
+async def sync_deadline(
+    transaction: Transaction,
+    actor: User | None,
+    kind: DeadlineKind,
+    owner: DeadlineOwner,
+    source_id: UUID,
+    trigger_date: date | None,
+) -> None:
+    """Create, move or (if `trigger_date` is None) withdraw the open deadline of the record `source_id`.
+
+    Safe to call on every save of that record. A closed deadline is never changed.
+    """
+    deadlines = await list_source_deadlines(transaction, kind, source_id)
+    if any(deadline.trigger_date == trigger_date for deadline in deadlines if not deadline.closed_on):
+        return
+    open_deadline = next((deadline for deadline in deadlines if not deadline.closed_on), None)
+    is_filed = any(
+        deadline.trigger_date == trigger_date or kind not in RECURRING_KINDS
+        for deadline in deadlines
+        if deadline.closed_on
+    )
+    if trigger_date is None or is_filed:
+        if open_deadline:
+            await transaction.delete(open_deadline)
+            publish_deadline_change(transaction, actor, open_deadline, "deadline_withdrawn")
+    elif open_deadline:
+        set_trigger_date(open_deadline, trigger_date)
+        publish_deadline_change(transaction, actor, open_deadline, "deadline_moved")
+    else:
+        add_deadline(transaction, actor, build_deadline(kind, owner, source_id, trigger_date))
+
+
+async def open_plan_change_deadline(
+    transaction: Transaction, actor: User | None, owner: DeadlineOwner
+) -> None:
+    """Record that the support staff of `owner` changed today. An earlier open deadline keeps its date."""
+    kind = DeadlineKind.SUPPORT_PLAN_CHANGE
+    if all(deadline.closed_on for deadline in await list_source_deadlines(transaction, kind, owner.id)):
+        add_deadline(transaction, actor, build_deadline(kind, owner, owner.id, get_japan_today()))

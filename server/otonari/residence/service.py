@@ -1,0 +1,90 @@
+from uuid import UUID, uuid4
+
+from otonari.audit.service import record_audit_event
+from otonari.cases.service import publish_case_change
+from otonari.core.clock import get_japan_today
+from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.lookup import lock_record
+from otonari.core.runtime import Transaction
+from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.deadlines.models import DeadlineKind
+from otonari.deadlines.service import build_deadline, sync_deadline
+from otonari.residence.card_numbers import decrypt_card_number, encrypt_card_number, mask_card_number
+from otonari.residence.models import ResidenceRecord
+from otonari.residence.queries import select_residence_record
+from otonari.residence.schemas import ResidenceRecordResponse, ResidenceRecordUpdate
+from otonari.settings import Settings
+from otonari.users.models import User
+from otonari.workers.models import EmploymentStatus, Worker
+from otonari.workers.queries import select_visible_workers
+
+
+def build_empty_record(worker: Worker) -> ResidenceRecord:
+    return ResidenceRecord(id=uuid4(), worker_id=worker.id, org_id=worker.org_id)
+
+
+async def get_residence_record(transaction: Transaction, worker: Worker) -> ResidenceRecord:
+    """Return the stored record, or an unsaved empty one. After account deletion no screen may show it."""
+    if worker.user.deleted_at:
+        raise ConflictError("residence_record_restricted")
+    return await transaction.scalar(select_residence_record(worker.id)) or build_empty_record(worker)
+
+
+def build_residence_response(settings: Settings, record: ResidenceRecord) -> ResidenceRecordResponse:
+    return ResidenceRecordResponse(
+        worker_id=record.worker_id,
+        card_name=record.card_name,
+        birth_date=record.birth_date,
+        sex=record.sex,
+        masked_card_number=mask_card_number(decrypt_card_number(settings, record.encrypted_card_number)),
+        card_expiry_date=record.card_expiry_date,
+    )
+
+
+def apply_residence_changes(
+    settings: Settings, record: ResidenceRecord, body: ResidenceRecordUpdate
+) -> list[str]:
+    """Return the names of the changed fields."""
+    if body.birth_date and body.birth_date > get_japan_today():
+        raise InvalidValueError("date_in_future", field="birth_date")
+    changed_fields = apply_changes(record, body.get_changes("card_number"))
+    if "card_number" in body.model_fields_set and (body.card_number or record.encrypted_card_number):
+        record.encrypted_card_number = encrypt_card_number(settings, body.card_number)
+        changed_fields.append("card_number")
+    return changed_fields
+
+
+def add_residence_record(
+    transaction: Transaction, staff: User, worker: Worker, body: ResidenceRecordUpdate
+) -> None:
+    """Add the first record of a new, flushed `worker`. It runs no query, so imports can batch inserts."""
+    record = build_empty_record(worker)
+    changed_fields = apply_residence_changes(transaction.runtime.settings, record, body)
+    if not changed_fields:
+        return
+    transaction.add(record)
+    record_audit_event(transaction, staff, "residence_updated", record.id, worker.id, fields=changed_fields)
+    if record.card_expiry_date:
+        transaction.add(
+            build_deadline(DeadlineKind.RESIDENCE_RENEWAL, worker, worker.id, record.card_expiry_date)
+        )
+
+
+async def update_residence_record(
+    transaction: Transaction, staff: User, worker_id: UUID, body: ResidenceRecordUpdate
+) -> ResidenceRecord:
+    worker = await lock_record(transaction, select_visible_workers(staff), worker_id)
+    record = await get_residence_record(transaction, worker)
+    check_edit_conflict(record, body)
+    changed_fields = apply_residence_changes(transaction.runtime.settings, record, body)
+    if not changed_fields:
+        return record
+    transaction.add(record)
+    publish_case_change(
+        transaction, staff, record, "residence_updated", ["residence", "readiness"], fields=changed_fields
+    )
+    if worker.employment_status != EmploymentStatus.DEPARTED:
+        await sync_deadline(
+            transaction, staff, DeadlineKind.RESIDENCE_RENEWAL, worker, worker.id, record.card_expiry_date
+        )
+    return record
