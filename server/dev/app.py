@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
@@ -6,12 +8,16 @@ from dev.fakes import create_fake_gateways
 from dev.settings import build_dev_settings, get_database_url
 from otonari.app import create_app
 from otonari.core.discovery import import_modules
+from otonari.gateways.room import SelfHostedRoomGateway
 from otonari.settings import Settings
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     """The application with fake gateways and the /dev routes."""
-    app = create_app(settings, create_fake_gateways())
+    gateways = create_fake_gateways()
+    if settings.turn_urls:
+        gateways = replace(gateways, room=SelfHostedRoomGateway(settings))
+    app = create_app(settings, gateways)
     for module in import_modules("dev/routes/[a-z]*.py"):
         app.include_router(module.router, prefix="/dev", include_in_schema=False)
     return app

@@ -38,7 +38,9 @@ def build_strategy(schema, document):
         return st.lists(build_strategy(schema.get("items", {}), document), max_size=3)
     if schema.get("type") == "object":
         properties = schema.get("properties", {})
-        return st.fixed_dictionaries({name: build_strategy(item, document) for name, item in properties.items()})
+        return st.fixed_dictionaries(
+            {name: build_strategy(item, document) for name, item in properties.items()}
+        )
     return SCALAR_TYPES.get(schema.get("type"), STRING_FORMATS.get(schema.get("format"), st.text()))
 
 
@@ -46,7 +48,13 @@ def draw_examples(strategy, example_count):
     """Return the same examples on every run."""
     examples = []
 
-    @settings(max_examples=example_count, derandomize=True, deadline=None, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
+    @settings(
+        max_examples=example_count,
+        derandomize=True,
+        deadline=None,
+        phases=[Phase.generate],
+        suppress_health_check=list(HealthCheck),
+    )
     @given(strategy)
     def collect_example(example):
         examples.append(example)

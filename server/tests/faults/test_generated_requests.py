@@ -45,10 +45,16 @@ def list_request_variants(rule, request, document):
 async def test_generated_requests_get_no_server_error(app, factory, anonymous, rule):
     scenario = await create_scenario(factory)
     client = getattr(scenario, rule.roles[0]) if rule.roles else anonymous
-    request = await rule.build_request(scenario) if rule.build_request else {"path": fill_path_parameters(rule.path)}
+    request = (
+        await rule.build_request(scenario)
+        if rule.build_request
+        else {"path": fill_path_parameters(rule.path)}
+    )
 
     for query, body in list_request_variants(rule, request, app.openapi()):
         url = f"{request['path']}?{urlencode(query, doseq=True, errors='surrogatepass')}"
-        response = await client.request(rule.method, url, content=json.dumps(body), headers={"Content-Type": "application/json"})
+        response = await client.request(
+            rule.method, url, content=json.dumps(body), headers={"Content-Type": "application/json"}
+        )
 
         assert response.status_code < 500, (query, body)
