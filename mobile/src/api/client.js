@@ -1,4 +1,4 @@
-import { create as createAxios } from "axios";
+import { create as createAxios, isCancel } from "axios";
 
 import { getAdapters } from "../adapters/registry";
 import i18n from "../i18n";
@@ -34,7 +34,7 @@ function handleResponse(response) {
 }
 
 function handleFailure(error) {
-  if (!error.isAxiosError) throw error;
+  if (!error.isAxiosError || isCancel(error)) throw error;
   if (TIMEOUT_CODES.includes(error.code)) {
     throw new ApiError({ code: "timeout", message: i18n.t("common:errors.timeout") });
   }
