@@ -1,9 +1,8 @@
-from uuid import UUID
-
-from otonari.core.clock import get_now
-from otonari.gateways.room import JOIN_LINK_LIFETIME, JoinLink
+from otonari.gateways.room import JoinLink, RoomGrant
 
 
 class FakeRoomGateway:
-    def create_join_link(self, room_id: UUID, user_id: UUID) -> JoinLink:
-        return JoinLink(ice_servers=[], expires_at=get_now() + JOIN_LINK_LIFETIME)
+    def create_join_link(self, grant: RoomGrant) -> JoinLink:
+        return JoinLink(
+            token=grant.token, expires_at=grant.expires_at, stream_url="/dev/test-stream.mp4", ice_servers=[]
+        )

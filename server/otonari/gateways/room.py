@@ -1,14 +1,24 @@
 import hmac
 from base64 import b64encode
-from datetime import datetime, timedelta
+from dataclasses import dataclass
+from datetime import datetime
 from typing import Protocol
 from uuid import UUID
 
-from otonari.core.clock import get_now
+from pydantic import Field
+
 from otonari.core.schemas import ResponseSchema
 from otonari.settings import Settings
 
-JOIN_LINK_LIFETIME = timedelta(hours=4)
+
+@dataclass(frozen=True)
+class RoomGrant:
+    """One user's time-limited permission to enter one room. `token` is its signed form."""
+
+    user_id: UUID
+    token: str
+    expires_at: datetime
+    has_video_attachment: bool
 
 
 class IceServer(ResponseSchema):
@@ -18,27 +28,33 @@ class IceServer(ResponseSchema):
 
 
 class JoinLink(ResponseSchema):
-    ice_servers: list[IceServer]
+    token: str = Field(description="The payload of the socket event room:join.")
     expires_at: datetime
+    stream_url: str | None = Field(description="Relative to the API's address. Needs no bearer token.")
+    ice_servers: list[IceServer]
 
 
 class RoomGateway(Protocol):
-    def create_join_link(self, room_id: UUID, user_id: UUID) -> JoinLink: ...
+    def create_join_link(self, grant: RoomGrant) -> JoinLink: ...
 
 
 class SelfHostedRoomGateway:
     def __init__(self, settings: Settings) -> None:
         self.settings = settings
 
-    def create_join_link(self, room_id: UUID, user_id: UUID) -> JoinLink:
-        expires_at = get_now() + JOIN_LINK_LIFETIME
-        return JoinLink(ice_servers=self.build_ice_servers(user_id, expires_at), expires_at=expires_at)
+    def create_join_link(self, grant: RoomGrant) -> JoinLink:
+        return JoinLink(
+            token=grant.token,
+            expires_at=grant.expires_at,
+            stream_url=f"/rooms/stream?token={grant.token}" if grant.has_video_attachment else None,
+            ice_servers=self.build_ice_servers(grant),
+        )
 
-    def build_ice_servers(self, user_id: UUID, expires_at: datetime) -> list[IceServer]:
+    def build_ice_servers(self, grant: RoomGrant) -> list[IceServer]:
         """Credentials in the format of coturn's use-auth-secret option."""
         if not self.settings.turn_urls or not self.settings.turn_secret:
             return []
-        username = f"{int(expires_at.timestamp())}:{user_id}"
+        username = f"{int(grant.expires_at.timestamp())}:{grant.user_id}"
         signature = hmac.digest(self.settings.turn_secret.encode(), username.encode(), "sha1")
         urls = self.settings.turn_urls.split()
         return [IceServer(urls=urls, username=username, credential=b64encode(signature).decode())]
