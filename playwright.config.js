@@ -30,6 +30,7 @@ module.exports = defineConfig({
   projects: [
     { name: "e2e", testMatch: "*.spec.js" },
     { name: "screenshots", testMatch: "screenshots.js" },
+    { name: "benchmarks", testDir: "benchmarks", testMatch: "*.bench.js" },
   ],
   webServer: [
     {

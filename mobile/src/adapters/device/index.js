@@ -1,3 +1,5 @@
+export * as appSettings from "./appSettings";
+export * as callMode from "./callMode";
 export * as datePicker from "./datePicker";
 export * as environment from "./environment";
 export * as haptics from "./haptics";
@@ -5,3 +7,4 @@ export * as network from "./network";
 export * as speech from "./speech";
 export * as textSharing from "./textSharing";
 export * as tokenStore from "./tokenStore";
+export * as webRtc from "./webRtc";

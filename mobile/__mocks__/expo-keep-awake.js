@@ -1,0 +1,2 @@
+export const activateKeepAwakeAsync = jest.fn(async () => {});
+export const deactivateKeepAwake = jest.fn(async () => {});

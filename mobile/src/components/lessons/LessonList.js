@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLessons } from "../../hooks/useLessons";
+import ListBody from "../layout/ListBody";
+import FilterBar from "../ui/FilterBar";
+import StateMessage from "../ui/StateMessage";
+import LessonCard from "./LessonCard";
+
+const PERIODS = ["upcoming", "past"];
+
+/** The user's upcoming or past lessons. `upcomingEmpty` replaces the default empty state. */
+export default function LessonList({ header, upcomingEmpty }) {
+  const { t } = useTranslation();
+  const [period, setPeriod] = useState("upcoming");
+  const options = PERIODS.map((value) => ({ value, label: t(`lessons:periods.${value}`) }));
+  const defaultEmpty = <StateMessage icon="school" tone="japanese" message={t(`lessons:empty.${period}`)} />;
+  return (
+    <ListBody
+      query={useLessons(period)}
+      header={
+        <>
+          {header}
+          <FilterBar options={options} value={period} onChange={setPeriod} />
+        </>
+      }
+      empty={(period === "upcoming" && upcomingEmpty) || defaultEmpty}
+      renderRecord={(lesson) => <LessonCard lesson={lesson} />}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../../constants/theme";
+import { getPhraseMeaning } from "../../utils/phrases";
+import { joinDetails } from "../../utils/text";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
+import Card from "../ui/Card";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import Typography from "../ui/Typography";
+import SpeakButton from "./SpeakButton";
+
+export default function PhraseCard({ phrase, isFavourite, onToggleFavourite }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Row gap="xs" style={styles.top}>
+        <View style={styles.text}>
+          <Typography variant="label" color="primary">
+            {getPhraseMeaning(phrase)}
+          </Typography>
+          <Typography variant="pageTitle" language="ja">
+            {phrase.japanese}
+          </Typography>
+          {phrase.kana.replaceAll(" ", "") !== phrase.japanese && (
+            <Typography color="textSecondary" language="ja">
+              {phrase.kana}
+            </Typography>
+          )}
+          <Typography color="textSecondary" language="en">
+            {phrase.romaji}
+          </Typography>
+        </View>
+        <IconButton
+          role="checkbox"
+          aria-checked={isFavourite}
+          hasHaptics
+          variant={isFavourite ? "primary" : "outline"}
+          icon={isFavourite ? "star" : "star-outline"}
+          label={joinDetails(t("phrases:favourite"), getPhraseMeaning(phrase))}
+          onPress={onToggleFavourite}
+        />
+      </Row>
+      <ButtonRow>
+        <SpeakButton text={phrase.japanese} style={styles.button} />
+        <SpeakButton text={phrase.japanese} isSlow style={styles.button} />
+        <Button
+          variant="tonal"
+          icon="expand"
+          label={t("phrases:show")}
+          style={styles.button}
+          onPress={() => navigation.navigate("Phrase", { phraseId: phrase.id })}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: "flex-start" },
+  text: { flex: 1, gap: 2 },
+  button: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+});

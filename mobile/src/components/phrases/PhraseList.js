@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { pageContentStyle } from "../../constants/layout";
+import { spacing } from "../../constants/theme";
+import { useFavouritePhrases } from "../../hooks/useFavouritePhrases";
+import { useIsJapaneseVoiceMissing } from "../../hooks/useSpeech";
+import { listPhrases, PHRASE_SITUATIONS } from "../../utils/phrases";
+import FilterBar from "../ui/FilterBar";
+import Notice from "../ui/Notice";
+import SearchInput from "../ui/SearchInput";
+import StateMessage from "../ui/StateMessage";
+import PhraseCard from "./PhraseCard";
+
+/** The phrases are part of the app, so the list works offline. */
+export default function PhraseList({ header }) {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState(PHRASE_SITUATIONS[0]);
+  const [search, setSearch] = useState("");
+  const { favouriteIds, toggleFavourite } = useFavouritePhrases();
+  const isVoiceMissing = useIsJapaneseVoiceMissing();
+  const filterOptions = [
+    { value: "favourites", label: t("phrases:favourites") },
+    ...PHRASE_SITUATIONS.map((value) => ({ value, label: t(`phrases:situations.${value}`) })),
+  ];
+
+  function selectFilter(value) {
+    setFilter(value);
+    setSearch("");
+  }
+
+  return (
+    <FlatList
+      data={listPhrases({ filter, search, favouriteIds })}
+      renderItem={({ item: phrase }) => (
+        <PhraseCard
+          phrase={phrase}
+          isFavourite={favouriteIds.includes(phrase.id)}
+          onToggleFavourite={() => toggleFavourite(phrase.id)}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <SearchInput label={t("phrases:search")} value={search} onChange={setSearch} />
+          <FilterBar options={filterOptions} value={search ? null : filter} onChange={selectFilter} />
+          {isVoiceMissing && <Notice tone="warning" icon="volume-mute" message={t("phrases:noVoice")} />}
+        </View>
+      }
+      ListEmptyComponent={
+        <StateMessage
+          icon={search ? "search" : "star"}
+          message={t(search ? "phrases:noResults" : "phrases:noFavourites")}
+        />
+      }
+      initialNumToRender={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={pageContentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

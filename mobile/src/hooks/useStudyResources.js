@@ -1,0 +1,36 @@
+import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../api/mutations";
+import { fetchStudyResource, fetchStudyResources } from "../api/studyResources";
+import i18n from "../i18n";
+import { submitMutation } from "../store/outboxActions";
+import { requestConfirmation, showSaveToast } from "./useFeedback";
+import { useRecord } from "./useRecord";
+import { useRecordList } from "./useRecordList";
+
+const resource = "study-resources";
+
+export const defineStudyResourceList = () => ({ resource, fetchPage: fetchStudyResources });
+
+export const useStudyResources = () => useRecordList(defineStudyResourceList());
+
+export const useStudyResource = (recordId) =>
+  useRecord({ resource, recordId, fetchRecord: fetchStudyResource });
+
+/** Creates a record if `studyResource` is null. */
+export function saveStudyResource(studyResource, values, formContext) {
+  const mutation = studyResource
+    ? buildUpdateMutation(resource, studyResource, values)
+    : buildCreateMutation(resource, values);
+  return submitMutation({ ...mutation, title: values.title }, formContext);
+}
+
+export async function deleteStudyResource(studyResource) {
+  const { title } = studyResource;
+  const isConfirmed = await requestConfirmation({
+    title,
+    message: i18n.t("lessonsOffice:study.removeMessage"),
+    confirmLabel: i18n.t("lessonsOffice:study.remove"),
+    isDestructive: true,
+  });
+  if (isConfirmed)
+    showSaveToast(await submitMutation({ ...buildDeleteMutation(resource, studyResource), title }));
+}

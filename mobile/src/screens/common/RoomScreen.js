@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+
+import { getAdapters } from "../../adapters/registry";
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import CallStage from "../../components/rooms/CallStage";
+import Button from "../../components/ui/Button";
+import StateMessage from "../../components/ui/StateMessage";
+import { useCall } from "../../hooks/useCall";
+import { getErrorMessage, isNetworkError } from "../../utils/errors";
+
+/** Route params: `roomId`, and the `title` of its task or lesson. */
+export default function RoomScreen({ route, navigation }) {
+  const { t } = useTranslation();
+  const { roomId, title } = route.params;
+  const call = useCall(roomId);
+
+  if (call.status === "microphone_denied") {
+    return (
+      <Screen title={title}>
+        <ScrollBody>
+          <StateMessage
+            icon="mic-off"
+            tone="warning"
+            title={t("rooms:microphoneDenied.title")}
+            message={t("rooms:microphoneDenied.message")}
+            actionLabel={t("rooms:openSettings")}
+            onAction={getAdapters().appSettings.openAppSettings}
+          />
+          <Button variant="outline" label={t("common:retry")} onPress={call.rejoin} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  if (call.status === "failed") {
+    return (
+      <Screen title={title}>
+        <ScrollBody>
+          <StateMessage
+            icon="cloud-offline"
+            tone="warning"
+            title={t("common:needsConnection")}
+            message={
+              isNetworkError(call.error) ? t("common:needsConnectionHint") : getErrorMessage(call.error)
+            }
+            actionLabel={t("common:retry")}
+            onAction={call.rejoin}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
+  return <CallStage call={call} title={title} onLeave={navigation.goBack} />;
+}
