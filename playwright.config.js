@@ -41,6 +41,10 @@ module.exports = defineConfig({
       timeout: 180_000,
       gracefulShutdown: { signal: "SIGTERM", timeout: 15_000 },
     },
-    { command: `npx sirv mobile/dev/dist --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`, url: PREVIEW_URL },
+    {
+      command: "npx sirv mobile/dev/dist --quiet",
+      env: { HOST: "127.0.0.1", PORT: String(PREVIEW_PORT) },
+      url: PREVIEW_URL,
+    },
   ],
 });

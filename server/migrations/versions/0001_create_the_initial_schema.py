@@ -53,6 +53,31 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counters_expires_at"), "rate_limit_counters", ["expires_at"], unique=False
     )
     op.create_table(
+        "study_resources",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("class", "link", name="studyresourcekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("place", sa.Text(), nullable=False),
+        sa.Column("schedule", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("kind <> 'link' OR url IS NOT NULL", name=op.f("ck_study_resources_link_has_url")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_study_resources_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_study_resources")),
+    )
+    op.create_index(
+        op.f("ix_study_resources_org_id_kind_title_id"),
+        "study_resources",
+        ["org_id", "kind", "title", "id"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -263,6 +288,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
         sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
         sa.UniqueConstraint("user_id", name=op.f("uq_invites_user_id")),
+    )
+    op.create_table(
+        "lessons",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("teacher_id", sa.Uuid(), nullable=True),
+        sa.Column("video_room_id", sa.Uuid(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("enrollment_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("scheduled", "cancelled", name="lessonstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "enrollment_count BETWEEN 0 AND capacity", name=op.f("ck_lessons_within_capacity")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_lessons_org_id")),
+        sa.ForeignKeyConstraint(["teacher_id"], ["users.id"], name=op.f("fk_lessons_teacher_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lessons")),
+        sa.UniqueConstraint("video_room_id", name=op.f("uq_lessons_video_room_id")),
+    )
+    op.create_index(
+        op.f("ix_lessons_org_id_starts_at_id"), "lessons", ["org_id", "starts_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_lessons_starts_at"), "lessons", ["starts_at"], unique=False)
+    op.create_index(
+        op.f("ix_lessons_teacher_id_starts_at_id"), "lessons", ["teacher_id", "starts_at", "id"], unique=False
     )
     op.create_table(
         "notification_settings",
@@ -775,6 +834,21 @@ def upgrade() -> None:
         sa.UniqueConstraint("worker_id", "category", name=op.f("uq_duty_overrides_worker_id_category")),
     )
     op.create_table(
+        "lesson_enrollments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lesson_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("attended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["lesson_id"], ["lessons.id"], name=op.f("fk_lesson_enrollments_lesson_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_lesson_enrollments_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lesson_enrollments")),
+        sa.UniqueConstraint("lesson_id", "worker_id", name=op.f("uq_lesson_enrollments_lesson_id_worker_id")),
+    )
+    op.create_index(
+        op.f("ix_lesson_enrollments_worker_id"), "lesson_enrollments", ["worker_id"], unique=False
+    )
+    op.create_table(
         "push_tokens",
         sa.Column("session_id", sa.Uuid(), nullable=False),
         sa.Column("token", sa.Text(), nullable=False),
@@ -799,6 +873,30 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_residence_records_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_residence_records")),
         sa.UniqueConstraint("worker_id", name=op.f("uq_residence_records_worker_id")),
+    )
+    op.create_table(
+        "room_participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("last_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_microphone_on", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_on", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_room_participants_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_room_participants_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_participants")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_room_participants_user_id")),
+    )
+    op.create_index(op.f("ix_room_participants_room_id"), "room_participants", ["room_id"], unique=False)
+    op.create_index(
+        op.f("ix_room_participants_session_id"), "room_participants", ["session_id"], unique=False
     )
     op.create_table(
         "tasks",
@@ -1245,8 +1343,13 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_assignee_id_scheduled_at_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_room_participants_session_id"), table_name="room_participants")
+    op.drop_index(op.f("ix_room_participants_room_id"), table_name="room_participants")
+    op.drop_table("room_participants")
     op.drop_table("residence_records")
     op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_lesson_enrollments_worker_id"), table_name="lesson_enrollments")
+    op.drop_table("lesson_enrollments")
     op.drop_table("duty_overrides")
     op.drop_index(
         "uq_deadlines_open_source", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")
@@ -1306,6 +1409,10 @@ def downgrade() -> None:
     )
     op.drop_table("notifications")
     op.drop_table("notification_settings")
+    op.drop_index(op.f("ix_lessons_teacher_id_starts_at_id"), table_name="lessons")
+    op.drop_index(op.f("ix_lessons_starts_at"), table_name="lessons")
+    op.drop_index(op.f("ix_lessons_org_id_starts_at_id"), table_name="lessons")
+    op.drop_table("lessons")
     op.drop_table("invites")
     op.drop_index(op.f("ix_interviews_org_id_kind_employer_name_held_on_id"), table_name="interviews")
     op.drop_table("interviews")
@@ -1327,6 +1434,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_role_search_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_org_id_role_search_name_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_study_resources_org_id_kind_title_id"), table_name="study_resources")
+    op.drop_table("study_resources")
     op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
     op.drop_index(op.f("ix_organisations_name_id"), table_name="organisations")

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import AttachmentSection from "../../components/attachments/AttachmentSection";
 import MenuButton from "../../components/layout/MenuButton";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
@@ -83,6 +84,12 @@ function LessonDetail({ lesson, query }) {
           <DetailRow icon="person-outline" label={t("lessons:teacher")} value={lesson.teacherName} />
         </RowGroup>
         {user.role !== "worker" && <EnrollmentSection lesson={lesson} phase={phase} />}
+        <AttachmentSection
+          parentType="lesson"
+          parentId={lesson.id}
+          canEdit={user.role !== "worker"}
+          kinds={["image", "document", "video"]}
+        />
       </ScrollBody>
     </Screen>
   );
