@@ -1,5 +1,6 @@
 // Starts, restores and ends the signed-in state.
 import { getAdapters } from "../adapters/registry";
+import { abortDownloads } from "../api/files";
 import { INTERFACE_LANGUAGES } from "../i18n/languages";
 import { closeDialog } from "./dialog";
 import { loadDrafts, unloadDrafts } from "./drafts";
@@ -17,11 +18,13 @@ import {
   removeKeys,
   writeJson,
 } from "./storage";
+import { watchUploads } from "./uploads";
 
 const USER_KEY = buildDeviceKey("user");
 
 async function activateSession(user, token) {
   await Promise.all([loadOutbox(user.id), loadDrafts(user.id)]);
+  watchUploads();
   session$.set({ user, token, isTokenRejected: false });
 }
 
@@ -59,13 +62,20 @@ export async function resetAccountState() {
   resetOutboxRetries();
   unloadOutbox();
   unloadDrafts();
+  abortDownloads();
   queryClient.clear();
-  await Promise.all([removeKeys([USER_KEY]), eraseCaches(), getAdapters().tokenStore.deleteToken()]);
+  await Promise.all([
+    removeKeys([USER_KEY]),
+    eraseCaches(),
+    getAdapters().tokenStore.deleteToken(),
+    getAdapters().fileStore.eraseTemporaryFiles(),
+  ]);
 }
 
 /** Like resetAccountState, and also erases the user's unsent data. */
 export async function eraseAccountData(userId = getSessionUserId()) {
   await resetAccountState();
   await removeKeys(await listKeys(buildUserKey(userId, "")));
+  await getAdapters().fileStore.eraseUploads(userId);
   session$.isTokenRejected.set(false);
 }

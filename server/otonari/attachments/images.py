@@ -8,6 +8,8 @@ from PIL import Image, ImageOps
 from otonari.core.errors import InvalidValueError
 
 MAX_MEGAPIXELS = 70
+# An A4 page keeps 350 dpi, and the bitmap stays below the 100 MB that Android can draw.
+MAX_STORED_SIZE = (4096, 4096)
 IMAGE_QUALITY = 88
 THUMBNAIL_SIZE = (480, 480)
 THUMBNAIL_QUALITY = 75
@@ -34,6 +36,7 @@ def decode_upright_image(source: BinaryIO, image_format: str) -> Image.Image:
 def write_image(source: BinaryIO, content_type: str, content_path: Path, thumbnail_path: Path) -> None:
     image_format = content_type.removeprefix("image/").upper()
     image = decode_upright_image(source, image_format)
+    image.thumbnail(MAX_STORED_SIZE)
     image.save(content_path, image_format, quality=IMAGE_QUALITY, icc_profile=image.info.get("icc_profile"))
 
     image.thumbnail(THUMBNAIL_SIZE)

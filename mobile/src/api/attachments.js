@@ -1,0 +1,29 @@
+import { apiClient } from "./client";
+import { buildFileForm } from "./files";
+
+/** @typedef {import("./schema").components["schemas"]} Schemas */
+
+const UPLOAD_BASE_TIMEOUT_MS = 60_000;
+// 128 kbit/s, the speed of a data plan that has reached its cap.
+const MIN_UPLOAD_BYTES_PER_MS = 16;
+
+/** @returns {Promise<Schemas["Page_AttachmentResponse_"]>} */
+export const fetchAttachments = (params) => apiClient.get("/attachments", { params });
+
+/** @returns {Promise<Schemas["AttachmentResponse"]>} */
+export const fetchAttachment = (attachmentId) => apiClient.get(`/attachments/${attachmentId}`);
+
+/**
+ * `params` are `parentType`, `parentId`, and optionally `id` and `isStaffOnly`. `onProgress` gets 0 to 1.
+ *
+ * @returns {Promise<Schemas["AttachmentResponse"]>}
+ */
+export async function uploadAttachment({ file, onProgress, signal, idempotencyKey, ...params }) {
+  return apiClient.post("/attachments", await buildFileForm(file), {
+    params,
+    signal,
+    headers: { "Idempotency-Key": idempotencyKey },
+    timeout: UPLOAD_BASE_TIMEOUT_MS + Math.ceil(file.size / MIN_UPLOAD_BYTES_PER_MS),
+    onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+  });
+}

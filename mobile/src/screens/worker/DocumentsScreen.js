@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import AttachmentSection from "../../components/attachments/AttachmentSection";
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import Notice from "../../components/ui/Notice";
+import { useCurrentUser } from "../../hooks/useSession";
+
+export default function DocumentsScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <Screen title={t("files:documents.title")} eyebrow={user.orgName}>
+      <ScrollBody isRefreshable>
+        <AttachmentSection
+          canEdit
+          parentType="document"
+          parentId={user.id}
+          title={t("files:documents.heading")}
+          emptyMessage={t("files:documents.empty")}
+        />
+        <Notice tone="neutral" icon="eye-outline" message={t("files:documents.audience")} />
+      </ScrollBody>
+    </Screen>
+  );
+}
