@@ -834,6 +834,106 @@ def upgrade() -> None:
         sa.UniqueConstraint("worker_id", "category", name=op.f("uq_duty_overrides_worker_id_category")),
     )
     op.create_table(
+        "housing_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("company", "rented_guarantor", "other", name="housingtype", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("moved_in_on", sa.Date(), nullable=True),
+        sa.Column("bank_done", sa.Boolean(), nullable=False),
+        sa.Column("phone_done", sa.Boolean(), nullable=False),
+        sa.Column("utilities_done", sa.Boolean(), nullable=False),
+        sa.Column("living_area_m2", sa.Double(), nullable=True),
+        sa.Column("bedroom_area_m2", sa.Double(), nullable=True),
+        sa.Column("occupant_count", sa.Integer(), nullable=True),
+        sa.Column("monthly_rent_yen", sa.Integer(), nullable=True),
+        sa.Column("monthly_charge_yen", sa.Integer(), nullable=True),
+        sa.Column("is_former_intern_housing", sa.Boolean(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("id = worker_id", name=op.f("ck_housing_records_one_per_worker")),
+        sa.CheckConstraint("occupant_count >= 1", name=op.f("ck_housing_records_has_occupants")),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_housing_records_org_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_housing_records_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_housing_records")),
+    )
+    op.create_table(
+        "job_change_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "downsizing",
+                "closure",
+                "bankruptcy",
+                "contract_not_renewed",
+                "other_employer_side",
+                name="jobchangereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason_details", sa.Text(), nullable=False),
+        sa.Column("candidates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reference_letter_html", sa.Text(), nullable=False),
+        sa.Column("leave_days_granted", sa.Integer(), nullable=False),
+        sa.Column("completed_procedures", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "placed", "closed", name="jobchangestatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "previous_employment_status",
+            sa.Enum(
+                "pre_entry",
+                "employed",
+                "job_change",
+                "departed",
+                name="employmentstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "leave_days_granted >= 0", name=op.f("ck_job_change_cases_leave_days_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_job_change_cases_org_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_job_change_cases_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_job_change_cases")),
+    )
+    op.create_index(
+        op.f("ix_job_change_cases_org_id_created_at_id"),
+        "job_change_cases",
+        ["org_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_job_change_cases_worker_id_created_at_id"),
+        "job_change_cases",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_job_change_cases_open",
+        "job_change_cases",
+        ["worker_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "lesson_enrollments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lesson_id", sa.Uuid(), nullable=False),
@@ -1350,6 +1450,13 @@ def downgrade() -> None:
     op.drop_table("push_tokens")
     op.drop_index(op.f("ix_lesson_enrollments_worker_id"), table_name="lesson_enrollments")
     op.drop_table("lesson_enrollments")
+    op.drop_index(
+        "uq_job_change_cases_open", table_name="job_change_cases", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_job_change_cases_worker_id_created_at_id"), table_name="job_change_cases")
+    op.drop_index(op.f("ix_job_change_cases_org_id_created_at_id"), table_name="job_change_cases")
+    op.drop_table("job_change_cases")
+    op.drop_table("housing_records")
     op.drop_table("duty_overrides")
     op.drop_index(
         "uq_deadlines_open_source", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")

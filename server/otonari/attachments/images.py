@@ -23,14 +23,14 @@ def decode_upright_image(source: BinaryIO, image_format: str) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError(f"size {image.size} exceeds {MAX_MEGAPIXELS} megapixels")
         # The EXIF orientation is applied to the pixels, since the tag itself is dropped.
-        ImageOps.exif_transpose(image, in_place=True)
+        upright_image = ImageOps.exif_transpose(image)
     except Image.DecompressionBombError as error:
         raise InvalidValueError("image_too_large", field="file", limit=MAX_MEGAPIXELS) from error
     except Exception as error:
         # Pillow's decoders and its EXIF parser raise many unrelated types for damaged input.
         raise InvalidValueError("image_unreadable", field="file") from error
-    image.info = {key: image.info[key] for key in RENDERING_INFO_KEYS if key in image.info}
-    return image
+    upright_image.info = {key: image.info[key] for key in RENDERING_INFO_KEYS if key in image.info}
+    return upright_image
 
 
 def write_image(source: BinaryIO, content_type: str, content_path: Path, thumbnail_path: Path) -> None:

@@ -1,10 +1,16 @@
 export * as appSettings from "./appSettings";
 export * as callMode from "./callMode";
 export * as datePicker from "./datePicker";
+export * as documentViewer from "./documentViewer";
 export * as environment from "./environment";
+export * as filePicker from "./filePicker";
+export * as fileSharing from "./fileSharing";
+export * as fileStore from "./fileStore";
 export * as haptics from "./haptics";
 export * as network from "./network";
+export * as printer from "./printer";
 export * as speech from "./speech";
 export * as textSharing from "./textSharing";
 export * as tokenStore from "./tokenStore";
 export * as webRtc from "./webRtc";
+export * as webView from "./webView";

@@ -1,4 +1,5 @@
 export { default as admin } from "./admin";
+export { default as attachments } from "./attachments";
 export { default as common } from "./common";
 export { default as guide } from "./guide";
 export { default as lessons } from "./lessons";

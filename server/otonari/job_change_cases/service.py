@@ -1,0 +1,95 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from otonari.cases.service import publish_case_change
+from otonari.core.clock import get_japan_today, get_now
+from otonari.core.errors import ConflictError
+from otonari.core.lookup import get_record, lock_record
+from otonari.core.runtime import Transaction
+from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.deadlines.models import DeadlineKind
+from otonari.deadlines.service import sync_deadline
+from otonari.job_change_cases.models import JobChangeCase, JobChangeStatus
+from otonari.job_change_cases.queries import select_visible_job_change_cases
+from otonari.job_change_cases.schemas import JobChangeCaseCreate, JobChangeCaseUpdate
+from otonari.notifications.models import NotificationCategory
+from otonari.notifications.service import NotificationContent, notify
+from otonari.users.models import User
+from otonari.workers.models import EmploymentStatus, Worker
+from otonari.workers.queries import select_visible_workers
+
+CHANGED_RESOURCES = ("job-change-cases", "workers")
+
+
+async def open_case(transaction: Transaction, case: JobChangeCase, worker: Worker) -> None:
+    if worker.employment_status == EmploymentStatus.DEPARTED:
+        raise ConflictError("job_change_after_departure")
+    open_case_id = await transaction.scalar(
+        select(JobChangeCase.id).where(
+            JobChangeCase.worker_id == worker.id, JobChangeCase.status == JobChangeStatus.OPEN
+        )
+    )
+    if open_case_id:
+        raise ConflictError("job_change_already_open")
+    case.status = JobChangeStatus.OPEN
+    case.closed_at = None
+    case.previous_employment_status = worker.employment_status
+    worker.employment_status = EmploymentStatus.JOB_CHANGE
+
+
+def end_case(case: JobChangeCase, worker: Worker, status: JobChangeStatus) -> None:
+    # A worker whose support has ended meanwhile stays departed.
+    if case.status == JobChangeStatus.OPEN and worker.employment_status == EmploymentStatus.JOB_CHANGE:
+        worker.employment_status = case.previous_employment_status
+    case.status = status
+    case.closed_at = case.closed_at or get_now()
+
+
+async def notify_letter_written(transaction: Transaction, staff: User, case: JobChangeCase) -> None:
+    content = NotificationContent(
+        "reference_letter_written",
+        NotificationCategory.TASKS,
+        route="ReferenceLetter",
+        params={"caseId": case.id},
+        actor_id=staff.id,
+        deduplication_key=str(case.id),
+    )
+    await notify(transaction, [case.worker_id], content)
+
+
+async def create_case(transaction: Transaction, staff: User, body: JobChangeCaseCreate) -> JobChangeCase:
+    worker = await lock_record(transaction, select_visible_workers(staff), body.worker_id)
+    case = JobChangeCase(**body.get_values(), org_id=worker.org_id)
+    await open_case(transaction, case, worker)
+    transaction.add(case)
+    publish_case_change(transaction, staff, case, "job_change_opened", CHANGED_RESOURCES, reason=case.reason)
+    await sync_deadline(
+        transaction, staff, DeadlineKind.EMPLOYMENT_DIFFICULTY, worker, case.id, get_japan_today()
+    )
+    return case
+
+
+async def update_case(
+    transaction: Transaction, staff: User, case_id: UUID, body: JobChangeCaseUpdate
+) -> None:
+    visible_cases = select_visible_job_change_cases(staff)
+    # Every write locks the worker before the case, so two writes cannot deadlock.
+    worker_id = (await get_record(transaction, visible_cases, case_id)).worker_id
+    worker = await lock_record(transaction, select_visible_workers(staff), worker_id)
+    case = await lock_record(transaction, visible_cases, case_id)
+    check_edit_conflict(case, body)
+
+    fields = apply_changes(case, body.get_changes("status"))
+    if fields:
+        publish_case_change(transaction, staff, case, "job_change_updated", CHANGED_RESOURCES, fields=fields)
+    if body.reference_letter_html:
+        await notify_letter_written(transaction, staff, case)
+    if body.status in (None, case.status):
+        return
+    if body.status == JobChangeStatus.OPEN:
+        await open_case(transaction, case, worker)
+        publish_case_change(transaction, staff, case, "job_change_reopened", CHANGED_RESOURCES)
+    else:
+        end_case(case, worker, body.status)
+        publish_case_change(transaction, staff, case, f"job_change_{case.status}", CHANGED_RESOURCES)
