@@ -38,7 +38,7 @@ function buildUpdatedPages(query, entry, record) {
   return null;
 }
 
-function storeQueryData(queryKey, data) {
+export function storeQueryData(queryKey, data) {
   queryClient.setQueryData(queryKey, data);
   queryPersister.persistQueryByKey(queryKey, queryClient).catch(reportError);
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import EmergencyNumbers from "../../components/guide/EmergencyNumbers";
 import GuideArticleRow from "../../components/guide/GuideArticleRow";
+import PersonalEmergencyDetails from "../../components/guide/PersonalEmergencyDetails";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import SpeakButton from "../../components/phrases/SpeakButton";
@@ -13,14 +14,17 @@ import RowGroup from "../../components/ui/RowGroup";
 import SectionHeading from "../../components/ui/SectionHeading";
 import Typography from "../../components/ui/Typography";
 import { EMERGENCY_PHRASES } from "../../constants/emergency";
+import { useCurrentUser } from "../../hooks/useSession";
 
 export default function EmergencyCardScreen() {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   return (
     <Screen title={t("emergency:title")} eyebrow={t("guide:worksOffline")}>
       <ScrollBody>
         <EmergencyNumbers />
         <Notice tone="warning" message={t("emergency:dataOnlySim")} />
+        {user && <PersonalEmergencyDetails />}
         <SectionHeading title={t("emergency:whatToSay")} />
         {EMERGENCY_PHRASES.map(({ key, japanese, romaji }) => (
           <Card key={key}>

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
 
+import AttachmentSection from "../../components/attachments/AttachmentSection";
+import TaskGuideLink from "../../components/guide/TaskGuideLink";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import FailedChanges from "../../components/outbox/FailedChanges";
+import JoinTaskRoomButton from "../../components/rooms/JoinTaskRoomButton";
 import StaffTaskActions from "../../components/tasks/StaffTaskActions";
 import TaskMenuButton from "../../components/tasks/TaskMenuButton";
 import TaskSummary from "../../components/tasks/TaskSummary";
 import Button from "../../components/ui/Button";
 import QueryStatus from "../../components/ui/QueryStatus";
+import { FILE_KINDS } from "../../constants/files";
 import { useCurrentUser } from "../../hooks/useSession";
 import { changeTaskStatus, useTask } from "../../hooks/useTasks";
 import { getTaskDisplayStatus } from "../../utils/tasks";
@@ -43,7 +47,15 @@ export default function TaskDetailScreen({ route }) {
           <ScrollBody isRefreshable>
             <QueryStatus query={query} />
             <FailedChanges recordId={task.id} />
+            <JoinTaskRoomButton task={task} />
             <TaskSummary task={task} />
+            <AttachmentSection
+              parentType="task"
+              parentId={task.id}
+              canEdit={role === "staff"}
+              kinds={Object.keys(FILE_KINDS)}
+            />
+            <TaskGuideLink task={task} />
           </ScrollBody>
         </Screen>
       )}

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import DocumentsTab from "../../components/attachments/DocumentsTab";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
@@ -12,7 +13,7 @@ import CaseNotices from "../../components/workers/CaseNotices";
 import CaseSummaryPanel from "../../components/workers/CaseSummaryPanel";
 import { useWorker } from "../../hooks/useWorkers";
 
-const TAB_COMPONENTS = { tasks: TasksTab, meetings: MeetingsTab };
+const TAB_COMPONENTS = { tasks: TasksTab, meetings: MeetingsTab, documents: DocumentsTab };
 
 /** Route params: `workerId`, and optionally the `tab` to open. */
 export default function WorkerCaseScreen({ route }) {

@@ -16,6 +16,11 @@ import { useWorker } from "../../hooks/useWorkers";
 import { listUpcomingTasks } from "../../utils/tasks";
 
 const UPCOMING_TASK_COUNT = 3;
+const SHORTCUTS = [
+  { routeName: "Lessons", labelKey: "lessons:title", icon: "school", tone: "japanese" },
+  { routeName: "Meetings", labelKey: "meetings:title", icon: "calendar", tone: "meeting" },
+  { routeName: "LifeGuide", labelKey: "guide:title", icon: "book", tone: "orientation" },
+];
 
 export default function WorkerHomeScreen({ navigation }) {
   const { t } = useTranslation();
@@ -23,14 +28,11 @@ export default function WorkerHomeScreen({ navigation }) {
   const worker = useWorker(user.id).data;
   const tasksQuery = useWorkerTasks(user.id);
   const upcomingTasks = listUpcomingTasks(tasksQuery.data ?? []);
-  const shortcuts = [
-    {
-      label: t("meetings:title"),
-      icon: "calendar",
-      tone: "meeting",
-      onPress: () => navigation.navigate("Meetings"),
-    },
-  ];
+  const shortcuts = SHORTCUTS.map(({ routeName, labelKey, ...tile }) => ({
+    ...tile,
+    label: t(labelKey),
+    onPress: () => navigation.navigate(routeName),
+  }));
 
   function renderTasks() {
     if (upcomingTasks.length === 0) return <StateMessage icon="sunny" message={t("home:noTasks")} />;
