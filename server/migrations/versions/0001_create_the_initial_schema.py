@@ -1299,30 +1299,15 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("language", sa.Text(), nullable=False),
-        sa.Column(
-            "audience",
-            sa.Enum(
-                "both",
-                "assigned_staff",
-                "support_lead",
-                name="selfcheckaudience",
-                native_enum=False,
-                length=40,
-            ),
-            nullable=False,
-        ),
-        sa.Column("recipient_id", sa.Uuid(), nullable=True),
         sa.Column("meeting_id", sa.Uuid(), nullable=True),
+        sa.Column("sole_reader_id", sa.Uuid(), nullable=True),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "(audience = 'both') = (recipient_id IS NULL)", name=op.f("ck_self_checks_recipient_by_audience")
-        ),
         sa.ForeignKeyConstraint(["meeting_id"], ["meetings.id"], name=op.f("fk_self_checks_meeting_id")),
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_self_checks_org_id")),
-        sa.ForeignKeyConstraint(["recipient_id"], ["users.id"], name=op.f("fk_self_checks_recipient_id")),
+        sa.ForeignKeyConstraint(["sole_reader_id"], ["users.id"], name=op.f("fk_self_checks_sole_reader_id")),
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_self_checks_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_self_checks")),
     )

@@ -46,6 +46,11 @@ class Meeting(CaseRecord):
     )
     recorded_by_name: Mapped[str] = map_display_name(recorded_by_id)
 
+    @property
+    def has_compliance_problem(self) -> bool:
+        interviews = (self.worker_interview, self.supervisor_interview)
+        return any(interview.has_compliance_problem for interview in interviews if interview)
+
     @declared_attr
     @classmethod
     def report_id(cls) -> Mapped[UUID | None]:

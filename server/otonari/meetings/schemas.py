@@ -11,9 +11,16 @@ from otonari.core.schemas import (
     DateTime,
     DisplayName,
     LongText,
+    RequestSchema,
     RequiredLongText,
     ResponseSchema,
     UpdateSchema,
+)
+from otonari.interviews.schemas import (
+    InterviewInput,
+    InterviewResponse,
+    SupervisorInterviewInput,
+    SupervisorInterviewResponse,
 )
 from otonari.meetings.models import MeetingStatus
 
@@ -31,7 +38,15 @@ class MeetingListQuery(PageQuery):
     worker_id: UUID | None = None
 
 
-class MeetingCreate(CreateSchema):
+class MeetingInterviews(RequestSchema):
+    worker_interview: InterviewInput | None = None
+    supervisor_interview: SupervisorInterviewInput | None = None
+    supervisor_interview_id: UUID | None = Field(
+        default=None, description="An existing interview that also covers this worker, in place of a new one."
+    )
+
+
+class MeetingCreate(CreateSchema, MeetingInterviews):
     worker_id: UUID
     task_id: UUID | None = None
     held_at: DateTime
@@ -41,7 +56,7 @@ class MeetingCreate(CreateSchema):
     report_needed: bool = False
 
 
-class MeetingUpdate(UpdateSchema):
+class MeetingUpdate(UpdateSchema, MeetingInterviews):
     held_at: DateTime = UNSET
     attendees: Attendees = UNSET
     summary: LongText = UNSET
@@ -61,6 +76,7 @@ class WorkerMeetingResponse(ResponseSchema):
     attendees: list[Attendee]
     summary: str
     recorded_by_name: DisplayName
+    worker_interview: InterviewResponse | None
 
 
 class MeetingResponse(WorkerMeetingResponse):
@@ -70,3 +86,4 @@ class MeetingResponse(WorkerMeetingResponse):
     status: MeetingStatus
     correction_reason: str | None
     task_id: UUID | None
+    supervisor_interview: SupervisorInterviewResponse | None

@@ -7,8 +7,9 @@ from otonari.core.lookup import get_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.meetings.models import Meeting, MeetingStatus
-from otonari.meetings.service import lock_meeting
+from otonari.meetings.service import lock_meeting, sync_breach_deadline
 from otonari.users.models import User
+from otonari.violation_reports.breach_rules import check_breach_fields
 from otonari.violation_reports.models import ReportStatus, ViolationReport
 from otonari.violation_reports.queries import select_visible_reports
 from otonari.violation_reports.schemas import ViolationReportCreate, ViolationReportUpdate
@@ -38,9 +39,11 @@ async def create_report(
         raise ConflictError("meeting_has_report")
     report = ViolationReport(**body.get_values(), worker_id=worker.id, org_id=worker.org_id)
     check_filing_date(report, meeting)
+    check_breach_fields(report)
     transaction.add(report)
     meeting.status = MeetingStatus.CLOSED
     await refresh_meeting_status(transaction, worker)
+    await sync_breach_deadline(transaction, staff, worker, meeting)
     publish_case_change(
         transaction, staff, report, "report_created", AFFECTED_RESOURCES, status=report.status
     )
@@ -58,7 +61,9 @@ async def update_report(
         raise ConflictError("report_already_filed", field="status")
     changed_fields = apply_changes(report, body.get_changes())
     check_filing_date(report, meeting)
+    check_breach_fields(report)
     await refresh_meeting_status(transaction, worker)
+    await sync_breach_deadline(transaction, staff, worker, meeting)
     publish_case_change(
         transaction, staff, report, "report_updated", AFFECTED_RESOURCES, fields=changed_fields
     )

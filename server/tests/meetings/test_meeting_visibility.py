@@ -1,6 +1,15 @@
 from tests.support.records import create_meeting
 
-WORKER_FIELDS = {"id", "workerId", "workerName", "heldAt", "attendees", "summary", "recordedByName"}
+WORKER_FIELDS = {
+    "id",
+    "workerId",
+    "workerName",
+    "heldAt",
+    "attendees",
+    "summary",
+    "recordedByName",
+    "workerInterview",
+}
 
 
 async def test_worker_list_omits_the_findings(staff, worker):
