@@ -1,7 +1,8 @@
 import { useEffect, useRef } from "react";
 
+// It precedes the document, whose content security policy would otherwise block it.
 const BRIDGE_SCRIPT =
-  '<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") };</script>';
+  '<!doctype html><script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") };</script>';
 
 export function HtmlFrame({ html, title, onMessage }) {
   const frameRef = useRef(null);
@@ -19,7 +20,7 @@ export function HtmlFrame({ html, title, onMessage }) {
       ref={frameRef}
       title={title}
       sandbox={onMessage ? "allow-scripts" : "allow-same-origin"}
-      srcDoc={onMessage ? html + BRIDGE_SCRIPT : html}
+      srcDoc={onMessage ? BRIDGE_SCRIPT + html : html}
       style={{ flex: 1, width: "100%", minHeight: 0, border: 0 }}
     />
   );

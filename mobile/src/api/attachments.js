@@ -13,17 +13,21 @@ export const fetchAttachments = (params) => apiClient.get("/attachments", { para
 /** @returns {Promise<Schemas["AttachmentResponse"]>} */
 export const fetchAttachment = (attachmentId) => apiClient.get(`/attachments/${attachmentId}`);
 
+export async function postFile(path, file, config) {
+  const timeout = UPLOAD_BASE_TIMEOUT_MS + Math.ceil(file.size / MIN_UPLOAD_BYTES_PER_MS);
+  return apiClient.post(path, await buildFileForm(file), { ...config, timeout });
+}
+
 /**
  * `params` are `parentType`, `parentId`, and optionally `id` and `isStaffOnly`. `onProgress` gets 0 to 1.
  *
  * @returns {Promise<Schemas["AttachmentResponse"]>}
  */
-export async function uploadAttachment({ file, onProgress, signal, idempotencyKey, ...params }) {
-  return apiClient.post("/attachments", await buildFileForm(file), {
+export function uploadAttachment({ file, onProgress, signal, idempotencyKey, ...params }) {
+  return postFile("/attachments", file, {
     params,
     signal,
     headers: { "Idempotency-Key": idempotencyKey },
-    timeout: UPLOAD_BASE_TIMEOUT_MS + Math.ceil(file.size / MIN_UPLOAD_BYTES_PER_MS),
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
   });
 }

@@ -25,7 +25,13 @@ class JobCandidate(RequestSchema):
     status: Literal["contacted", "interview", "offer", "rejected"]
 
 
-Candidates = Annotated[list[JobCandidate], Field(max_length=50)]
+def check_unique_employers(candidates: list[JobCandidate]) -> list[JobCandidate]:
+    if len({candidate.employer for candidate in candidates}) < len(candidates):
+        raise ValueError("candidates must not repeat an employer")
+    return candidates
+
+
+Candidates = Annotated[list[JobCandidate], Field(max_length=50), AfterValidator(check_unique_employers)]
 LeaveDays = Annotated[int, Field(ge=0, le=365, strict=True)]
 LetterHtml = Annotated[
     str, StringConstraints(max_length=MAX_LETTER_LENGTH), StorableText, AfterValidator(sanitize_letter)

@@ -97,6 +97,12 @@ async def test_worker_sees_the_candidates(staff, worker, case_path):
     assert (await worker.get_json(case_path))["candidates"] == candidates
 
 
+async def test_repeated_candidate_is_rejected(staff, case_path):
+    response = await staff.patch(case_path, {"candidates": [{"employer": "A", "status": "contacted"}] * 2})
+
+    assert get_invalid_fields(response) == ["candidates"]
+
+
 async def test_stale_candidate_list_is_a_conflict(staff, case_path):
     await staff.patch_json(case_path, {"candidates": [{"employer": "A", "status": "contacted"}]})
 

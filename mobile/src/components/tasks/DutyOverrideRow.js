@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { DUTY_ICONS } from "../../constants/duties";
@@ -11,8 +12,12 @@ import DutyStatusTag from "./DutyStatusTag";
 
 export default function DutyOverrideRow({ worker, override }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { category, kind, completedOn, reason } = override;
   const title = t(`duties:staffNames.${category}`);
+
+  const openScans = () =>
+    navigation.navigate("DutyScans", { workerId: worker.id, overrideId: override.id, category });
 
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
@@ -39,6 +44,11 @@ export default function DutyOverrideRow({ worker, override }) {
         showMenu({
           title,
           items: [
+            kind === "completed_earlier" && {
+              label: t("filesOffice:scans.title"),
+              icon: "attach",
+              onPress: openScans,
+            },
             { label: t("duties:override.remove"), icon: "trash", tone: "danger", onPress: confirmRemoval },
           ],
         })

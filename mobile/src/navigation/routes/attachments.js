@@ -17,4 +17,9 @@ export default [
     roles: ["staff", "worker", "supporter"],
     getComponent: () => require("../../screens/common/AttachmentRenameScreen").default,
   },
+  {
+    name: "DutyScans",
+    roles: ["staff"],
+    getComponent: () => require("../../screens/staff/DutyScansScreen").default,
+  },
 ];

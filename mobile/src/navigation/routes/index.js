@@ -2,6 +2,8 @@ export { default as admin } from "./admin";
 export { default as attachments } from "./attachments";
 export { default as common } from "./common";
 export { default as guide } from "./guide";
+export { default as housing } from "./housing";
+export { default as jobChange } from "./jobChange";
 export { default as lessons } from "./lessons";
 export { default as meetings } from "./meetings";
 export { default as tasks } from "./tasks";

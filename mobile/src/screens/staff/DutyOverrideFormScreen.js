@@ -1,5 +1,7 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import FilePickerField from "../../components/attachments/FilePickerField";
 import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
@@ -7,6 +9,7 @@ import QueryGate from "../../components/layout/QueryGate";
 import ListRow from "../../components/ui/ListRow";
 import RowGroup from "../../components/ui/RowGroup";
 import { DUTY_ICONS } from "../../constants/duties";
+import { enqueueUpload } from "../../hooks/useAttachments";
 import { createDutyOverride } from "../../hooks/useDuties";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useWorker } from "../../hooks/useWorkers";
@@ -14,11 +17,17 @@ import { useWorker } from "../../hooks/useWorkers";
 function DutyOverrideForm({ worker, category, kind }) {
   const { t } = useTranslation();
   const isCompletion = kind === "completed_earlier";
+  const [scans, setScans] = useState([]);
   const form = useRecordForm({
     schemaName: "DutyOverrideCreate",
     defaultValues: { completedOn: null, reason: "" },
     getRequiredFields: () => [isCompletion ? "completedOn" : "reason"],
-    onSave: (values, formContext) => createDutyOverride(worker, { ...values, category, kind }, formContext),
+    async onSave(values, formContext) {
+      const result = await createDutyOverride(worker, { ...values, category, kind }, formContext);
+      const upload = { parentType: "duty_override", parentId: result.recordId, subtitle: worker.displayName };
+      for (const file of scans) await enqueueUpload({ ...upload, file });
+      return result;
+    },
   });
   return (
     <FormScreen
@@ -37,6 +46,14 @@ function DutyOverrideForm({ worker, category, kind }) {
         isOptional={isCompletion}
         label={t(isCompletion ? "tasks:fields.notes" : "common:reason")}
       />
+      {isCompletion && (
+        <FilePickerField
+          label={t("filesOffice:scans.title")}
+          hint={t("filesOffice:scans.hint")}
+          files={scans}
+          onChange={setScans}
+        />
+      )}
     </FormScreen>
   );
 }

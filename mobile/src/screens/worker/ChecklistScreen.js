@@ -12,14 +12,18 @@ import { useChecklist } from "../../hooks/useDuties";
 import { useCurrentUser } from "../../hooks/useSession";
 import { formatDate, formatDay } from "../../utils/formatDates";
 
+// The Duty screen shows more than tasks for these.
+const CATEGORIES_WITH_DETAILS = ["housing", "job_change"];
+
 export default function ChecklistScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const query = useChecklist(user.id);
 
-  function openDuty({ category, tasks }) {
+  function openDuty({ category, tasks, override }) {
     if (category === "meeting") navigation.navigate("Meetings");
-    else if (tasks.length === 1) navigation.navigate("TaskDetail", { taskId: tasks[0].id });
+    else if (tasks.length === 1 && !override && !CATEGORIES_WITH_DETAILS.includes(category))
+      navigation.navigate("TaskDetail", { taskId: tasks[0].id });
     else navigation.navigate("Duty", { category });
   }
 

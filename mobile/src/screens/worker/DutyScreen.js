@@ -1,9 +1,13 @@
 import { useTranslation } from "react-i18next";
 
+import AttachmentSection from "../../components/attachments/AttachmentSection";
+import WorkerHousing from "../../components/housing/WorkerHousing";
+import WorkerJobChange from "../../components/jobChange/WorkerJobChange";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import DutyStatusTag from "../../components/tasks/DutyStatusTag";
 import TaskRow from "../../components/tasks/TaskRow";
+import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
@@ -17,11 +21,12 @@ import { useCurrentUser } from "../../hooks/useSession";
 import { formatFullDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 
-/** One duty of the checklist: what the worker is owed, and its tasks. */
-export default function DutyScreen({ route }) {
+/** One duty of the checklist: what the worker is owed, its tasks and its records. */
+export default function DutyScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { category } = route.params;
-  const query = useChecklist(useCurrentUser().id);
+  const workerId = useCurrentUser().id;
+  const query = useChecklist(workerId);
 
   function renderDuty(checklist) {
     const { status, tasks, override } = checklist.find((duty) => duty.category === category);
@@ -48,6 +53,19 @@ export default function DutyScreen({ route }) {
               <TaskRow key={task.id} task={task} />
             ))}
           </RowGroup>
+        )}
+        {category === "housing" && <WorkerHousing workerId={workerId} />}
+        {category === "job_change" && <WorkerJobChange workerId={workerId} />}
+        {category === "japanese" && (
+          <Button
+            variant="tonal"
+            icon="school"
+            label={t("lessons:title")}
+            onPress={() => navigation.navigate("Lessons")}
+          />
+        )}
+        {override?.kind === "completed_earlier" && (
+          <AttachmentSection parentType="duty_override" parentId={override.id} />
         )}
       </>
     );

@@ -1,0 +1,11 @@
+import { useJobChangeCases } from "../../hooks/useJobChangeCases";
+import QueryContent from "../ui/QueryContent";
+import JobChangeCases from "./JobChangeCases";
+
+export default function WorkerJobChange({ workerId }) {
+  return (
+    <QueryContent query={useJobChangeCases(workerId)} skeletonRowCount={1}>
+      {(cases) => <JobChangeCases cases={cases} />}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,7 @@
+export default [
+  {
+    name: "HousingForm",
+    roles: ["staff"],
+    getComponent: () => require("../../screens/staff/HousingFormScreen").default,
+  },
+];
