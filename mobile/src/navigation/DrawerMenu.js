@@ -1,26 +1,23 @@
+//+
 import { useDrawerStatus } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Avatar from "../components/ui/Avatar";
-import Button from "../components/ui/Button";
 import HeroPanel from "../components/ui/HeroPanel";
 import ListRow from "../components/ui/ListRow";
 import Row from "../components/ui/Row";
 import RowGroup from "../components/ui/RowGroup";
 import TitleBlock from "../components/ui/TitleBlock";
 import { colors, spacing } from "../constants/theme";
-import { showLanguageMenu } from "../hooks/useAccount";
-import { confirmSignOut } from "../hooks/useAuth";
 import { useCurrentUser } from "../hooks/useSession";
-import { LANGUAGE_ENDONYMS } from "../i18n/languages";
 import { joinDetails } from "../utils/text";
 import { openRoute } from "./openRoute";
 import { getRoleRoutes } from "./roleRoutes";
 
 export default function DrawerMenu({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const isClosed = useDrawerStatus() === "closed";
@@ -42,7 +39,7 @@ export default function DrawerMenu({ navigation }) {
       <ScrollView contentContainerStyle={styles.content}>
         <HeroPanel>
           <Row>
-            <Avatar name={user.displayName} isOnPrimary />
+            <Avatar name={user.displayName} userId={user.id} isOnPrimary />
             <TitleBlock
               isOnPrimary
               title={user.displayName}
@@ -53,20 +50,9 @@ export default function DrawerMenu({ navigation }) {
         <RowGroup>{tabRoutes.map(renderRoute)}</RowGroup>
         <RowGroup>
           {drawerRoutes.map(renderRoute)}
-          <ListRow
-            isCompact
-            icon="language"
-            title={t("common:language")}
-            subtitle={LANGUAGE_ENDONYMS[i18n.language]}
-            onPress={showLanguageMenu}
-          />
-        </RowGroup>
-        <Button
-          variant="dangerTonal"
-          icon="log-out-outline"
-          label={t("auth:signOut.action")}
-          onPress={confirmSignOut}
-        />
+<LanguageRow />
+</RowGroup>
+<SignOutButton />
       </ScrollView>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../hooks/useSession";
 import { useSessionSync } from "../hooks/useSessionSync";
+import ApprovalWaitingScreen from "../screens/supporter/ApprovalWaitingScreen";
 import DrawerMenu from "./DrawerMenu";
 import { getRoleRoutes } from "./roleRoutes";
 import RouteStack from "./RouteStack";
@@ -45,9 +46,10 @@ function SessionSync({ user }) {
 
 /** A stack whose first screen is a drawer around the bottom tabs of the user's role. */
 export default function RoleNavigator({ user }) {
+  const isAwaitingApproval = user.role === "supporter" && !user.approved;
   return (
     <>
-      <RouteStack userRole={user.role} rootName="Main" rootComponent={DrawerNavigator} />
+      <RouteStack key={isAwaitingApproval} userRole={user.role} rootName="Main" rootComponent={isAwaitingApproval ? ApprovalWaitingScreen : DrawerNavigator} />
       <SessionSync user={user} />
     </>
   );

@@ -1,9 +1,16 @@
+//+
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "../../constants/theme";
 import Typography from "./Typography";
 
-export default function Avatar({ name, size = 46, isOnPrimary }) {
+function AvatarPhoto({ userId }) {
+  const attachmentId = useProfilePhotoId(userId);
+  return attachmentId ? <AttachmentImage attachmentId={attachmentId} style={StyleSheet.absoluteFill} /> : null;
+}
+
+/** The initial of `name`, covered by the photo of `userId` if the signed-in user may see one. */
+export default function Avatar({ name, userId, size = 46, isOnPrimary }) {
   const [initial = ""] = name;
   const backgroundColor = isOnPrimary ? colors.lightOverlay : colors.primaryContainer;
   return (
@@ -15,10 +22,11 @@ export default function Avatar({ name, size = 46, isOnPrimary }) {
       >
         {initial.toUpperCase()}
       </Typography>
+{userId ? <AvatarPhoto userId={userId} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: { alignItems: "center", justifyContent: "center", borderRadius: radii.round },
+  avatar: { alignItems: "center", justifyContent: "center", borderRadius: radii.round, overflow: "hidden" },
 });

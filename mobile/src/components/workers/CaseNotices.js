@@ -1,3 +1,4 @@
+//+
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +13,10 @@ export default function CaseNotices({ worker }) {
   return (
     <>
       <FailedChanges recordId={worker.id} />
+      {needsArrivalConfirmation(worker) && (
+        <Notice tone="warning" icon="airplane" message={t("lifecycleOffice:arrival.prompt", { date: formatDate(worker.arrivalDate) })} actionLabel={t("lifecycleOffice:arrival.title")} onAction={() => navigation.navigate("ArrivalConfirmation", { workerId: worker.id })} />
+      )}
+      {worker.isActive === false && <Notice tone="neutral" message={t("lifecycleOffice:accountDeleted")} />}
       {needsInvite && (
         <Notice
           icon="phone-portrait-outline"

@@ -79,14 +79,16 @@ export default function CaseSummaryPanel({ worker }) {
   return (
     <HeroPanel>
       <Row>
-        <Avatar name={worker.displayName} size={52} isOnPrimary />
+        <Avatar name={worker.displayName} userId={worker.id} size={52} isOnPrimary />
         <TitleBlock
           isOnPrimary
           title={describeStatus()}
           subtitle={joinDetails(getCountryName(worker.nationality), worker.employerName)}
         />
       </Row>
-      {employmentStatus !== "departed" && <MeetingCallout worker={worker} />}
+      {worker.supportEndedOn ? (
+<HeroCallout icon="exit" label={t(`lifecycleOffice:end.reasons.${worker.supportEndReason}`)} value={formatFullDate(worker.supportEndedOn)} />
+) : <MeetingCallout worker={worker} />}
     </HeroPanel>
   );
 }

@@ -1,3 +1,4 @@
+//+
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,6 +22,8 @@ function StatusTag({ worker }) {
   const { t } = useTranslation();
   if (worker.employmentStatus === "departed")
     return <Tag tone="neutral" icon="remove-circle-outline" label={t("workers:statuses.departed")} />;
+  if (needsArrivalConfirmation(worker) && getMeetingUrgency(worker.meetingDueDate) !== "overdue")
+ return <Tag tone="warning" icon="airplane" label={t("lifecycleOffice:arrival.title")} />;
   if (!worker.meetingDueDate)
     return <Tag tone="neutral" icon="help-circle-outline" label={t("workers:needsArrivalDate")} />;
   if (worker.employmentStatus === "pre_entry" && getMeetingUrgency(worker.meetingDueDate) === "on_track") {
@@ -40,11 +43,12 @@ export default function WorkerCard({ worker, onPress }) {
     worker.nextMeetingAt && t("workers:bookedFor", { date: formatDate(worker.nextMeetingAt) }),
     !getLastMeetingDate(worker) && !isDueDatePending && t("workers:noMeetingYet"),
   ].filter(Boolean);
+  const dateLines = worker.supportEndedOn ? [formatFullDate(worker.supportEndedOn)] : meetingLines;
 
   return (
     <Card onPress={onPress}>
       <Row>
-        <Avatar name={worker.displayName} />
+        <Avatar name={worker.displayName} userId={worker.id} />
         <TitleBlock
           title={worker.displayName}
           subtitle={joinDetails(getCountryName(worker.nationality), worker.caseNumber)}
@@ -61,7 +65,7 @@ export default function WorkerCard({ worker, onPress }) {
           )}
         </View>
         <View style={styles.dates}>
-          {meetingLines.map((line) => (
+          {dateLines.map((line) => (
             <Typography key={line} variant="secondary">
               {line}
             </Typography>

@@ -1,3 +1,4 @@
+//+
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -28,6 +29,7 @@ export default function ComplianceScreen({ navigation }) {
   const header = (
     <>
       <ComplianceTotalsPanel totals={totals} onSelectFilter={setFilter} />
+<AddEmailNotice />
       <FilterBar
         options={filters.map((value) => ({ value, label: t(`adminOffice:compliance.filters.${value}`) }))}
         value={filter}

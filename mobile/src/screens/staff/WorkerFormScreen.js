@@ -43,6 +43,7 @@ function WorkerForm({ currentWorker }) {
       worker ? updateWorker(worker, values, formContext) : createWorker(values, formContext),
   });
   const hasSignedIn = Boolean(worker?.firstSignedInAt);
+  const isDeleted = worker?.isActive === false;
 
   function suggestLanguage(nationality) {
     if (!worker)
@@ -59,7 +60,7 @@ function WorkerForm({ currentWorker }) {
       audience={t("workers:form.audience")}
     >
       <TextField
-        name="displayName"
+        name="displayName" readOnly={isDeleted}
         label={t("workers:fields.displayName")}
         hint={t("workers:form.nameHint")}
         autoCapitalize="words"
@@ -87,7 +88,7 @@ function WorkerForm({ currentWorker }) {
         readOnly={hasSignedIn}
         hint={t(hasSignedIn ? "workers:form.emailLockedHint" : "workers:form.emailHint")}
       />
-      <TextField name="phone" isOptional label={t("common:phone")} icon="call-outline" inputMode="tel" />
+      <TextField name="phone" readOnly={isDeleted} isOptional label={t("common:phone")} icon="call-outline" inputMode="tel" />
       <TextField name="employerName" label={t("workers:fields.employerName")} suggestions={employerNames} />
       <TextField
         name="supervisorName"

@@ -1,3 +1,4 @@
+//+
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -5,7 +6,6 @@ import { StyleSheet } from "react-native";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import Button from "../../components/ui/Button";
-import FilterBar from "../../components/ui/FilterBar";
 import Row from "../../components/ui/Row";
 import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
@@ -15,26 +15,29 @@ import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useWorkerCounts, useWorkers } from "../../hooks/useWorkers";
 
-const FILTERS = ["all", "overdue", "due_soon", "pre_entry", "to_report"];
+const DEFAULT_FILTERS = { filter: "all" };
 
 export default function WorkersScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [filter, setFilter] = useState("all");
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const [searchText, setSearchText] = useState("");
   const search = useDebouncedValue(searchText.trim());
-  const query = useWorkers({ filter, search });
+  const query = useWorkers({ ...filters, search });
   const counts = useWorkerCounts().data;
+  const isFiltered = search || filters.filter !== "all" || filters.assignedStaffId || filters.employerName;
+  const changeFilters = (changes) => setFilters({ ...filters, ...changes });
   const openWorkerForm = () => navigation.navigate("WorkerForm");
 
   function clearFilters() {
-    setFilter("all");
+    setFilters(DEFAULT_FILTERS);
     setSearchText("");
   }
 
   const header = (
     <>
-      <WorkerCountsPanel counts={counts} onSelectFilter={setFilter} />
+      <WorkerCountsPanel counts={counts} onSelectFilter={(filter) => setFilters({ filter })} />
+<AddEmailNotice />
       <Row gap="sm">
         <SearchInput
           label={t("workers:search")}
@@ -44,15 +47,11 @@ export default function WorkersScreen({ navigation }) {
         />
         <Button icon="person-add" label={t("common:add")} onPress={openWorkerForm} />
       </Row>
-      <FilterBar
-        options={FILTERS.map((value) => ({ value, label: t(`workers:filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+<WorkerFilterBar filters={filters} onChange={changeFilters} />
     </>
   );
   const empty =
-    search || filter !== "all" ? (
+    isFiltered ? (
       <StateMessage
         icon="search"
         tone="neutral"

@@ -1,0 +1,49 @@
+//+
+const STATUS_FILTERS = ["all", "overdue", "due_soon", "pre_entry", "to_report", "departed"];
+
+/** `filters` is `{filter, assignedStaffId?, employerName?}`. `onChange` receives the changed entries. */
+export default function WorkerFilterBar({ filters, onChange }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const employerNames = useEmployers().data?.employerNames ?? [];
+  const hasColleagues = useStaffMembers().data?.length > 1;
+  const isOwnOnly = Boolean(filters.assignedStaffId);
+  const showsOwnFilter = hasColleagues || isOwnOnly;
+  const showsEmployerFilter = employerNames.length > 1 || Boolean(filters.employerName);
+
+  const showEmployerMenu = () =>
+    showMenu({
+      title: t("workers:fields.employerName"),
+      items: [undefined, ...employerNames].map((employerName) => ({
+        label: employerName ?? t("lifecycleOffice:allEmployers"),
+        icon: employerName === filters.employerName ? "radio-button-on" : "radio-button-off",
+        onPress: () => onChange({ employerName }),
+      })),
+    });
+
+  return (
+    <>
+      <FilterBar
+        options={STATUS_FILTERS.map((value) => ({ value, label: t(`workers:filters.${value}`) }))}
+        value={filters.filter}
+        onChange={(filter) => onChange({ filter })}
+      />
+      {(showsOwnFilter || showsEmployerFilter) && (
+        <Row gap="sm" isWrapping>
+          {showsOwnFilter && (
+            <Chip
+              role="checkbox"
+              icon={isOwnOnly ? "checkmark" : "person-outline"}
+              label={t("lifecycleOffice:myWorkers")}
+              isSelected={isOwnOnly}
+              onPress={() => onChange({ assignedStaffId: isOwnOnly ? undefined : user.id })}
+            />
+          )}
+          {showsEmployerFilter && (
+            <Chip role="button" icon="chevron-down" label={filters.employerName ?? t("workers:fields.employerName")} isSelected={Boolean(filters.employerName)} onPress={showEmployerMenu} />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}

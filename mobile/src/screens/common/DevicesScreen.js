@@ -1,0 +1,41 @@
+//+
+function DeviceRow({ device }) {
+  const { t } = useTranslation();
+  const deviceName = device.deviceName || t("profile:devices.unnamed");
+
+  async function confirmDeviceSignOut() {
+    const isConfirmed = await requestConfirmation({
+      title: deviceName,
+      message: t("profile:devices.signOutMessage"),
+      confirmLabel: t("auth:signOut.action"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await signOutDevice(device.id);
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="phone-portrait"
+        title={deviceName}
+        subtitle={t("profile:devices.lastUsed", { time: formatDateTime(device.refreshedAt) })}
+        trailing={
+          device.isCurrent ? (
+            <Tag tone="success" icon="checkmark-circle" label={t("profile:devices.current")} />
+          ) : (
+            <Button variant="dangerTonal" label={t("auth:signOut.action")} onPress={confirmDeviceSignOut} />
+          )
+        }
+      />
+    </RowGroup>
+  );
+}
+
+export default function DevicesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("profile:devices.title")}>
+      <ListBody query={useDevices()} header={<Notice icon="shield-checkmark" message={t("profile:devices.hint")} />} renderRecord={(device) => <DeviceRow device={device} />} />
+    </Screen>
+  );
+}

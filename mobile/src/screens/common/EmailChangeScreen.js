@@ -1,0 +1,43 @@
+//+
+const SUBMIT_BUTTON_CLEARANCE = 100;
+
+/** Asks for the new address, then for the code that was mailed to it. */
+export default function EmailChangeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [recipient, setRecipient] = useState(null);
+  const form = useRequestForm({
+    schemaName: "EmailCodeRequest",
+    defaultValues: { email: "" },
+    async onSubmit({ email }) {
+      await requestEmailChange(email);
+      setRecipient(email);
+    },
+  });
+
+  async function submitCode(code) {
+    await changeEmail(recipient, code);
+    showToast(t("common:saved"));
+    navigation.goBack();
+  }
+
+  if (recipient) {
+    return (
+      <Screen title={t("common:email")}>
+        <KeyboardAwareScrollView bottomOffset={SUBMIT_BUTTON_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={pageContentStyle}>
+          <EmailCodeForm
+            message={t("profile:email.codeSent", { email: recipient })}
+            submitLabel={t("common:confirm")}
+            onSubmit={submitCode}
+            onResend={() => requestEmailChange(recipient)}
+            onChangeEmail={() => setRecipient(null)}
+          />
+        </KeyboardAwareScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen form={form} title={t("common:email")} audience={t("profile:audience")} submitLabel={t("auth:sendCode")}>
+      <EmailField placeholder={t("auth:emailPlaceholder")} hint={t("auth:emailHint")} autoComplete="email" enterKeyHint="send" onSubmitEditing={form.submit} />
+    </FormScreen>
+  );
+}

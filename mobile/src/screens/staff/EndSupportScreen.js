@@ -1,0 +1,36 @@
+//+
+const REASONS = ["went_home", "placed_elsewhere", "resigned", "missing", "changed_status"];
+
+function EndSupportForm({ worker, reason }) {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    schemaName: "SupportEnd",
+    defaultValues: { supportEndReason: reason ?? null, supportEndedOn: getJapanToday() },
+    validate: ({ supportEndedOn }) => ({ supportEndedOn: supportEndedOn > getJapanToday() && t("domain:errors.date_in_future") }),
+    onSave: (values, formContext) => endSupport(worker, values, formContext),
+  });
+  return (
+    <FormScreen
+      form={form}
+      title={t("lifecycleOffice:end.title")}
+      eyebrow={worker.displayName}
+      audience={t("common:audience.workerAndStaff")}
+      submitLabel={t("lifecycleOffice:end.title")}
+      submitVariant="danger"
+    >
+      <Notice tone="warning" message={t("lifecycleOffice:end.consequence")} />
+      <ChoiceField name="supportEndReason" label={t("common:reason")} options={REASONS.map((value) => ({ value, label: t(`lifecycleOffice:end.reasons.${value}`) }))} />
+      <DateField name="supportEndedOn" label={t("lifecycleOffice:end.date")} />
+    </FormScreen>
+  );
+}
+
+/** Route params: `workerId`, and optionally the initial `reason`. */
+export default function EndSupportScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <QueryGate query={useWorker(route.params.workerId)} title={t("lifecycleOffice:end.title")}>
+      {(worker) => <EndSupportForm worker={worker} reason={route.params.reason} />}
+    </QueryGate>
+  );
+}

@@ -1,0 +1,53 @@
+//+
+function ApprovalProgress({ supporter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openForm = () => navigation.navigate("SupporterProfileForm");
+
+  if (["rejected", "revoked"].includes(supporter.approvalStatus)) {
+    return <StateMessage icon="information-circle" tone="neutral" title={t("supportersOffice:waiting.notApproved")} message={t("supportersOffice:waiting.notApprovedMessage")} />;
+  }
+  if (!supporter.area) {
+    return (
+      <StateMessage
+        icon="create"
+        title={t("supportersOffice:waiting.fillIn")}
+        message={t("supportersOffice:waiting.fillInMessage")}
+        actionLabel={t("supportersOffice:waiting.fillInAction")}
+        onAction={openForm}
+      />
+    );
+  }
+  return (
+    <>
+      <StateMessage icon="hourglass" tone="warning" title={t("supportersOffice:waiting.title")} message={t("supportersOffice:waiting.message")} />
+      <SectionHeading title={t("supportersOffice:profile.title")} actionLabel={t("common:edit")} onAction={openForm} />
+      <SupporterDetails supporter={supporter} />
+    </>
+  );
+}
+
+/** Replaces the tabs while a supporter is not approved. */
+export default function ApprovalWaitingScreen({ navigation }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  return (
+    <Screen>
+      <ScrollBody isRefreshable>
+        <HeroPanel>
+          <Row isSpread>
+            <Avatar name={user.displayName} userId={user.id} size={56} isOnPrimary />
+            <Button variant="onPrimary" icon="person-circle" label={t("profile:title")} onPress={() => navigation.navigate("Profile")} />
+          </Row>
+          <View>
+            <Typography color="onPrimaryMuted">{t("supportersOffice:waiting.welcome")}</Typography>
+            <Typography role="heading" variant="hero" color="onPrimary">{t("common:politeName", { name: user.displayName })}</Typography>
+          </View>
+        </HeroPanel>
+        <FailedChanges recordId={user.id} />
+        <QueryContent query={useSupporter(user.id)} skeletonRowCount={2}>{(supporter) => <ApprovalProgress supporter={supporter} />}</QueryContent>
+        <AddEmailNotice />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+//+
+const SPOKEN_LANGUAGES = LANGUAGES.filter((language) => language !== "ja-x-easy");
+
+function SupporterProfileForm({ currentSupporter }) {
+  const { t } = useTranslation();
+  const supporter = useSnapshot(currentSupporter);
+  const form = useRecordForm({
+    schemaName: "SupporterUpdate",
+    defaultValues: { area: supporter.area, languages: supporter.languages },
+    getRequiredFields: () => ["area"],
+    onSave: (values, formContext) => updateSupporter(supporter, values, formContext),
+  });
+  return (
+    <FormScreen form={form} title={t("supportersOffice:profile.title")} audience={t("supportersOffice:profile.audience")}>
+      <TextField name="area" icon="location-outline" label={t("supportersOffice:profile.area")} hint={t("supportersOffice:profile.areaHint")} />
+      <ChoiceField
+        name="languages"
+        isMultiple
+        label={t("supportersOffice:profile.languages")}
+        hint={t("supportersOffice:profile.languagesHint")}
+        options={SPOKEN_LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+      />
+    </FormScreen>
+  );
+}
+
+export default function SupporterProfileFormScreen() {
+  const { t } = useTranslation();
+  return (
+    <QueryGate query={useSupporter(useCurrentUser().id)} title={t("supportersOffice:profile.title")}>
+      {(supporter) => <SupporterProfileForm currentSupporter={supporter} />}
+    </QueryGate>
+  );
+}
