@@ -1,5 +1,13 @@
-//+
+import { deleteAccount, deleteSession, fetchSessions, putEmail } from "../api/account";
+import { eraseAccountData, updateSessionUser } from "../store/account";
+import { refetchAfterWrite } from "../store/onlineWrites";
+import { getSessionUserId } from "../store/session";
+import { getJapanToday } from "../utils/dates";
+import { applyPendingMutations } from "../utils/pendingMutations";
 import { downloadFile, saveFile } from "./useFiles";
+import { useResourceEntries } from "./useOutbox";
+import { useRecordList } from "./useRecordList";
+import { useCurrentUser } from "./useSession";
 
 export { requestEmailChange } from "../api/account";
 

@@ -1,6 +1,7 @@
-//+
 import { useQuery } from "@tanstack/react-query";
 
+import { deleteProfilePhoto, fetchProfilePhotoId } from "../api/profilePhotos";
+import { refetchAfterWrite } from "../store/onlineWrites";
 import { uploadAttachment } from "./useAttachments";
 import { chooseFiles } from "./useFiles";
 
@@ -8,11 +9,21 @@ const resource = "profile-photos";
 const STALE_TIME_MS = 10 * 60 * 1000;
 
 export const useProfilePhotoId = (userId) =>
-  useQuery({ queryKey: [resource, "detail", userId], queryFn: () => fetchProfilePhotoId(userId), staleTime: STALE_TIME_MS, persister: undefined }).data;
+  useQuery({
+    queryKey: [resource, "detail", userId],
+    queryFn: () => fetchProfilePhotoId(userId),
+    staleTime: STALE_TIME_MS,
+    persister: undefined,
+  }).data;
 
 export async function chooseProfilePhoto(userId) {
   const [file] = await chooseFiles({ kinds: ["image"], isSquare: true });
-  if (file) await refetchAfterWrite(uploadAttachment({ parentType: "profile_photo", parentId: userId, file }), resource);
+  if (file)
+    await refetchAfterWrite(
+      uploadAttachment({ parentType: "profile_photo", parentId: userId, file }),
+      resource,
+    );
 }
 
-export const removeProfilePhoto = (attachmentId) => refetchAfterWrite(deleteProfilePhoto(attachmentId), resource);
+export const removeProfilePhoto = (attachmentId) =>
+  refetchAfterWrite(deleteProfilePhoto(attachmentId), resource);

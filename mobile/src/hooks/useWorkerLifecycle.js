@@ -1,14 +1,19 @@
-//+
 import { randomUUID } from "expo-crypto";
 
+import { buildActionMutation } from "../api/actionMutation";
 import i18n from "../i18n";
+import { submitMutation } from "../store/outboxActions";
+import { joinDetails } from "../utils/text";
 
 const resource = "workers";
 
 export function confirmArrival(worker, values, formContext) {
   const mutation = buildActionMutation(resource, worker, "confirm-arrival", values);
   const title = i18n.t("lifecycleOffice:arrival.title");
-  return submitMutation({ ...mutation, title, subtitle: worker.displayName, preview: { employmentStatus: "employed" } }, formContext);
+  return submitMutation(
+    { ...mutation, title, subtitle: worker.displayName, preview: { employmentStatus: "employed" } },
+    formContext,
+  );
 }
 
 export function endSupport(worker, values, formContext) {
@@ -20,7 +25,11 @@ export function endSupport(worker, values, formContext) {
 
 export function resumeSupport(worker) {
   const mutation = buildActionMutation(resource, worker, "resume-support");
-  return submitMutation({ ...mutation, title: i18n.t("lifecycleOffice:resume.title"), subtitle: worker.displayName });
+  return submitMutation({
+    ...mutation,
+    title: i18n.t("lifecycleOffice:resume.title"),
+    subtitle: worker.displayName,
+  });
 }
 
 /** One worker's entry is that worker's own, so their case shows the new assignment before it is sent. */

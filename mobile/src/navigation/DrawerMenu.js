@@ -1,9 +1,10 @@
-//+
 import { useDrawerStatus } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import LanguageRow from "../components/profile/LanguageRow";
+import SignOutButton from "../components/profile/SignOutButton";
 import Avatar from "../components/ui/Avatar";
 import HeroPanel from "../components/ui/HeroPanel";
 import ListRow from "../components/ui/ListRow";
@@ -50,9 +51,9 @@ export default function DrawerMenu({ navigation }) {
         <RowGroup>{tabRoutes.map(renderRoute)}</RowGroup>
         <RowGroup>
           {drawerRoutes.map(renderRoute)}
-<LanguageRow />
-</RowGroup>
-<SignOutButton />
+          <LanguageRow />
+        </RowGroup>
+        <SignOutButton />
       </ScrollView>
     </View>
   );

@@ -49,7 +49,12 @@ export default function RoleNavigator({ user }) {
   const isAwaitingApproval = user.role === "supporter" && !user.approved;
   return (
     <>
-      <RouteStack key={isAwaitingApproval} userRole={user.role} rootName="Main" rootComponent={isAwaitingApproval ? ApprovalWaitingScreen : DrawerNavigator} />
+      <RouteStack
+        key={isAwaitingApproval}
+        userRole={user.role}
+        rootName="Main"
+        rootComponent={isAwaitingApproval ? ApprovalWaitingScreen : DrawerNavigator}
+      />
       <SessionSync user={user} />
     </>
   );

@@ -30,4 +30,6 @@ def select_photo_owners(viewer: User) -> Select[User]:
 
 def select_visible_photos(viewer: User, user_ids: list[UUID]) -> Select[Attachment]:
     owner_ids = select_photo_owners(viewer).with_only_columns(User.id).where(User.id.in_(user_ids))
-    return select(Attachment).where(Attachment.parent_type == PARENT_TYPE, Attachment.parent_id.in_(owner_ids))
+    return select(Attachment).where(
+        Attachment.parent_type == PARENT_TYPE, Attachment.parent_id.in_(owner_ids)
+    )

@@ -1,4 +1,5 @@
 from tests.support.access import AccessRule
+from tests.support.accounts import build_support_end_body
 from tests.support.dates import format_relative_date
 from tests.support.records import create_worker_record
 
@@ -34,8 +35,7 @@ async def build_arrival_request(scenario):
 
 
 async def build_end_request(scenario):
-    body = {"supportEndedOn": format_relative_date(0), "supportEndReason": "went_home"}
-    return {"path": f"/workers/{scenario.worker.id}/end-support", "json": body}
+    return {"path": f"/workers/{scenario.worker.id}/end-support", "json": build_support_end_body()}
 
 
 async def build_resume_request(scenario):

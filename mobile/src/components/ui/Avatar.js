@@ -1,12 +1,14 @@
-//+
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "../../constants/theme";
+import { useProfilePhotoId } from "../../hooks/useProfilePhoto";
 import Typography from "./Typography";
 
 function AvatarPhoto({ userId }) {
   const attachmentId = useProfilePhotoId(userId);
-  return attachmentId ? <AttachmentImage attachmentId={attachmentId} style={StyleSheet.absoluteFill} /> : null;
+  return attachmentId ? (
+    <AttachmentImage attachmentId={attachmentId} style={StyleSheet.absoluteFill} />
+  ) : null;
 }
 
 /** The initial of `name`, covered by the photo of `userId` if the signed-in user may see one. */
@@ -22,7 +24,7 @@ export default function Avatar({ name, userId, size = 46, isOnPrimary }) {
       >
         {initial.toUpperCase()}
       </Typography>
-{userId ? <AvatarPhoto userId={userId} /> : null}
+      {userId ? <AvatarPhoto userId={userId} /> : null}
     </View>
   );
 }

@@ -1,13 +1,27 @@
-//+
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
+import { resumeSupport } from "../../hooks/useWorkerLifecycle";
+import MenuButton from "../layout/MenuButton";
+
 export default function CaseMenuButton({ worker }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDeparted = worker.employmentStatus === "departed";
-  const buildItem = (routeName, icon, label, params = { workerId: worker.id }) => ({ icon, label, onPress: () => navigation.navigate(routeName, params) });
+  const buildItem = (routeName, icon, label, params = { workerId: worker.id }) => ({
+    icon,
+    label,
+    onPress: () => navigation.navigate(routeName, params),
+  });
 
   async function confirmResumption() {
     const title = t("lifecycleOffice:resume.title");
-    const isConfirmed = await requestConfirmation({ title, message: t("lifecycleOffice:resume.consequence"), confirmLabel: title });
+    const isConfirmed = await requestConfirmation({
+      title,
+      message: t("lifecycleOffice:resume.consequence"),
+      confirmLabel: title,
+    });
     if (isConfirmed) showSaveToast(await resumeSupport(worker));
   }
 
@@ -15,7 +29,8 @@ export default function CaseMenuButton({ worker }) {
     buildItem("WorkerDetails", "id-card", t("workers:details")),
     buildItem("WorkerForm", "create", t("workers:form.editTitle")),
     worker.isActive && buildItem("WorkerInvite", "qr-code", t("workers:invite.title")),
-    worker.employmentStatus === "pre_entry" && buildItem("ArrivalConfirmation", "airplane", t("lifecycleOffice:arrival.title")),
+    worker.employmentStatus === "pre_entry" &&
+      buildItem("ArrivalConfirmation", "airplane", t("lifecycleOffice:arrival.title")),
     buildItem("StaffAssignment", "swap-horizontal", t("lifecycleOffice:assignment.title")),
     isDeparted
       ? { icon: "refresh", label: t("lifecycleOffice:resume.title"), onPress: confirmResumption }

@@ -1,7 +1,8 @@
-//+
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { formatDate } from "../../utils/formatDates";
+import { needsArrivalConfirmation } from "../../utils/workerLifecycle";
 import FailedChanges from "../outbox/FailedChanges";
 import Notice from "../ui/Notice";
 
@@ -14,7 +15,13 @@ export default function CaseNotices({ worker }) {
     <>
       <FailedChanges recordId={worker.id} />
       {needsArrivalConfirmation(worker) && (
-        <Notice tone="warning" icon="airplane" message={t("lifecycleOffice:arrival.prompt", { date: formatDate(worker.arrivalDate) })} actionLabel={t("lifecycleOffice:arrival.title")} onAction={() => navigation.navigate("ArrivalConfirmation", { workerId: worker.id })} />
+        <Notice
+          tone="warning"
+          icon="airplane"
+          message={t("lifecycleOffice:arrival.prompt", { date: formatDate(worker.arrivalDate) })}
+          actionLabel={t("lifecycleOffice:arrival.title")}
+          onAction={() => navigation.navigate("ArrivalConfirmation", { workerId: worker.id })}
+        />
       )}
       {worker.isActive === false && <Notice tone="neutral" message={t("lifecycleOffice:accountDeleted")} />}
       {needsInvite && (

@@ -87,8 +87,14 @@ export default function CaseSummaryPanel({ worker }) {
         />
       </Row>
       {worker.supportEndedOn ? (
-<HeroCallout icon="exit" label={t(`lifecycleOffice:end.reasons.${worker.supportEndReason}`)} value={formatFullDate(worker.supportEndedOn)} />
-) : <MeetingCallout worker={worker} />}
+        <HeroCallout
+          icon="exit"
+          label={t(`lifecycleOffice:end.reasons.${worker.supportEndReason}`)}
+          value={formatFullDate(worker.supportEndedOn)}
+        />
+      ) : (
+        <MeetingCallout worker={worker} />
+      )}
     </HeroPanel>
   );
 }

@@ -1,13 +1,13 @@
-//+
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useIsDueDatePending } from "../../hooks/useOutbox";
 import { getCountryName } from "../../utils/countries";
-import { formatDate } from "../../utils/formatDates";
+import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { getLastMeetingDate, getMeetingUrgency } from "../../utils/meetingDue";
 import { joinDetails } from "../../utils/text";
+import { needsArrivalConfirmation } from "../../utils/workerLifecycle";
 import SyncTag from "../outbox/SyncTag";
 import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
@@ -23,7 +23,7 @@ function StatusTag({ worker }) {
   if (worker.employmentStatus === "departed")
     return <Tag tone="neutral" icon="remove-circle-outline" label={t("workers:statuses.departed")} />;
   if (needsArrivalConfirmation(worker) && getMeetingUrgency(worker.meetingDueDate) !== "overdue")
- return <Tag tone="warning" icon="airplane" label={t("lifecycleOffice:arrival.title")} />;
+    return <Tag tone="warning" icon="airplane" label={t("lifecycleOffice:arrival.title")} />;
   if (!worker.meetingDueDate)
     return <Tag tone="neutral" icon="help-circle-outline" label={t("workers:needsArrivalDate")} />;
   if (worker.employmentStatus === "pre_entry" && getMeetingUrgency(worker.meetingDueDate) === "on_track") {

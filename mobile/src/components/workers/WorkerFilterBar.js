@@ -1,4 +1,13 @@
-//+
+import { useTranslation } from "react-i18next";
+
+import { showMenu } from "../../hooks/useFeedback";
+import { useCurrentUser } from "../../hooks/useSession";
+import { useStaffMembers } from "../../hooks/useUsers";
+import { useEmployers } from "../../hooks/useWorkers";
+import Chip from "../ui/Chip";
+import FilterBar from "../ui/FilterBar";
+import Row from "../ui/Row";
+
 const STATUS_FILTERS = ["all", "overdue", "due_soon", "pre_entry", "to_report", "departed"];
 
 /** `filters` is `{filter, assignedStaffId?, employerName?}`. `onChange` receives the changed entries. */
@@ -40,7 +49,13 @@ export default function WorkerFilterBar({ filters, onChange }) {
             />
           )}
           {showsEmployerFilter && (
-            <Chip role="button" icon="chevron-down" label={filters.employerName ?? t("workers:fields.employerName")} isSelected={Boolean(filters.employerName)} onPress={showEmployerMenu} />
+            <Chip
+              role="button"
+              icon="chevron-down"
+              label={filters.employerName ?? t("workers:fields.employerName")}
+              isSelected={Boolean(filters.employerName)}
+              onPress={showEmployerMenu}
+            />
           )}
         </Row>
       )}

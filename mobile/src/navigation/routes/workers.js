@@ -27,7 +27,22 @@ export default [
     roles: ["staff"],
     getComponent: () => require("../../screens/staff/WorkerInviteScreen").default,
   },
-  { name: "ArrivalConfirmation", roles: ["staff"], getComponent: () => require("../../screens/staff/ArrivalConfirmationScreen").default },
-  { name: "EndSupport", roles: ["staff"], getComponent: () => require("../../screens/staff/EndSupportScreen").default },
-  { name: "StaffAssignment", roles: ["staff"], drawerOrder: 300, icon: "swap-horizontal", labelKey: "lifecycleOffice:assignment.title", getComponent: () => require("../../screens/staff/StaffAssignmentScreen").default },
+  {
+    name: "ArrivalConfirmation",
+    roles: ["staff"],
+    getComponent: () => require("../../screens/staff/ArrivalConfirmationScreen").default,
+  },
+  {
+    name: "EndSupport",
+    roles: ["staff"],
+    getComponent: () => require("../../screens/staff/EndSupportScreen").default,
+  },
+  {
+    name: "StaffAssignment",
+    roles: ["staff"],
+    drawerOrder: 300,
+    icon: "swap-horizontal",
+    labelKey: "lifecycleOffice:assignment.title",
+    getComponent: () => require("../../screens/staff/StaffAssignmentScreen").default,
+  },
 ];

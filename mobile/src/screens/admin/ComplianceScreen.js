@@ -1,4 +1,3 @@
-//+
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +6,7 @@ import ComplianceTotalsPanel from "../../components/compliance/ComplianceTotalsP
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import OrganisationSheet from "../../components/organisations/OrganisationSheet";
+import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import Chip from "../../components/ui/Chip";
 import FilterBar from "../../components/ui/FilterBar";
 import StateMessage from "../../components/ui/StateMessage";
@@ -29,7 +29,7 @@ export default function ComplianceScreen({ navigation }) {
   const header = (
     <>
       <ComplianceTotalsPanel totals={totals} onSelectFilter={setFilter} />
-<AddEmailNotice />
+      <AddEmailNotice />
       <FilterBar
         options={filters.map((value) => ({ value, label: t(`adminOffice:compliance.filters.${value}`) }))}
         value={filter}

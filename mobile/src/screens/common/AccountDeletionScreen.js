@@ -1,4 +1,19 @@
-//+
+import { useTranslation } from "react-i18next";
+
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
+import IconTile from "../../components/ui/IconTile";
+import Notice from "../../components/ui/Notice";
+import Row from "../../components/ui/Row";
+import SectionHeading from "../../components/ui/SectionHeading";
+import Typography from "../../components/ui/Typography";
+import { useIsOnline } from "../../hooks/useConnection";
+import { requestConfirmation, showToast } from "../../hooks/useFeedback";
+import { deleteOwnAccount, downloadAccountData } from "../../hooks/useProfile";
+import { useCurrentUser } from "../../hooks/useSession";
+
 function ConsequenceRow({ icon, tone, text }) {
   return (
     <Row>
@@ -26,22 +41,38 @@ export default function AccountDeletionScreen() {
   }
 
   return (
-    <Screen title={t("profile:deletion.title")} footer={<Button variant="danger" icon="trash" label={t("profile:deletion.title")} onPress={confirmDeletion} />}>
+    <Screen
+      title={t("profile:deletion.title")}
+      footer={
+        <Button variant="danger" icon="trash" label={t("profile:deletion.title")} onPress={confirmDeletion} />
+      }
+    >
       <ScrollBody>
         {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t("common:needsConnection")} />}
         <SectionHeading title={t("profile:deletion.removed")} />
         <Card>
           <ConsequenceRow icon="person" tone="danger" text={t("profile:deletion.contactDetails")} />
           <ConsequenceRow icon="chatbubbles" tone="danger" text={t("profile:deletion.messages")} />
-          {["worker", "supporter"].includes(role) && <ConsequenceRow icon="people" tone="danger" text={t("profile:deletion.activities")} />}
+          {["worker", "supporter"].includes(role) && (
+            <ConsequenceRow icon="people" tone="danger" text={t("profile:deletion.activities")} />
+          )}
         </Card>
         <SectionHeading title={t("profile:deletion.retained")} />
         <Card>
           <ConsequenceRow icon="document-text" text={t("profile:deletion.supportRecords")} />
-          {role === "worker" && <ConsequenceRow icon="id-card" text={t("profile:deletion.residenceRecord")} />}
-          {role === "staff" && <ConsequenceRow icon="people" text={t("lifecycleOffice:casesAfterDeletion")} />}
+          {role === "worker" && (
+            <ConsequenceRow icon="id-card" text={t("profile:deletion.residenceRecord")} />
+          )}
+          {role === "staff" && (
+            <ConsequenceRow icon="people" text={t("lifecycleOffice:casesAfterDeletion")} />
+          )}
         </Card>
-        <Button variant="tonal" icon="download-outline" label={t("profile:download")} onPress={downloadAccountData} />
+        <Button
+          variant="tonal"
+          icon="download-outline"
+          label={t("profile:download")}
+          onPress={downloadAccountData}
+        />
       </ScrollBody>
     </Screen>
   );

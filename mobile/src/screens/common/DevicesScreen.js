@@ -1,4 +1,16 @@
-//+
+import { useTranslation } from "react-i18next";
+
+import ListBody from "../../components/layout/ListBody";
+import Screen from "../../components/layout/Screen";
+import Button from "../../components/ui/Button";
+import ListRow from "../../components/ui/ListRow";
+import Notice from "../../components/ui/Notice";
+import RowGroup from "../../components/ui/RowGroup";
+import Tag from "../../components/ui/Tag";
+import { requestConfirmation } from "../../hooks/useFeedback";
+import { signOutDevice, useDevices } from "../../hooks/useProfile";
+import { formatDateTime } from "../../utils/formatDates";
+
 function DeviceRow({ device }) {
   const { t } = useTranslation();
   const deviceName = device.deviceName || t("profile:devices.unnamed");
@@ -35,7 +47,11 @@ export default function DevicesScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t("profile:devices.title")}>
-      <ListBody query={useDevices()} header={<Notice icon="shield-checkmark" message={t("profile:devices.hint")} />} renderRecord={(device) => <DeviceRow device={device} />} />
+      <ListBody
+        query={useDevices()}
+        header={<Notice icon="shield-checkmark" message={t("profile:devices.hint")} />}
+        renderRecord={(device) => <DeviceRow device={device} />}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,16 @@
-//+
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+
+import EmailCodeForm from "../../components/auth/EmailCodeForm";
+import EmailField from "../../components/form/EmailField";
+import FormScreen from "../../components/form/FormScreen";
+import Screen from "../../components/layout/Screen";
+import { pageContentStyle } from "../../constants/layout";
+import { showToast } from "../../hooks/useFeedback";
+import { changeEmail, requestEmailChange } from "../../hooks/useProfile";
+import { useRequestForm } from "../../hooks/useRequestForm";
+
 const SUBMIT_BUTTON_CLEARANCE = 100;
 
 /** Asks for the new address, then for the code that was mailed to it. */
@@ -23,7 +35,11 @@ export default function EmailChangeScreen({ navigation }) {
   if (recipient) {
     return (
       <Screen title={t("common:email")}>
-        <KeyboardAwareScrollView bottomOffset={SUBMIT_BUTTON_CLEARANCE} keyboardShouldPersistTaps="handled" contentContainerStyle={pageContentStyle}>
+        <KeyboardAwareScrollView
+          bottomOffset={SUBMIT_BUTTON_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={pageContentStyle}
+        >
           <EmailCodeForm
             message={t("profile:email.codeSent", { email: recipient })}
             submitLabel={t("common:confirm")}
@@ -36,8 +52,19 @@ export default function EmailChangeScreen({ navigation }) {
     );
   }
   return (
-    <FormScreen form={form} title={t("common:email")} audience={t("profile:audience")} submitLabel={t("auth:sendCode")}>
-      <EmailField placeholder={t("auth:emailPlaceholder")} hint={t("auth:emailHint")} autoComplete="email" enterKeyHint="send" onSubmitEditing={form.submit} />
+    <FormScreen
+      form={form}
+      title={t("common:email")}
+      audience={t("profile:audience")}
+      submitLabel={t("auth:sendCode")}
+    >
+      <EmailField
+        placeholder={t("auth:emailPlaceholder")}
+        hint={t("auth:emailHint")}
+        autoComplete="email"
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
     </FormScreen>
   );
 }

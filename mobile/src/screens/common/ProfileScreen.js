@@ -1,4 +1,18 @@
-//+
+import { useTranslation } from "react-i18next";
+
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import FailedChanges from "../../components/outbox/FailedChanges";
+import AddEmailNotice from "../../components/profile/AddEmailNotice";
+import ContactDetails from "../../components/profile/ContactDetails";
+import LanguageRow from "../../components/profile/LanguageRow";
+import ProfilePanel from "../../components/profile/ProfilePanel";
+import SignOutButton from "../../components/profile/SignOutButton";
+import ListRow from "../../components/ui/ListRow";
+import RowGroup from "../../components/ui/RowGroup";
+import SectionHeading from "../../components/ui/SectionHeading";
+import { downloadAccountData, useProfile } from "../../hooks/useProfile";
+
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useProfile();
@@ -16,7 +30,8 @@ export default function ProfileScreen({ navigation }) {
         <ContactDetails user={user} />
         <SectionHeading title={t("profile:settings")} />
         <RowGroup>
-          {user.role === "supporter" && renderLink("SupporterProfileForm", "location", t("supportersOffice:profile.title"))}
+          {user.role === "supporter" &&
+            renderLink("SupporterProfileForm", "location", t("supportersOffice:profile.title"))}
           <LanguageRow />
           {renderLink("NotificationSettings", "notifications", t("profile:notifications"))}
           {renderLink("Devices", "phone-portrait", t("profile:devices.title"))}

@@ -1,4 +1,15 @@
-//+
+import { useTranslation } from "react-i18next";
+
+import ChoiceField from "../../components/form/ChoiceField";
+import DateField from "../../components/form/DateField";
+import FormScreen from "../../components/form/FormScreen";
+import QueryGate from "../../components/layout/QueryGate";
+import Notice from "../../components/ui/Notice";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { endSupport } from "../../hooks/useWorkerLifecycle";
+import { useWorker } from "../../hooks/useWorkers";
+import { getJapanToday } from "../../utils/dates";
+
 const REASONS = ["went_home", "placed_elsewhere", "resigned", "missing", "changed_status"];
 
 function EndSupportForm({ worker, reason }) {
@@ -6,7 +17,9 @@ function EndSupportForm({ worker, reason }) {
   const form = useRecordForm({
     schemaName: "SupportEnd",
     defaultValues: { supportEndReason: reason ?? null, supportEndedOn: getJapanToday() },
-    validate: ({ supportEndedOn }) => ({ supportEndedOn: supportEndedOn > getJapanToday() && t("domain:errors.date_in_future") }),
+    validate: ({ supportEndedOn }) => ({
+      supportEndedOn: supportEndedOn > getJapanToday() && t("domain:errors.date_in_future"),
+    }),
     onSave: (values, formContext) => endSupport(worker, values, formContext),
   });
   return (
@@ -19,7 +32,11 @@ function EndSupportForm({ worker, reason }) {
       submitVariant="danger"
     >
       <Notice tone="warning" message={t("lifecycleOffice:end.consequence")} />
-      <ChoiceField name="supportEndReason" label={t("common:reason")} options={REASONS.map((value) => ({ value, label: t(`lifecycleOffice:end.reasons.${value}`) }))} />
+      <ChoiceField
+        name="supportEndReason"
+        label={t("common:reason")}
+        options={REASONS.map((value) => ({ value, label: t(`lifecycleOffice:end.reasons.${value}`) }))}
+      />
       <DateField name="supportEndedOn" label={t("lifecycleOffice:end.date")} />
     </FormScreen>
   );

@@ -60,7 +60,8 @@ function WorkerForm({ currentWorker }) {
       audience={t("workers:form.audience")}
     >
       <TextField
-        name="displayName" readOnly={isDeleted}
+        name="displayName"
+        readOnly={isDeleted}
         label={t("workers:fields.displayName")}
         hint={t("workers:form.nameHint")}
         autoCapitalize="words"
@@ -88,7 +89,14 @@ function WorkerForm({ currentWorker }) {
         readOnly={hasSignedIn}
         hint={t(hasSignedIn ? "workers:form.emailLockedHint" : "workers:form.emailHint")}
       />
-      <TextField name="phone" readOnly={isDeleted} isOptional label={t("common:phone")} icon="call-outline" inputMode="tel" />
+      <TextField
+        name="phone"
+        readOnly={isDeleted}
+        isOptional
+        label={t("common:phone")}
+        icon="call-outline"
+        inputMode="tel"
+      />
       <TextField name="employerName" label={t("workers:fields.employerName")} suggestions={employerNames} />
       <TextField
         name="supervisorName"

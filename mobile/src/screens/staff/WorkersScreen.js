@@ -1,16 +1,17 @@
-//+
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
+import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import Button from "../../components/ui/Button";
 import Row from "../../components/ui/Row";
 import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
 import WorkerCard from "../../components/workers/WorkerCard";
 import WorkerCountsPanel from "../../components/workers/WorkerCountsPanel";
+import WorkerFilterBar from "../../components/workers/WorkerFilterBar";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useWorkerCounts, useWorkers } from "../../hooks/useWorkers";
@@ -37,7 +38,7 @@ export default function WorkersScreen({ navigation }) {
   const header = (
     <>
       <WorkerCountsPanel counts={counts} onSelectFilter={(filter) => setFilters({ filter })} />
-<AddEmailNotice />
+      <AddEmailNotice />
       <Row gap="sm">
         <SearchInput
           label={t("workers:search")}
@@ -47,26 +48,25 @@ export default function WorkersScreen({ navigation }) {
         />
         <Button icon="person-add" label={t("common:add")} onPress={openWorkerForm} />
       </Row>
-<WorkerFilterBar filters={filters} onChange={changeFilters} />
+      <WorkerFilterBar filters={filters} onChange={changeFilters} />
     </>
   );
-  const empty =
-    isFiltered ? (
-      <StateMessage
-        icon="search"
-        tone="neutral"
-        title={t("workers:noResults")}
-        actionLabel={t("workers:showAll")}
-        onAction={clearFilters}
-      />
-    ) : (
-      <StateMessage
-        icon="people"
-        message={t("workers:empty.message")}
-        actionLabel={t("workers:empty.action")}
-        onAction={openWorkerForm}
-      />
-    );
+  const empty = isFiltered ? (
+    <StateMessage
+      icon="search"
+      tone="neutral"
+      title={t("workers:noResults")}
+      actionLabel={t("workers:showAll")}
+      onAction={clearFilters}
+    />
+  ) : (
+    <StateMessage
+      icon="people"
+      message={t("workers:empty.message")}
+      actionLabel={t("workers:empty.action")}
+      onAction={openWorkerForm}
+    />
+  );
 
   return (
     <Screen title={t("workers:title")} eyebrow={user.orgName}>

@@ -1,0 +1,71 @@
+import { randomUUID } from "node:crypto";
+
+import { anonymous, createUser, createWorkerRecord, getRelativeDate, getRelativeTime } from "./support/api";
+import { expect, test } from "./support/fixtures";
+
+const createAdmin = () => createUser({ role: "admin", displayName: "Mio Ueda" });
+
+// An admin's lists span every organisation, including those of other tests.
+const makeUnique = (name) => `${name} ${randomUUID().slice(0, 8)}`;
+
+test("acceptance 2: a worker whose last meeting was 93 days ago is overdue in the Admin Console", async ({
+  openPhone,
+  staff,
+}) => {
+  const admin = await createAdmin();
+  const { name: orgName } = await admin.patch(`/organisations/${staff.orgId}`, { name: makeUnique("Iyo") });
+  const worker = await createWorkerRecord(staff, { arrivalDate: getRelativeDate(-200) });
+  await staff.post("/meetings", { workerId: worker.id, heldAt: getRelativeTime(-93), attendees: ["worker"] });
+  const phone = await openPhone(admin);
+
+  await phone.tap("Organisation");
+  await phone.fillField("Search by name", orgName);
+  await phone.tap(orgName);
+
+  await expect(phone.getByRole("radio", "Overdue")).toBeChecked();
+  await expect(phone.getByRole("button", /Sukardi/)).toContainText("93 days");
+  await phone.tap(/Sukardi/);
+  await expect(phone.getText(staff.email)).toBeVisible();
+  await phone.tap("Remind");
+  await expect(phone.getText("Reminder sent to the support lead and the officer in charge")).toBeVisible();
+});
+
+test("an admin sets up an organisation whose first staff member becomes its support lead", async ({
+  openPhone,
+}) => {
+  const orgName = makeUnique("Uwajima Pearls");
+  const phone = await openPhone(await createAdmin());
+  await phone.tap(/Organisations/, "tab");
+  await phone.tap("Add");
+  await phone.fillField("Organisation name", orgName);
+  await phone.tap("Save");
+
+  await phone.tap("Invite the support lead");
+  await expect(phone.getText(/a supervisor gets no staff account/)).toBeVisible();
+  await phone.fillField("Name", "Ken Doi");
+  await phone.tap("Create invite code");
+  const code = await phone.getText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  await phone.tap("Done");
+
+  await expect(phone.getByRole("button", /^Ken Doi/)).toContainText("Support lead");
+  expect((await anonymous.post("/auth/invite", { code })).user.orgName).toBe(orgName);
+});
+
+test("a new supporter waits until an admin approves them", async ({ openPhone }) => {
+  const supporter = await createUser({ role: "supporter", displayName: makeUnique("Abe") });
+  const supporterPhone = await openPhone(supporter);
+  await supporterPhone.tap("Fill in area and languages");
+  await supporterPhone.fillField("Area", "Toon");
+  await supporterPhone.tap("Japanese", "checkbox");
+  await supporterPhone.tap("Save");
+  await expect(supporterPhone.getText("Waiting for approval")).toBeVisible();
+
+  const adminPhone = await openPhone(await createAdmin());
+  await adminPhone.tap(/Approvals/, "tab");
+  await adminPhone.tap(new RegExp(supporter.displayName));
+  await adminPhone.tap("Approve");
+  await adminPhone.fillField("How identity was checked", "Driving licence, in person");
+  await adminPhone.tap("Approve");
+
+  await expect(supporterPhone.getByRole("tab", /Buddies/)).toBeVisible();
+});

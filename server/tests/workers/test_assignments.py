@@ -1,0 +1,55 @@
+import pytest
+
+from tests.support.accounts import deactivate_user, list_ids
+from tests.support.clients import get_invalid_fields
+from tests.support.notifications import list_notifications
+
+
+@pytest.fixture
+async def colleague(factory, staff):
+    return await factory.create_colleague(staff, display_name="Mori")
+
+
+async def assign_workers(staff, workers, assignee):
+    body = {"workerIds": [worker.id for worker in workers], "assignedStaffId": assignee.id}
+    return await staff.post("/workers/assignments", body)
+
+
+async def test_update_assigns_one_case(staff, worker, colleague):
+    case = await staff.patch_json(f"/workers/{worker.id}", {"assignedStaffId": colleague.id})
+
+    assert case["assignedStaffName"] == "Mori"
+
+
+async def test_bulk_assignment_moves_only_the_listed_cases(factory, staff, worker, colleague):
+    moved_workers = [await factory.create_worker(staff) for _ in range(2)]
+
+    await assign_workers(staff, moved_workers, colleague)
+
+    assert await list_ids(staff, "/workers", assignedStaffId=staff.id) == [worker.id]
+
+
+async def test_bulk_assignment_sends_one_notification(factory, staff, worker, colleague):
+    await assign_workers(staff, [worker, await factory.create_worker(staff)], colleague)
+
+    assert len(await list_notifications(colleague, "cases_assigned")) == 1
+
+
+async def test_one_case_of_another_organisation_cancels_the_assignment(factory, staff, worker, colleague):
+    other_worker = await factory.create_worker(await factory.create_staff())
+
+    await assign_workers(staff, [worker, other_worker], colleague)
+
+    assert await list_ids(staff, "/workers", assignedStaffId=colleague.id) == []
+
+
+async def test_case_cannot_go_to_staff_of_another_organisation(factory, staff, worker):
+    response = await assign_workers(staff, [worker], await factory.create_staff())
+
+    assert get_invalid_fields(response) == ["assignedStaffId"]
+
+
+async def test_case_cannot_go_to_a_deactivated_staff_member(admin, staff, worker, colleague):
+    await deactivate_user(admin, colleague)
+
+    assert get_invalid_fields(await assign_workers(staff, [worker], colleague)) == ["assignedStaffId"]
