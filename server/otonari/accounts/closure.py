@@ -2,6 +2,7 @@
 
 from sqlalchemy import delete, select
 
+from otonari.deadlines.service import open_plan_change_deadline
 from otonari.audit.service import record_audit_event
 from otonari.auth.models import AuthSession, EmailCode, Invite
 from otonari.auth.sessions import revoke_sessions
@@ -37,6 +38,7 @@ async def transfer_cases_to_lead(transaction: Transaction, actor: User, staff: U
     organisation = await lock_record(transaction, select(Organisation), staff.org_id)
     if organisation.support_lead_id == staff.id:
         organisation.support_lead_id = None
+        await open_plan_change_deadline(transaction, actor, organisation)
     await transfer_cases(
         transaction, actor, organisation.id, from_staff_id=staff.id, to_staff_id=organisation.support_lead_id
     )

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from otonari.audit.service import record_audit_event
 from otonari.compliance.queries import select_tracked_workers
 from otonari.core.clock import get_japan_today, get_now, to_japan_date
@@ -24,7 +26,7 @@ def check_reminder_allowed(worker: Worker) -> None:
 
 async def send_meeting_reminder(transaction: Transaction, admin: User, worker_id: UUID) -> None:
     """Notify the support lead and the assigned staff member, at most once a day for each worker."""
-    worker = await lock_record(transaction, select_tracked_workers(), worker_id)
+    worker = await lock_record(transaction, select(Worker), worker_id)
     check_reminder_allowed(worker)
     organisation = await transaction.get_one(Organisation, worker.org_id)
     recipient_ids = set(filter(None, (organisation.support_lead_id, worker.assigned_staff_id)))

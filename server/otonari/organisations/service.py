@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from otonari.deadlines.service import open_plan_change_deadline
 from otonari.audit.service import record_audit_event
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
@@ -28,6 +29,8 @@ async def set_support_lead(
 ) -> None:
     """The new lead also takes the cases that have no assigned staff member."""
     await check_active_staff(transaction, organisation.id, staff_id, field="support_lead_id")
+    if organisation.support_lead_id not in (None, staff_id):
+        await open_plan_change_deadline(transaction, admin, organisation)
     organisation.support_lead_id = staff_id
     await transfer_cases(transaction, admin, organisation.id, from_staff_id=None, to_staff_id=staff_id)
 

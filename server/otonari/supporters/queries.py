@@ -1,3 +1,5 @@
+from functools import cache
+
 from sqlalchemy import Select, false, func, select
 from sqlalchemy.orm import contains_eager
 
@@ -7,13 +9,19 @@ from otonari.users.models import Role, User
 from otonari.users.queries import build_name_condition
 
 
-def select_visible_supporters(user: User) -> Select[SupporterProfile]:
-    statement = (
+@cache
+def select_active_supporters() -> Select[SupporterProfile]:
+    user_columns = (User.display_name, User.search_name, User.email, User.phone)
+    return (
         select(SupporterProfile)
         .join(SupporterProfile.user)
-        .options(contains_eager(SupporterProfile.user))
+        .options(contains_eager(SupporterProfile.user).load_only(*user_columns))
         .where(User.role == Role.SUPPORTER, User.is_active)
     )
+
+
+def select_visible_supporters(user: User) -> Select[SupporterProfile]:
+    statement = select_active_supporters()
     match user.role:
         case Role.ADMIN:
             return statement

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from sqlalchemy import select
+
 from otonari.audit.service import record_audit_event
 from otonari.core.clock import get_now
 from otonari.core.errors import ConflictError
@@ -46,18 +48,19 @@ async def update_supporter(
 async def review_supporter(
     transaction: Transaction, admin: User, supporter_id: UUID, status: ApprovalStatus, note: str
 ) -> None:
+    supporter = await lock_record(transaction, select(User), supporter_id)
     profile = await lock_record(transaction, select_visible_supporters(admin), supporter_id)
     if status not in STATUS_TRANSITIONS[profile.approval_status]:
         raise ConflictError("approval_status_changed")
     profile.approval_status = status
-    profile.user.approved = status == ApprovalStatus.APPROVED
+    supporter.approved = status == ApprovalStatus.APPROVED
     profile.review_note = note
     profile.reviewed_by_id = admin.id
     profile.reviewed_at = get_now()
     if status == ApprovalStatus.REVOKED:
-        await run_account_hooks("release_user", transaction, admin, profile.user)
+        await run_account_hooks("release_user", transaction, admin, supporter)
     if status == ApprovalStatus.APPROVED:
         content = NotificationContent("supporter_approved", NotificationCategory.REQUESTS, route="Profile")
         await notify(transaction, [profile.id], content)
     record_audit_event(transaction, admin, f"supporter_{status}", profile.id)
-    emit_user_changed(transaction, profile.user)
+    emit_user_changed(transaction, supporter)

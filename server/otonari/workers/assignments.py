@@ -5,6 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
+from otonari.deadlines.service import open_plan_change_deadline
+from otonari.organisations.models import Organisation
 from otonari.audit.service import record_audit_event
 from otonari.core.errors import NotFoundError
 from otonari.core.runtime import Transaction
@@ -14,7 +16,7 @@ from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
 from otonari.users.queries import select_active_staff
 from otonari.users.service import check_active_staff
-from otonari.workers.models import Worker
+from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
 from otonari.workers.schemas import WorkerAssignment
 
@@ -30,6 +32,16 @@ async def lock_workers(transaction: Transaction, statement: Select[Worker]) -> S
     return result.all()
 
 
+async def open_reassignment_deadline(transaction: Transaction, actor: User | None, workers: list[Worker]) -> None:
+    """A change of several cases is one notification to immigration, so it has one deadline."""
+    supported_workers = [worker for worker in workers if worker.employment_status != EmploymentStatus.DEPARTED]
+    if len(supported_workers) == 1:
+        await open_plan_change_deadline(transaction, actor, supported_workers[0])
+    elif supported_workers:
+        organisation = await transaction.get_one(Organisation, workers[0].org_id)
+        await open_plan_change_deadline(transaction, actor, organisation)
+
+
 async def set_assigned_staff(
     transaction: Transaction, actor: User | None, workers: Sequence[Worker], staff_id: UUID | None
 ) -> None:
@@ -41,6 +53,7 @@ async def set_assigned_staff(
         details = {"previous_staff_id": worker.assigned_staff_id, "assigned_staff_id": staff_id}
         record_audit_event(transaction, actor, "staff_assigned", worker.id, worker.id, **details)
         worker.assigned_staff_id = staff_id
+    await open_reassignment_deadline(transaction, actor, changed_workers)
     staff_ids = select_active_staff(changed_workers[0].org_id).with_only_columns(User.id)
     emit_resource_changed(transaction, staff_ids, "workers", *RESTRICTED_RESOURCES)
     emit_resource_changed(transaction, [worker.id for worker in changed_workers], "workers")
