@@ -69,7 +69,7 @@ test("staff see the photo that a worker chooses", async ({ openPhone, staff, wor
   await workerPhone.tap("Photo");
   const [chooser] = await Promise.all([
     workerPhone.page.waitForEvent("filechooser"),
-    workerPhone.tap("PHOTO_LIBRARY"),
+    workerPhone.tap("Choose from photos"),
   ]);
   await chooser.setFiles("mobile/assets/icon.png");
   await expect.poll(() => worker.getItems(`/profile-photos?userIds=${worker.id}`)).toHaveLength(1);

@@ -2,7 +2,6 @@
 
 from sqlalchemy import delete, select
 
-from otonari.deadlines.service import open_plan_change_deadline
 from otonari.audit.service import record_audit_event
 from otonari.auth.models import AuthSession, EmailCode, Invite
 from otonari.auth.sessions import revoke_sessions
@@ -10,6 +9,7 @@ from otonari.core.clock import get_now
 from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
+from otonari.deadlines.service import open_plan_change_deadline
 from otonari.idempotency.models import IdempotencyKey
 from otonari.organisations.models import Organisation
 from otonari.users.hooks import run_account_hooks

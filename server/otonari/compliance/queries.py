@@ -6,17 +6,25 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, select, true
 from sqlalchemy.orm import QueryableAttribute, joinedload, load_only
 
-from otonari.users.models import User
 from otonari.compliance.schemas import ComplianceFilter, ComplianceListQuery
 from otonari.core.clock import get_japan_today
 from otonari.legal import MEETING_WARNING_DAYS
 from otonari.organisations.models import Organisation
+from otonari.users.models import User
 from otonari.violation_reports.models import ReportStatus, ViolationReport
 from otonari.workers.models import Worker
 from otonari.workers.queries import build_filter_condition
 from otonari.workers.schemas import WorkerFilter
 
-ROW_COLUMNS = (Worker.org_id, Worker.arrival_date, Worker.imported_last_meeting_date, Worker.last_meeting_at, Worker.meeting_due_date, Worker.due_sort_date, Worker.reminded_at)
+ROW_COLUMNS = (
+    Worker.org_id,
+    Worker.arrival_date,
+    Worker.imported_last_meeting_date,
+    Worker.last_meeting_at,
+    Worker.meeting_due_date,
+    Worker.due_sort_date,
+    Worker.reminded_at,
+)
 
 
 def build_compliance_condition(compliance_filter: ComplianceFilter) -> ColumnElement[bool]:
@@ -35,7 +43,9 @@ def build_organisation_condition(
 @cache
 def select_tracked_workers() -> Select[Worker]:
     """The workers, in any organisation, who have a meeting due date."""
-    statement = select(Worker).options(load_only(*ROW_COLUMNS), joinedload(Worker.user).load_only(User.display_name, User.org_name))
+    statement = select(Worker).options(
+        load_only(*ROW_COLUMNS), joinedload(Worker.user).load_only(User.display_name, User.org_name)
+    )
     return statement.where(Worker.meeting_due_date.is_not(None))
 
 

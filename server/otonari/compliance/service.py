@@ -3,7 +3,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from otonari.audit.service import record_audit_event
-from otonari.compliance.queries import select_tracked_workers
 from otonari.core.clock import get_japan_today, get_now, to_japan_date
 from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from otonari.deadlines.service import open_plan_change_deadline
 from otonari.audit.service import record_audit_event
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.deadlines.service import open_plan_change_deadline
 from otonari.organisations.models import Organisation
 from otonari.organisations.queries import select_visible_organisations
 from otonari.organisations.schemas import OrganisationCreate, OrganisationUpdate

@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
-from otonari.deadlines.service import open_plan_change_deadline
-from otonari.organisations.models import Organisation
 from otonari.audit.service import record_audit_event
 from otonari.core.errors import NotFoundError
 from otonari.core.runtime import Transaction
+from otonari.deadlines.service import open_plan_change_deadline
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
+from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
 from otonari.users.queries import select_active_staff
@@ -32,9 +32,13 @@ async def lock_workers(transaction: Transaction, statement: Select[Worker]) -> S
     return result.all()
 
 
-async def open_reassignment_deadline(transaction: Transaction, actor: User | None, workers: list[Worker]) -> None:
+async def open_reassignment_deadline(
+    transaction: Transaction, actor: User | None, workers: list[Worker]
+) -> None:
     """A change of several cases is one notification to immigration, so it has one deadline."""
-    supported_workers = [worker for worker in workers if worker.employment_status != EmploymentStatus.DEPARTED]
+    supported_workers = [
+        worker for worker in workers if worker.employment_status != EmploymentStatus.DEPARTED
+    ]
     if len(supported_workers) == 1:
         await open_plan_change_deadline(transaction, actor, supported_workers[0])
     elif supported_workers:

@@ -2,12 +2,13 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "../../constants/theme";
 import { useProfilePhotoId } from "../../hooks/useProfilePhoto";
+import AttachmentImage from "../attachments/AttachmentImage";
 import Typography from "./Typography";
 
 function AvatarPhoto({ userId }) {
   const attachmentId = useProfilePhotoId(userId);
   return attachmentId ? (
-    <AttachmentImage attachmentId={attachmentId} style={StyleSheet.absoluteFill} />
+    <AttachmentImage attachmentId={attachmentId} fallback={null} style={StyleSheet.absoluteFill} />
   ) : null;
 }
 

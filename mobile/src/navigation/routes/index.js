@@ -6,5 +6,6 @@ export { default as housing } from "./housing";
 export { default as jobChange } from "./jobChange";
 export { default as lessons } from "./lessons";
 export { default as meetings } from "./meetings";
+export { default as profile } from "./profile";
 export { default as tasks } from "./tasks";
 export { default as workers } from "./workers";
