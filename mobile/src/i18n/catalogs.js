@@ -22,6 +22,7 @@ export const CATALOG_LOADERS = {
     meetings: require("./en/meetings.json"),
     outbox: require("./en/outbox.json"),
     phrases: require("./en/phrases.json"),
+    printing: require("./en/printing.json"),
     profile: require("./en/profile.json"),
     rooms: require("./en/rooms.json"),
     schedule: require("./en/schedule.json"),
@@ -31,6 +32,7 @@ export const CATALOG_LOADERS = {
     domain: {
       ...require("../../../server/otonari/locales/en/domain/chat.json"),
       ...require("../../../server/otonari/locales/en/domain/consultations.json"),
+      ...require("../../../server/otonari/locales/en/domain/deadlines_office.json"),
       ...require("../../../server/otonari/locales/en/domain/interviews.json"),
       ...require("../../../server/otonari/locales/en/domain/interviews_office.json"),
       ...require("../../../server/otonari/locales/en/domain/lessons.json"),
@@ -60,6 +62,7 @@ export const CATALOG_LOADERS = {
     meetings: require("./ja/meetings.json"),
     outbox: require("./ja/outbox.json"),
     phrases: require("./ja/phrases.json"),
+    printing: require("./ja/printing.json"),
     profile: require("./ja/profile.json"),
     rooms: require("./ja/rooms.json"),
     schedule: require("./ja/schedule.json"),
@@ -69,6 +72,7 @@ export const CATALOG_LOADERS = {
     domain: {
       ...require("../../../server/otonari/locales/ja/domain/chat.json"),
       ...require("../../../server/otonari/locales/ja/domain/consultations.json"),
+      ...require("../../../server/otonari/locales/ja/domain/deadlines_office.json"),
       ...require("../../../server/otonari/locales/ja/domain/interviews.json"),
       ...require("../../../server/otonari/locales/ja/domain/interviews_office.json"),
       ...require("../../../server/otonari/locales/ja/domain/lessons.json"),

@@ -19,7 +19,9 @@ def translate_to_japanese(key: str, **values: object) -> str:
     return translate(key, DOCUMENT_LANGUAGE, **values)
 
 
-def format_date(value: date | None) -> str:
+def format_date(value: date | str | None) -> str:
+    if isinstance(value, str):
+        value = date.fromisoformat(value)
     day = to_japan_date(value) if isinstance(value, datetime) else value
     return f"{day.year}年{day.month}月{day.day}日" if day else ""
 

@@ -7,5 +7,6 @@ export { default as jobChange } from "./jobChange";
 export { default as lessons } from "./lessons";
 export { default as meetings } from "./meetings";
 export { default as profile } from "./profile";
+export { default as records } from "./records";
 export { default as tasks } from "./tasks";
 export { default as workers } from "./workers";

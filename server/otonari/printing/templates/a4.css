@@ -96,5 +96,7 @@ th {
     margin: 0 auto 4mm;
     padding: 15mm;
     background: #fff;
+    /* Fits the sheet into a frame that ignores the viewport tag. */
+    zoom: min(1, 100vw / 210mm);
   }
 }

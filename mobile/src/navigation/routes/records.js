@@ -1,0 +1,7 @@
+export default [
+  {
+    name: "PrintPreview",
+    roles: ["staff", "worker"],
+    getComponent: () => require("../../screens/common/PrintPreviewScreen").default,
+  },
+];

@@ -1,0 +1,36 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Response
+
+from otonari.auth.dependencies import StaffUser
+from otonari.core.dependencies import RequestTransaction
+from otonari.core.lookup import get_record
+from otonari.residence import service
+from otonari.residence.schemas import ResidenceRecordResponse, ResidenceRecordUpdate
+from otonari.workers.queries import select_visible_workers
+
+
+async def disable_http_cache(response: Response) -> None:
+    response.headers["Cache-Control"] = "no-store"
+
+
+router = APIRouter(
+    prefix="/workers/{worker_id}/residence", tags=["residence"], dependencies=[Depends(disable_http_cache)]
+)
+
+
+@router.get("")
+async def get_residence_record(
+    worker_id: UUID, user: StaffUser, transaction: RequestTransaction
+) -> ResidenceRecordResponse:
+    worker = await get_record(transaction, select_visible_workers(user), worker_id)
+    record = await service.get_residence_record(transaction, worker)
+    return service.build_residence_response(transaction.runtime.settings, record)
+
+
+@router.patch("")
+async def update_residence_record(
+    worker_id: UUID, body: ResidenceRecordUpdate, user: StaffUser, transaction: RequestTransaction
+) -> ResidenceRecordResponse:
+    record = await service.update_residence_record(transaction, user, worker_id, body)
+    return service.build_residence_response(transaction.runtime.settings, record)
