@@ -9,10 +9,11 @@ const findLesson = (period, title) => async (user) => {
   return { lessonId: lessons.find((lesson) => lesson.title === title).id };
 };
 
-async function findTaskRoom(user) {
-  const tasks = await user.getItems("/tasks");
-  return { roomId: tasks.findLast((task) => task.videoRoomId).videoRoomId, title: "Life orientation" };
-}
+const openTaskRoom = (phone, task, t) =>
+  phone.openRoute("Room", {
+    roomId: task.videoRoomId,
+    title: t("domain:taskTemplates.orientation.life.title"),
+  });
 
 export default [
   { name: "worker-lessons", login: WORKER, route: "Lessons" },
@@ -33,9 +34,14 @@ export default [
   {
     name: "worker-room-microphone-denied",
     login: WORKER,
-    route: "Room",
-    getParams: findTaskRoom,
-    prepare: ({ phone, t }) => phone.getText(t("rooms:microphoneDenied.title")).waitFor(),
+    async prepare({ phone, user, t }) {
+      await phone.page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", "NotAllowedError"));
+      });
+      const task = (await user.getItems("/tasks")).findLast(({ videoRoomId }) => videoRoomId);
+      await openTaskRoom(phone, task, t);
+      await phone.getText(t("rooms:microphoneDenied.title")).waitFor();
+    },
   },
   {
     name: "worker-room",
@@ -44,10 +50,9 @@ export default [
       const staff = await createStaff();
       const worker = await createWorker(staff);
       const task = await createVideoTask(staff, worker);
-      await phone.page.context().grantPermissions(["microphone"]);
       await phone.page.goto(`/?login=${encodeURIComponent(worker.email)}`);
       await phone.waitUntilLoaded();
-      await phone.openRoute("Room", { roomId: task.videoRoomId, title: t("domain:lessonDefaultTitle") });
+      await openTaskRoom(phone, task, t);
       await phone.getText(t("rooms:waiting")).waitFor();
     },
   },

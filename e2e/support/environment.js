@@ -2,20 +2,29 @@ const which = require("which");
 
 const API_PORT = Number(process.env.E2E_PORT ?? 8100);
 const PREVIEW_PORT = API_PORT + 1;
-// The headless shell is the same engine without the browser interface, and starts pages faster.
-const CHROMIUM_COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser"];
+const BROWSER_COMMANDS = ["chromium", "chromium-browser"];
 
-function getLaunchOptions() {
+/**
+ * By default every page may use the fake camera and microphone, and the headless shell is preferred: it is the
+ * same engine and starts pages faster. It has no permission model, so `enforcesPermissions` needs the full browser.
+ */
+function getLaunchOptions({ enforcesPermissions } = {}) {
+  const commands = enforcesPermissions ? BROWSER_COMMANDS : ["chromium-headless-shell", ...BROWSER_COMMANDS];
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+    commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     console.error("Chromium was not found. Install it, or set CHROMIUM_PATH.");
     process.exit(1);
   }
   return {
     executablePath,
-    args: ["--use-fake-device-for-media-stream", "--allow-loopback-in-peer-connection", "--disable-gpu"],
+    args: [
+      "--use-fake-device-for-media-stream",
+      "--allow-loopback-in-peer-connection",
+      "--disable-gpu",
+      ...(enforcesPermissions ? [] : ["--use-fake-ui-for-media-stream"]),
+    ],
   };
 }
 

@@ -1,11 +1,6 @@
 import { useEffect, useRef } from "react";
 
-const UNAVAILABLE_DEVICE_ERRORS = [
-  "NotAllowedError",
-  "NotFoundError",
-  "NotReadableError",
-  "NotSupportedError",
-];
+const UNAVAILABLE_DEVICE_ERRORS = ["NotAllowedError", "NotFoundError", "NotReadableError"];
 
 function requestStream(constraints) {
   return navigator.mediaDevices
