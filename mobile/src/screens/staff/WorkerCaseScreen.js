@@ -2,6 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DocumentsTab from "../../components/attachments/DocumentsTab";
+import HousingTab from "../../components/housing/HousingTab";
+import JobChangeTab from "../../components/jobChange/JobChangeTab";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
@@ -13,7 +15,13 @@ import CaseNotices from "../../components/workers/CaseNotices";
 import CaseSummaryPanel from "../../components/workers/CaseSummaryPanel";
 import { useWorker } from "../../hooks/useWorkers";
 
-const TAB_COMPONENTS = { tasks: TasksTab, meetings: MeetingsTab, documents: DocumentsTab };
+const TAB_COMPONENTS = {
+  tasks: TasksTab,
+  meetings: MeetingsTab,
+  housing: HousingTab,
+  job_change: JobChangeTab,
+  documents: DocumentsTab,
+};
 
 /** Route params: `workerId`, and optionally the `tab` to open. */
 export default function WorkerCaseScreen({ route }) {
