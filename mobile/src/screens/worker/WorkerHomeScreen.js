@@ -4,6 +4,7 @@ import GreetingPanel from "../../components/layout/GreetingPanel";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import NextMeetingCallout from "../../components/meetings/NextMeetingCallout";
+import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import TaskRow from "../../components/tasks/TaskRow";
 import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
@@ -65,6 +66,7 @@ export default function WorkerHomeScreen({ navigation }) {
           {renderTasks}
         </QueryContent>
         <ShortcutGrid shortcuts={shortcuts} />
+        <AddEmailNotice />
       </ScrollBody>
     </Screen>
   );
