@@ -2,11 +2,14 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+from typing import Any
+from sqlalchemy import ForeignKey, Index, select, text
+from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, declared_attr, mapped_column, query_expression
 
 from otonari.cases.models import CaseRecord
-from otonari.users.models import map_display_name
+from otonari.supporters.models import SupporterProfile
+from otonari.users.models import User, map_display_name
+from otonari.workers.models import Worker
 
 
 class PairStatus(StrEnum):
@@ -41,3 +44,18 @@ class BuddyPair(SupporterRecord):
     # Null on an ended pair means that the proposal was declined or withdrawn.
     started_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
+    # Loaded for staff only, by select_pair_details.
+    supporter_phone: Mapped[str | None] = query_expression()
+
+
+def map_until_ended(column: Any, user_id: Any) -> MappedSQLExpression[Any]:
+    """Map `column` of the profile with `user_id`, or null once the pair has ended."""
+    model = column.class_
+    statement = select(column).where(model.id == user_id, BuddyPair.status != PairStatus.ENDED)
+    return column_property(statement.correlate_except(model).scalar_subquery(), expire_on_flush=False)
+
+
+BuddyPair.worker_language = map_until_ended(User.language, BuddyPair.worker_id)
+BuddyPair.worker_nationality = map_until_ended(Worker.nationality, BuddyPair.worker_id)
+BuddyPair.supporter_area = map_until_ended(SupporterProfile.area, BuddyPair.supporter_id)
+BuddyPair.supporter_languages = map_until_ended(SupporterProfile.languages, BuddyPair.supporter_id)

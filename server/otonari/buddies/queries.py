@@ -3,6 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 
+from sqlalchemy.orm import with_expression
+
+from otonari.buddies.schemas import PairListQuery
 from otonari.buddies.models import BuddyPair, PairStatus, SupporterRecord
 from otonari.cases.queries import select_case_records
 from otonari.users.models import Role, User
@@ -19,6 +22,27 @@ def select_supporter_records(model: type[SupporterRecordT], user: User) -> Selec
 
 def select_visible_pairs(user: User) -> Select[BuddyPair]:
     return select_supporter_records(BuddyPair, user)
+
+
+def select_pair_details(user: User) -> Select[BuddyPair]:
+    """The visible pairs. For staff, an active pair includes the supporter's phone number."""
+    if user.role != Role.STAFF:
+        return select_visible_pairs(user)
+    phone = select(User.phone).where(User.id == BuddyPair.supporter_id, BuddyPair.status == PairStatus.ACTIVE)
+    return select_visible_pairs(user).options(with_expression(BuddyPair.supporter_phone, phone.scalar_subquery()))
+
+
+def select_matching_pairs(user: User, query: PairListQuery) -> Select[BuddyPair]:
+    statement = select_pair_details(user)
+    if query.worker_id:
+        statement = statement.where(BuddyPair.worker_id == query.worker_id)
+    if query.status:
+        statement = statement.where(BuddyPair.status == query.status)
+    return statement
+
+
+def select_unended_pairs() -> Select[BuddyPair]:
+    return select(BuddyPair).where(BuddyPair.status != PairStatus.ENDED)
 
 
 def select_active_pairs() -> Select[BuddyPair]:

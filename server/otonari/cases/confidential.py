@@ -7,6 +7,8 @@ from sqlalchemy import ColumnElement, ForeignKey, Select, false, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from otonari.cases.models import CaseRecord
+from otonari.core.errors import InvalidValueError
+from otonari.core.runtime import Transaction
 from otonari.organisations.models import Organisation
 from otonari.users.models import Role, User
 from otonari.workers.models import Worker
@@ -56,3 +58,9 @@ def select_readers(record: ConfidentialRecord) -> Select[User]:
     if record.sole_reader_id:
         return select(User).where(User.id == record.sole_reader_id, User.is_active)
     return select_responsible_staff(record.worker_id)
+
+
+async def check_sole_reader(transaction: Transaction, record: ConfidentialRecord) -> None:
+    reader = select_responsible_staff(record.worker_id).where(User.id == record.sole_reader_id)
+    if record.sole_reader_id and not await transaction.scalar(reader):
+        raise InvalidValueError("reader_unavailable", field="sole_reader_id")

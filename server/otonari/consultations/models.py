@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from otonari.cases.confidential import ConfidentialRecord
 from otonari.core.clock import get_now
@@ -56,6 +56,11 @@ class Consultation(ConfidentialRecord):
     resolved_at: Mapped[datetime | None]
 
     handled_by_name: Mapped[str | None] = map_display_name(handled_by_id)
+
+    @declared_attr
+    @classmethod
+    def sole_reader_name(cls) -> Mapped[str | None]:
+        return map_display_name(cls.sole_reader_id)
 
 
 class ConsultationReply(Record):

@@ -1,14 +1,29 @@
-from sqlalchemy import Select
+from uuid import UUID
 
-from otonari.cases.queries import select_case_records
+from sqlalchemy import CompoundSelect, Select, select
+
+from otonari.buddies.queries import select_buddy_id, select_paired_worker_ids
+from otonari.buddies.models import BuddyPair
+from otonari.cases.queries import select_case_member_ids, select_case_records
 from otonari.core.clock import get_japan_day_end, get_japan_day_start
 from otonari.tasks.models import SupportTask
 from otonari.tasks.schemas import TaskListQuery
-from otonari.users.models import User
+from otonari.users.models import Role, User
 
 
 def select_visible_tasks(user: User) -> Select[SupportTask]:
+    if user.role == Role.SUPPORTER and user.approved:
+        is_for_buddy = SupportTask.worker_id.in_(select_paired_worker_ids(user.id))
+        return select(SupportTask).where(SupportTask.assignee_id == user.id, is_for_buddy)
     return select_case_records(SupportTask, user)
+
+
+def select_assigned_buddy_id(task: SupportTask) -> Select[UUID]:
+    return select_buddy_id(task.worker_id).where(BuddyPair.supporter_id == task.assignee_id)
+
+
+def select_task_reader_ids(task: SupportTask) -> CompoundSelect[UUID]:
+    return select_case_member_ids(task.org_id, task.worker_id).union(select_assigned_buddy_id(task))
 
 
 def select_matching_tasks(user: User, query: TaskListQuery) -> Select[SupportTask]:

@@ -1,13 +1,13 @@
 from uuid import UUID, uuid4
 
 from otonari.audit.service import record_audit_event
-from otonari.cases.queries import select_case_member_ids
+from otonari.tasks.notifications import notify_task_change, notify_task_update
 from otonari.core.clock import get_now
 from otonari.core.errors import ForbiddenError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
-from otonari.realtime.service import emit_after_commit
+from otonari.realtime.service import emit_after_commit, emit_resource_changed
 from otonari.tasks.models import (
     OPEN_TASK_STATUSES,
     DutyCategory,
@@ -16,11 +16,15 @@ from otonari.tasks.models import (
     TaskStatus,
     TransportDirection,
 )
-from otonari.tasks.queries import select_visible_tasks
+from otonari.tasks.queries import select_task_reader_ids, select_visible_tasks
 from otonari.tasks.rules import check_status_transition, check_task_fields, check_task_schedule
 from otonari.tasks.schemas import TaskCreate, TaskUpdate
 from otonari.users.models import Role, User
-from otonari.users.service import check_active_staff
+from sqlalchemy import ColumnElement, select, update
+from otonari.users.queries import select_active_staff
+from otonari.workers.models import Worker
+from otonari.buddies.models import BuddyPair
+from otonari.buddies.queries import select_buddy_id
 from otonari.workers.queries import select_visible_workers
 
 
@@ -30,7 +34,7 @@ def publish_task_change(
     record_audit_event(transaction, actor, action, task.id, task.worker_id, category=task.category, **details)
     payload = {"id": task.id, "workerId": task.worker_id, "status": task.status}
     emit_after_commit(
-        transaction, select_case_member_ids(task.org_id, task.worker_id), "task:updated", payload
+        transaction, select_task_reader_ids(task), "task:updated", payload
     )
 
 
@@ -50,10 +54,18 @@ def change_task_status(transaction: Transaction, actor: User, task: SupportTask,
     publish_task_change(transaction, actor, task, f"task_{status}")
 
 
+async def check_assignee(transaction: Transaction, worker: Worker, assignee_id: UUID) -> None:
+    """The assignee must be the worker's buddy or an active staff member of their organisation."""
+    is_staff = select_active_staff(worker.org_id).where(User.id == assignee_id).exists()
+    is_buddy = select_buddy_id(worker.id).where(BuddyPair.supporter_id == assignee_id).exists()
+    if not await transaction.scalar(select(is_staff | is_buddy)):
+        raise InvalidValueError("assignee_unavailable", field="assignee_id")
+
+
 async def create_task(transaction: Transaction, staff: User, body: TaskCreate) -> SupportTask:
     worker = await get_record(transaction, select_visible_workers(staff), body.worker_id)
     if body.assignee_id:
-        await check_active_staff(transaction, worker.org_id, body.assignee_id, field="assignee_id")
+        await check_assignee(transaction, worker, body.assignee_id)
     task = SupportTask(**body.get_values(), org_id=worker.org_id, status=TaskStatus.PLANNED)
     if task.category == DutyCategory.GUIDANCE:
         task.guidance_format = task.guidance_format or GuidanceFormat.IN_PERSON
@@ -64,6 +76,7 @@ async def create_task(transaction: Transaction, staff: User, body: TaskCreate) -
     sync_video_room(task)
     transaction.add(task)
     publish_task_change(transaction, staff, task, "task_created")
+    await notify_task_change(transaction, staff, task, "task_created")
     return task
 
 
@@ -74,8 +87,9 @@ async def update_task(transaction: Transaction, user: User, task_id: UUID, body:
     check_edit_conflict(task, body)
     worker = await get_record(transaction, select_visible_workers(user), task.worker_id)
     if body.assignee_id and body.assignee_id != task.assignee_id:
-        await check_active_staff(transaction, task.org_id, body.assignee_id, field="assignee_id")
+        await check_assignee(transaction, worker, body.assignee_id)
 
+    previous_assignee_id, previous_status = task.assignee_id, task.status
     changed_fields = apply_changes(task, body.get_changes("status"))
     if "scheduled_at" in changed_fields:
         check_task_schedule(task, worker)
@@ -88,3 +102,16 @@ async def update_task(transaction: Transaction, user: User, task_id: UUID, body:
     sync_video_room(task)
     if changed_fields:
         publish_task_change(transaction, user, task, "task_updated", fields=changed_fields)
+    if previous_assignee_id and "assignee_id" in changed_fields:
+        emit_resource_changed(transaction, [previous_assignee_id], "tasks")
+    await notify_task_update(transaction, user, task, previous_status, changed_fields)
+
+
+async def unassign_open_tasks(
+    transaction: Transaction, *conditions: ColumnElement[bool]
+) -> None:
+    await transaction.execute(
+        update(SupportTask)
+        .where(SupportTask.status.in_(OPEN_TASK_STATUSES), *conditions)
+        .values(assignee_id=None)
+    )
