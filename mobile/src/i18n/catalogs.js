@@ -10,6 +10,7 @@ export const CATALOG_LOADERS = {
     files: require("./en/files.json"),
     filesOffice: require("./en/filesOffice.json"),
     guide: require("./en/guide.json"),
+    help: require("./en/help.json"),
     home: require("./en/home.json"),
     hotlinesOffice: require("./en/hotlinesOffice.json"),
     housing: require("./en/housing.json"),
@@ -30,6 +31,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./en/tasks.json"),
     workers: require("./en/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/en/domain/buddies.json"),
       ...require("../../../server/otonari/locales/en/domain/chat.json"),
       ...require("../../../server/otonari/locales/en/domain/consultations.json"),
       ...require("../../../server/otonari/locales/en/domain/deadlines_office.json"),
@@ -50,6 +52,7 @@ export const CATALOG_LOADERS = {
     files: require("./ja/files.json"),
     filesOffice: require("./ja/filesOffice.json"),
     guide: require("./ja/guide.json"),
+    help: require("./ja/help.json"),
     home: require("./ja/home.json"),
     hotlinesOffice: require("./ja/hotlinesOffice.json"),
     housing: require("./ja/housing.json"),
@@ -70,6 +73,7 @@ export const CATALOG_LOADERS = {
     tasks: require("./ja/tasks.json"),
     workers: require("./ja/workers.json"),
     domain: {
+      ...require("../../../server/otonari/locales/ja/domain/buddies.json"),
       ...require("../../../server/otonari/locales/ja/domain/chat.json"),
       ...require("../../../server/otonari/locales/ja/domain/consultations.json"),
       ...require("../../../server/otonari/locales/ja/domain/deadlines_office.json"),

@@ -26,15 +26,41 @@ class PairSeed(NamedTuple):
 
 
 PAIRS = [
-    PairSeed("Nguyễn Thị Lan", "Kazuko Tanaka", -4, (
-        RequestSeed("shopping", -2, 15, "Dormitory", AccompanyStatus.DONE, "We bought a rice cooker and a warm blanket."),
-        RequestSeed("city_hall", 1, 10, "City hall", AccompanyStatus.ACCEPTED),
-        RequestSeed("dentist", 9, 14, "Okaido tram stop"),
-    )),
-    PairSeed("Sukardi", "Kazuko Tanaka", -240, (
-        RequestSeed("conversation", -12, 14, "Library", AccompanyStatus.DONE, "We practised polite phrases for work."),
-    )),
-    PairSeed("Siti Rahayu", "Michiko Ono", -150, (RequestSeed("hospital", 2, 9, "Dormitory", is_escalated=True),)),
+    PairSeed(
+        "Nguyễn Thị Lan",
+        "Kazuko Tanaka",
+        -4,
+        (
+            RequestSeed(
+                "shopping",
+                -2,
+                15,
+                "Dormitory",
+                AccompanyStatus.DONE,
+                "We bought a rice cooker and a warm blanket.",
+            ),
+            RequestSeed("city_hall", 1, 10, "City hall", AccompanyStatus.ACCEPTED),
+            RequestSeed("dentist", 9, 14, "Okaido tram stop"),
+        ),
+    ),
+    PairSeed(
+        "Sukardi",
+        "Kazuko Tanaka",
+        -240,
+        (
+            RequestSeed(
+                "conversation",
+                -12,
+                14,
+                "Library",
+                AccompanyStatus.DONE,
+                "We practised polite phrases for work.",
+            ),
+        ),
+    ),
+    PairSeed(
+        "Siti Rahayu", "Michiko Ono", -150, (RequestSeed("hospital", 2, 9, "Dormitory", is_escalated=True),)
+    ),
     PairSeed("Trần Văn Minh", "高橋 茂", -280, (RequestSeed("bank", 5, 13, "松山市駅"),)),
     PairSeed("Aung Kyaw Moe", "高橋 茂", None),
     PairSeed("Dewi Lestari", "Michiko Ono", -90),
@@ -67,7 +93,11 @@ async def seed_records(transaction: Transaction) -> None:
     for seed in PAIRS:
         worker = await get_user_by_name(transaction, seed.worker_name)
         supporter = await get_user_by_name(transaction, seed.supporter_name)
-        member_ids: dict[str, object] = {"worker_id": worker.id, "org_id": worker.org_id, "supporter_id": supporter.id}
+        member_ids: dict[str, object] = {
+            "worker_id": worker.id,
+            "org_id": worker.org_id,
+            "supporter_id": supporter.id,
+        }
         pair = BuddyPair(**member_ids)
         if seed.start_day_offset is not None:
             pair.status = PairStatus.ACTIVE

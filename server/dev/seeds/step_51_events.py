@@ -17,11 +17,32 @@ class EventSeed(NamedTuple):
 
 EVENTS_BY_AUTHOR_NAME = {
     "Kazuko Tanaka": [
-        EventSeed("Rice cake making", "festival", 7, 10, "Dogo Park", "Pound and eat fresh mochi with the neighbours. It is free."),
-        EventSeed("Neighbourhood clean-up", "association", 14, 8, "Community centre", "Gloves and bags are provided."),
+        EventSeed(
+            "Rice cake making",
+            "festival",
+            7,
+            10,
+            "Dogo Park",
+            "Pound and eat fresh mochi with the neighbours. It is free.",
+        ),
+        EventSeed(
+            "Neighbourhood clean-up",
+            "association",
+            14,
+            8,
+            "Community centre",
+            "Gloves and bags are provided.",
+        ),
     ],
     "Emi Sato": [
-        EventSeed("Earthquake drill", "association", 3, 9.5, "Yuzuki Primary School", "Learn the way to your shelter."),
+        EventSeed(
+            "Earthquake drill",
+            "association",
+            3,
+            9.5,
+            "Yuzuki Primary School",
+            "Learn the way to your shelter.",
+        ),
         EventSeed("Lantern festival", "festival", 20, 18, "Matsuyama Castle"),
         EventSeed("Cooking from home", "other", 34, 11, "Community centre", "Cook a dish from your country."),
     ],
@@ -34,5 +55,7 @@ async def seed_records(transaction: Transaction) -> None:
         author = await get_user_by_name(transaction, author_name)
         for seed in seeds:
             date = get_relative_time(seed.day_offset, seed.hour)
-            body = EventCreate(title=seed.title, kind=seed.kind, date=date, place=seed.place, description=seed.description)
+            body = EventCreate(
+                title=seed.title, kind=seed.kind, date=date, place=seed.place, description=seed.description
+            )
             await create_event(transaction, author, body)

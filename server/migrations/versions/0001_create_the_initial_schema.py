@@ -227,7 +227,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_events_created_by_date_id"), "events", ["created_by", "date", "id"], unique=False
     )
-    op.create_index(op.f("ix_events_org_id_date_id"), "events", ["org_id", "date", "id"], unique=False)
+    op.create_index(op.f("ix_events_date_id"), "events", ["date", "id"], unique=False)
     op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1152,6 +1152,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "buddy_complaints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("consultation_id", sa.Uuid(), nullable=False),
+        sa.Column("supporter_id", sa.Uuid(), nullable=False),
+        sa.Column("review_note", sa.Text(), nullable=False),
+        sa.Column("reviewed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["consultation_id"], ["consultations.id"], name=op.f("fk_buddy_complaints_consultation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewed_by_id"], ["users.id"], name=op.f("fk_buddy_complaints_reviewed_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supporter_id"], ["users.id"], name=op.f("fk_buddy_complaints_supporter_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_buddy_complaints")),
+        sa.UniqueConstraint("consultation_id", name=op.f("uq_buddy_complaints_consultation_id")),
+    )
+    op.create_index(
+        op.f("ix_buddy_complaints_created_at_id"), "buddy_complaints", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_buddy_complaints_supporter_id"), "buddy_complaints", ["supporter_id"], unique=False
+    )
+    op.create_table(
         "consultation_replies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("consultation_id", sa.Uuid(), nullable=False),
@@ -1416,6 +1443,9 @@ def downgrade() -> None:
         op.f("ix_consultation_replies_consultation_id_created_at_id"), table_name="consultation_replies"
     )
     op.drop_table("consultation_replies")
+    op.drop_index(op.f("ix_buddy_complaints_supporter_id"), table_name="buddy_complaints")
+    op.drop_index(op.f("ix_buddy_complaints_created_at_id"), table_name="buddy_complaints")
+    op.drop_table("buddy_complaints")
     op.drop_index(op.f("ix_briefings_worker_id_created_at_id"), table_name="briefings")
     op.drop_table("briefings")
     op.drop_table("threads")
@@ -1509,7 +1539,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_interviews_org_id_kind_employer_name_held_on_id"), table_name="interviews")
     op.drop_table("interviews")
     op.drop_table("idempotency_keys")
-    op.drop_index(op.f("ix_events_org_id_date_id"), table_name="events")
+    op.drop_index(op.f("ix_events_date_id"), table_name="events")
     op.drop_index(op.f("ix_events_created_by_date_id"), table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_email_codes_code_hash"), table_name="email_codes")

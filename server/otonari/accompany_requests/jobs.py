@@ -21,7 +21,11 @@ async def escalate_unanswered_requests(transaction: Transaction) -> None:
     is_pending = AccompanyRequest.status == AccompanyStatus.PENDING
     escalated_requests = await transaction.scalars(
         update(AccompanyRequest)
-        .where(is_pending, AccompanyRequest.escalated_at.is_(None), AccompanyRequest.created_at <= now - RESPONSE_TIMEOUT)
+        .where(
+            is_pending,
+            AccompanyRequest.escalated_at.is_(None),
+            AccompanyRequest.created_at <= now - RESPONSE_TIMEOUT,
+        )
         .values(escalated_at=now)
         .returning(AccompanyRequest)
     )

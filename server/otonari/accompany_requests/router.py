@@ -5,7 +5,12 @@ from fastapi import APIRouter, Query
 
 from otonari.accompany_requests import queries, service
 from otonari.accompany_requests.models import AccompanyRequest
-from otonari.accompany_requests.schemas import AccompanyRequestCreate, AccompanyRequestListQuery, AccompanyRequestResponse, AccompanyRequestUpdate
+from otonari.accompany_requests.schemas import (
+    AccompanyRequestCreate,
+    AccompanyRequestListQuery,
+    AccompanyRequestResponse,
+    AccompanyRequestUpdate,
+)
 from otonari.auth.dependencies import NonAdminUser, WorkerUser
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
@@ -21,11 +26,20 @@ async def list_requests(
 ) -> Page[AccompanyRequestResponse]:
     statement = queries.select_matching_requests(user, query)
     sort_columns = (AccompanyRequest.date, AccompanyRequest.id)
-    return await fetch_page(transaction, statement, query, AccompanyRequestResponse, sort_columns, descending=not query.is_escalated)
+    return await fetch_page(
+        transaction,
+        statement,
+        query,
+        AccompanyRequestResponse,
+        sort_columns,
+        descending=not query.is_escalated,
+    )
 
 
 @router.get("/{request_id}")
-async def get_request(request_id: UUID, user: NonAdminUser, transaction: RequestTransaction) -> AccompanyRequestResponse:
+async def get_request(
+    request_id: UUID, user: NonAdminUser, transaction: RequestTransaction
+) -> AccompanyRequestResponse:
     request = await get_record(transaction, queries.select_visible_requests(user), request_id)
     return AccompanyRequestResponse.model_validate(request)
 
@@ -41,8 +55,14 @@ async def create_request(
 
 @router.patch("/{request_id}")
 async def update_request(
-    request_id: UUID, body: AccompanyRequestUpdate, user: NonAdminUser, transaction: RequestTransaction, idempotency: Idempotency
+    request_id: UUID,
+    body: AccompanyRequestUpdate,
+    user: NonAdminUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> AccompanyRequestResponse:
     """The supporter accepts or declines. Either side or staff cancels."""
-    await idempotency.run_once(request_id, lambda: service.update_request_status(transaction, user, request_id, body.status))
+    await idempotency.run_once(
+        request_id, lambda: service.update_request_status(transaction, user, request_id, body.status)
+    )
     return await get_request(request_id, user, transaction)

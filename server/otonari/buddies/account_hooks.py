@@ -21,6 +21,8 @@ async def export_user_data(transaction: Transaction, user: User) -> UserDataExpo
         return {}
     return {
         "buddyPairs": await export_records(transaction, select_visible_pairs(user), PairResponse),
-        "accompanyRequests": await export_records(transaction, select_visible_requests(user), AccompanyRequestResponse),
+        "accompanyRequests": await export_records(
+            transaction, select_visible_requests(user), AccompanyRequestResponse
+        ),
         "visitLogs": await export_records(transaction, select_visible_visit_logs(user), VisitLogResponse),
     }

@@ -46,8 +46,12 @@ class BuddyCandidate(Base):
 def select_matching_candidates(query: BuddyCandidateListQuery) -> Select[BuddyCandidate]:
     statement = select(BuddyCandidate)
     if query.search:
-        matches_name = BuddyCandidate.search_name.contains(normalize_search_text(query.search), autoescape=True)
-        statement = statement.where(matches_name | BuddyCandidate.area.icontains(query.search, autoescape=True))
+        matches_name = BuddyCandidate.search_name.contains(
+            normalize_search_text(query.search), autoescape=True
+        )
+        statement = statement.where(
+            matches_name | BuddyCandidate.area.icontains(query.search, autoescape=True)
+        )
     if query.language:
         statement = statement.where(any_(BuddyCandidate.languages) == query.language)
     if query.is_unpaired:

@@ -1,10 +1,17 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
-from typing import Any
 from sqlalchemy import ForeignKey, Index, select, text
-from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, declared_attr, mapped_column, query_expression
+from sqlalchemy.orm import (
+    Mapped,
+    MappedSQLExpression,
+    column_property,
+    declared_attr,
+    mapped_column,
+    query_expression,
+)
 
 from otonari.cases.models import CaseRecord
 from otonari.supporters.models import SupporterProfile

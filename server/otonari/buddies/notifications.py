@@ -22,7 +22,9 @@ async def notify_pair_change(transaction: Transaction, actor: User, pair: BuddyP
     recipient_ids: dict[Role, UserIds] = {
         Role.WORKER: [pair.worker_id],
         Role.SUPPORTER: [pair.supporter_id],
-        Role.STAFF: select(User.id).join(Worker, Worker.assigned_staff_id == User.id).where(Worker.id == pair.worker_id),
+        Role.STAFF: select(User.id)
+        .join(Worker, Worker.assigned_staff_id == User.id)
+        .where(Worker.id == pair.worker_id),
     }
     for role, route in ROUTES_BY_KIND[kind].items():
         content = NotificationContent(

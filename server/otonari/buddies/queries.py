@@ -2,11 +2,10 @@ from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, select
-
 from sqlalchemy.orm import with_expression
 
-from otonari.buddies.schemas import PairListQuery
 from otonari.buddies.models import BuddyPair, PairStatus, SupporterRecord
+from otonari.buddies.schemas import PairListQuery
 from otonari.cases.queries import select_case_records
 from otonari.users.models import Role, User
 
@@ -29,7 +28,9 @@ def select_pair_details(user: User) -> Select[BuddyPair]:
     if user.role != Role.STAFF:
         return select_visible_pairs(user)
     phone = select(User.phone).where(User.id == BuddyPair.supporter_id, BuddyPair.status == PairStatus.ACTIVE)
-    return select_visible_pairs(user).options(with_expression(BuddyPair.supporter_phone, phone.scalar_subquery()))
+    return select_visible_pairs(user).options(
+        with_expression(BuddyPair.supporter_phone, phone.scalar_subquery())
+    )
 
 
 def select_matching_pairs(user: User, query: PairListQuery) -> Select[BuddyPair]:

@@ -7,7 +7,14 @@ from otonari.auth.dependencies import NonAdminUser, StaffUser
 from otonari.buddies import queries, service
 from otonari.buddies.candidates import BuddyCandidate, select_matching_candidates
 from otonari.buddies.models import BuddyPair, PairStatus
-from otonari.buddies.schemas import BuddyCandidateListQuery, BuddyCandidateResponse, PairCreate, PairListQuery, PairResponse, PairUpdate
+from otonari.buddies.schemas import (
+    BuddyCandidateListQuery,
+    BuddyCandidateResponse,
+    PairCreate,
+    PairListQuery,
+    PairResponse,
+    PairUpdate,
+)
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
@@ -21,7 +28,9 @@ async def list_buddy_candidates(
 ) -> Page[BuddyCandidateResponse]:
     """List approved supporters with their current load. `search` matches the name or the area."""
     sort_columns = (BuddyCandidate.search_name, BuddyCandidate.id)
-    return await fetch_page(transaction, select_matching_candidates(query), query, BuddyCandidateResponse, sort_columns)
+    return await fetch_page(
+        transaction, select_matching_candidates(query), query, BuddyCandidateResponse, sort_columns
+    )
 
 
 @router.get("/buddy-pairs")
@@ -36,7 +45,9 @@ async def list_pairs(
 
 @router.get("/buddy-pairs/{pair_id}")
 async def get_pair(pair_id: UUID, user: NonAdminUser, transaction: RequestTransaction) -> PairResponse:
-    return PairResponse.model_validate(await get_record(transaction, queries.select_pair_details(user), pair_id))
+    return PairResponse.model_validate(
+        await get_record(transaction, queries.select_pair_details(user), pair_id)
+    )
 
 
 @router.post("/buddy-pairs", status_code=201)

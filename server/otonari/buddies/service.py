@@ -66,7 +66,9 @@ async def accept_pair(transaction: Transaction, user: User, pair_id: UUID) -> No
     pair.started_at = get_now()
     publish_supporter_change(transaction, user, pair, "pair_started", *PAIR_RESOURCES)
     await notify_pair_change(transaction, user, pair, "pair_started")
-    await end_matching_pairs(transaction, user, (BuddyPair.worker_id == worker.id) & (BuddyPair.id != pair.id))
+    await end_matching_pairs(
+        transaction, user, (BuddyPair.worker_id == worker.id) & (BuddyPair.id != pair.id)
+    )
 
 
 def get_end_action(actor: User, pair: BuddyPair) -> str:

@@ -7,7 +7,11 @@ from sqlalchemy import select
 from otonari.auth.dependencies import AdminUser
 from otonari.buddy_complaints import service
 from otonari.buddy_complaints.models import BuddyComplaint
-from otonari.buddy_complaints.schemas import BuddyComplaintListQuery, BuddyComplaintResponse, BuddyComplaintReview
+from otonari.buddy_complaints.schemas import (
+    BuddyComplaintListQuery,
+    BuddyComplaintResponse,
+    BuddyComplaintReview,
+)
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
@@ -21,11 +25,15 @@ async def list_complaints(
 ) -> Page[BuddyComplaintResponse]:
     statement = select(BuddyComplaint).where(BuddyComplaint.reviewed_at.is_not(None) == query.is_reviewed)
     sort_columns = (BuddyComplaint.created_at, BuddyComplaint.id)
-    return await fetch_page(transaction, statement, query, BuddyComplaintResponse, sort_columns, descending=query.is_reviewed)
+    return await fetch_page(
+        transaction, statement, query, BuddyComplaintResponse, sort_columns, descending=query.is_reviewed
+    )
 
 
 @router.get("/{complaint_id}")
-async def get_complaint(complaint_id: UUID, user: AdminUser, transaction: RequestTransaction) -> BuddyComplaintResponse:
+async def get_complaint(
+    complaint_id: UUID, user: AdminUser, transaction: RequestTransaction
+) -> BuddyComplaintResponse:
     complaint = await get_record(transaction, select(BuddyComplaint), complaint_id)
     return BuddyComplaintResponse.model_validate(complaint)
 

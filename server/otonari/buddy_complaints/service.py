@@ -17,7 +17,9 @@ from otonari.users.models import Role, User
 ADMIN_IDS = select(User.id).where(User.role == Role.ADMIN)
 
 
-def publish_complaint_change(transaction: Transaction, actor: User, complaint: BuddyComplaint, action: str) -> None:
+def publish_complaint_change(
+    transaction: Transaction, actor: User, complaint: BuddyComplaint, action: str
+) -> None:
     record_audit_event(transaction, actor, action, complaint.id)
     emit_resource_changed(transaction, ADMIN_IDS, "buddy-complaints")
 
@@ -36,12 +38,17 @@ async def open_complaint(transaction: Transaction, actor: User, consultation: Co
     transaction.add(complaint)
     publish_complaint_change(transaction, actor, complaint, "buddy_complaint_opened")
     content = NotificationContent(
-        "buddy_complaint_opened", NotificationCategory.REQUESTS, route="BuddyComplaint", params={"complaintId": complaint.id}
+        "buddy_complaint_opened",
+        NotificationCategory.REQUESTS,
+        route="BuddyComplaint",
+        params={"complaintId": complaint.id},
     )
     await notify(transaction, ADMIN_IDS, content)
 
 
-async def review_complaint(transaction: Transaction, admin: User, complaint_id: UUID, review_note: str) -> None:
+async def review_complaint(
+    transaction: Transaction, admin: User, complaint_id: UUID, review_note: str
+) -> None:
     complaint = await lock_record(transaction, select(BuddyComplaint), complaint_id)
     complaint.review_note = review_note
     complaint.reviewed_by_id = admin.id

@@ -30,6 +30,10 @@ async def export_user_data(transaction: Transaction, user: User) -> UserDataExpo
     if user.role != Role.WORKER:
         return {}
     return {
-        "consultations": await export_records(transaction, select_visible_consultations(user), ConsultationResponse),
-        "consultationReplies": await export_records(transaction, select_visible_replies(user), ConsultationReplyResponse),
+        "consultations": await export_records(
+            transaction, select_visible_consultations(user), ConsultationResponse
+        ),
+        "consultationReplies": await export_records(
+            transaction, select_visible_replies(user), ConsultationReplyResponse
+        ),
     }

@@ -8,7 +8,18 @@ from otonari.auth.dependencies import StaffOrWorkerUser, StaffUser
 from otonari.cases.confidential import select_responsible_staff
 from otonari.consultations import queries, service
 from otonari.consultations.models import Consultation, ConsultationReply, ConsultationStatus
-from otonari.consultations.schemas import ConsultationCountsResponse, ConsultationCreate, ConsultationListQuery, ConsultationReplyCreate, ConsultationReplyResponse, ConsultationResponse, ConsultationUpdate, ReaderListQuery, ReaderResponse, ReplyListQuery
+from otonari.consultations.schemas import (
+    ConsultationCountsResponse,
+    ConsultationCreate,
+    ConsultationListQuery,
+    ConsultationReplyCreate,
+    ConsultationReplyResponse,
+    ConsultationResponse,
+    ConsultationUpdate,
+    ReaderListQuery,
+    ReaderResponse,
+    ReplyListQuery,
+)
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
@@ -27,13 +38,19 @@ async def list_consultations(
     statement = queries.select_matching_consultations(user, query)
     sort_columns = (Consultation.received_at, Consultation.id)
     descending = query.status in (None, ConsultationStatus.RESOLVED)
-    return await fetch_page(transaction, statement, query, ConsultationResponse, sort_columns, descending=descending)
+    return await fetch_page(
+        transaction, statement, query, ConsultationResponse, sort_columns, descending=descending
+    )
 
 
 @router.get("/consultations/counts")
 async def count_consultations(user: StaffUser, transaction: RequestTransaction) -> ConsultationCountsResponse:
-    statement = queries.select_visible_consultations(user).where(Consultation.status == ConsultationStatus.OPEN)
-    return ConsultationCountsResponse(open=await transaction.scalar(statement.with_only_columns(func.count())))
+    statement = queries.select_visible_consultations(user).where(
+        Consultation.status == ConsultationStatus.OPEN
+    )
+    return ConsultationCountsResponse(
+        open=await transaction.scalar(statement.with_only_columns(func.count()))
+    )
 
 
 @router.get("/consultations/readers")
@@ -47,24 +64,37 @@ async def list_readers(
 
 
 @router.get("/consultations/{consultation_id}")
-async def get_consultation(consultation_id: UUID, user: StaffOrWorkerUser, transaction: RequestTransaction) -> ConsultationResponse:
+async def get_consultation(
+    consultation_id: UUID, user: StaffOrWorkerUser, transaction: RequestTransaction
+) -> ConsultationResponse:
     consultation = await get_record(transaction, queries.select_visible_consultations(user), consultation_id)
     return ConsultationResponse.model_validate(consultation)
 
 
 @router.post("/consultations", status_code=201)
 async def create_consultation(
-    body: ConsultationCreate, user: StaffOrWorkerUser, transaction: RequestTransaction, idempotency: Idempotency
+    body: ConsultationCreate,
+    user: StaffOrWorkerUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> ConsultationResponse:
-    consultation_id = await idempotency.run_once(body.id, lambda: service.create_consultation(transaction, user, body))
+    consultation_id = await idempotency.run_once(
+        body.id, lambda: service.create_consultation(transaction, user, body)
+    )
     return await get_consultation(consultation_id, user, transaction)
 
 
 @router.patch("/consultations/{consultation_id}")
 async def update_consultation(
-    consultation_id: UUID, body: ConsultationUpdate, user: StaffOrWorkerUser, transaction: RequestTransaction, idempotency: Idempotency
+    consultation_id: UUID,
+    body: ConsultationUpdate,
+    user: StaffOrWorkerUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> ConsultationResponse:
-    await idempotency.run_once(consultation_id, lambda: service.update_consultation(transaction, user, consultation_id, body))
+    await idempotency.run_once(
+        consultation_id, lambda: service.update_consultation(transaction, user, consultation_id, body)
+    )
     return await get_consultation(consultation_id, user, transaction)
 
 
@@ -79,7 +109,10 @@ async def list_replies(
 
 @router.post("/consultation-replies", status_code=201)
 async def create_reply(
-    body: ConsultationReplyCreate, user: StaffOrWorkerUser, transaction: RequestTransaction, idempotency: Idempotency
+    body: ConsultationReplyCreate,
+    user: StaffOrWorkerUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> ConsultationReplyResponse:
     """A staff reply marks an open consultation answered. A worker's reply opens it again."""
     reply_id = await idempotency.run_once(body.id, lambda: service.create_reply(transaction, user, body))

@@ -6,7 +6,18 @@ from pydantic import Field
 
 from otonari.consultations.models import ConsultationChannel, ConsultationStatus, ConsultationTopic
 from otonari.core.pagination import PageQuery
-from otonari.core.schemas import UNSET, CreateSchema, DateTime, DisplayName, LongText, Name, RequiredLongText, ResponseSchema, ShortText, UpdateSchema
+from otonari.core.schemas import (
+    UNSET,
+    CreateSchema,
+    DateTime,
+    DisplayName,
+    LongText,
+    Name,
+    RequiredLongText,
+    ResponseSchema,
+    ShortText,
+    UpdateSchema,
+)
 
 
 class ConsultationListQuery(PageQuery):

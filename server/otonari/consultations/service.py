@@ -3,8 +3,18 @@ from uuid import UUID
 from otonari.audit.service import record_audit_event
 from otonari.buddy_complaints.service import open_complaint
 from otonari.cases.confidential import check_sole_reader
-from otonari.consultations.models import Consultation, ConsultationChannel, ConsultationReply, ConsultationStatus, ConsultationTopic
-from otonari.consultations.queries import select_participant_ids, select_reader_ids, select_visible_consultations
+from otonari.consultations.models import (
+    Consultation,
+    ConsultationChannel,
+    ConsultationReply,
+    ConsultationStatus,
+    ConsultationTopic,
+)
+from otonari.consultations.queries import (
+    select_participant_ids,
+    select_reader_ids,
+    select_visible_consultations,
+)
 from otonari.consultations.schemas import ConsultationCreate, ConsultationReplyCreate, ConsultationUpdate
 from otonari.consultations.statements import has_known_statements
 from otonari.core.clock import CLOCK_SKEW_TOLERANCE, get_now
@@ -21,12 +31,16 @@ from otonari.workers.queries import select_visible_workers
 CONSULTATION_RESOURCES = ("consultations", "consultation-replies")
 
 
-def publish_consultation_change(transaction: Transaction, actor: User, consultation: Consultation, action: str) -> None:
+def publish_consultation_change(
+    transaction: Transaction, actor: User, consultation: Consultation, action: str
+) -> None:
     record_audit_event(transaction, actor, action, consultation.id, consultation.worker_id)
     emit_resource_changed(transaction, select_participant_ids(consultation), *CONSULTATION_RESOURCES)
 
 
-async def notify_other_party(transaction: Transaction, actor: User, consultation: Consultation, kind: str) -> None:
+async def notify_other_party(
+    transaction: Transaction, actor: User, consultation: Consultation, kind: str
+) -> None:
     """The text names no topic, because it may appear on a lock screen."""
     is_from_worker = actor.id == consultation.worker_id
     recipient_ids: UserIds = select_reader_ids(consultation) if is_from_worker else [consultation.worker_id]
@@ -77,7 +91,9 @@ async def create_consultation(transaction: Transaction, user: User, body: Consul
     return consultation
 
 
-async def change_sole_reader(transaction: Transaction, worker: User, consultation: Consultation, reader_id: UUID | None) -> None:
+async def change_sole_reader(
+    transaction: Transaction, worker: User, consultation: Consultation, reader_id: UUID | None
+) -> None:
     if reader_id == consultation.sole_reader_id:
         return
     # Reaches the previous readers, one of whom may lose access.
@@ -90,7 +106,9 @@ async def change_sole_reader(transaction: Transaction, worker: User, consultatio
         await notify_other_party(transaction, worker, consultation, "consultation_created")
 
 
-async def record_result(transaction: Transaction, staff: User, consultation: Consultation, body: ConsultationUpdate) -> None:
+async def record_result(
+    transaction: Transaction, staff: User, consultation: Consultation, body: ConsultationUpdate
+) -> None:
     check_edit_conflict(consultation, body)
     if body.status and not (body.result or consultation.result):
         raise InvalidValueError("value_required", field="result")
@@ -103,7 +121,9 @@ async def record_result(transaction: Transaction, staff: User, consultation: Con
         publish_consultation_change(transaction, staff, consultation, "consultation_updated")
 
 
-async def update_consultation(transaction: Transaction, user: User, consultation_id: UUID, body: ConsultationUpdate) -> None:
+async def update_consultation(
+    transaction: Transaction, user: User, consultation_id: UUID, body: ConsultationUpdate
+) -> None:
     consultation = await lock_record(transaction, select_visible_consultations(user), consultation_id)
     changed_fields = set(body.get_changes())
     if user.role == Role.WORKER and changed_fields == {"sole_reader_id"}:

@@ -18,7 +18,9 @@ def select_visible_events(user: User) -> Select[Event]:
     A supporter sees their own, and those to which a worker has asked them to come.
     """
     if user.org_id:
-        is_by_buddy = select_active_pairs().filter_by(supporter_id=Event.created_by, org_id=user.org_id).exists()
+        is_by_buddy = (
+            select_active_pairs().filter_by(supporter_id=Event.created_by, org_id=user.org_id).exists()
+        )
         return select(Event).where((Event.org_id == user.org_id) | is_by_buddy)
     if user.role == Role.SUPPORTER and user.approved:
         requests = select_open_requests().filter_by(supporter_id=user.id)
@@ -39,6 +41,8 @@ def select_matching_events(user: User, query: EventListQuery) -> Select[Event]:
 
 
 def select_audience_ids(event: Event) -> CompoundSelect[UUID]:
-    buddy_org_ids = select_active_pairs().filter_by(supporter_id=event.created_by).with_only_columns(BuddyPair.org_id)
+    buddy_org_ids = (
+        select_active_pairs().filter_by(supporter_id=event.created_by).with_only_columns(BuddyPair.org_id)
+    )
     members = select(User.id).where(User.org_id.in_([event.org_id] if event.org_id else buddy_org_ids))
     return members.union(select(literal(event.created_by)))

@@ -42,7 +42,11 @@ async def create_event(
 
 @router.patch("/{event_id}")
 async def update_event(
-    event_id: UUID, body: EventUpdate, user: EventAuthor, transaction: RequestTransaction, idempotency: Idempotency
+    event_id: UUID,
+    body: EventUpdate,
+    user: EventAuthor,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> EventResponse:
     """Open requests to attend the event follow its date and place, and are cancelled with it."""
     await idempotency.run_once(event_id, lambda: service.update_event(transaction, user, event_id, body))

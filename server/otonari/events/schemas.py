@@ -2,7 +2,17 @@ from datetime import datetime
 from uuid import UUID
 
 from otonari.core.pagination import PageQuery
-from otonari.core.schemas import UNSET, CreateSchema, Date, DateTime, DisplayName, LongText, Name, ResponseSchema, UpdateSchema
+from otonari.core.schemas import (
+    UNSET,
+    CreateSchema,
+    Date,
+    DateTime,
+    DisplayName,
+    LongText,
+    Name,
+    ResponseSchema,
+    UpdateSchema,
+)
 from otonari.events.models import EventKind
 
 

@@ -9,4 +9,6 @@ from otonari.users.queries import select_active_staff
 async def release_user(transaction: Transaction, actor: User, user: User) -> None:
     if user.role == Role.STAFF:
         await unassign_open_tasks(transaction, SupportTask.assignee_id == user.id)
-        emit_resource_changed(transaction, select_active_staff(user.org_id).with_only_columns(User.id), "tasks")
+        emit_resource_changed(
+            transaction, select_active_staff(user.org_id).with_only_columns(User.id), "tasks"
+        )

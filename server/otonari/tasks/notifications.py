@@ -33,7 +33,11 @@ async def notify_task_change(transaction: Transaction, actor: User, task: Suppor
 
 
 async def notify_task_update(
-    transaction: Transaction, actor: User, task: SupportTask, previous_status: TaskStatus, changed_fields: list[str]
+    transaction: Transaction,
+    actor: User,
+    task: SupportTask,
+    previous_status: TaskStatus,
+    changed_fields: list[str],
 ) -> None:
     if task.status == TaskStatus.CANCELLED and previous_status != TaskStatus.CANCELLED:
         await notify_task_change(transaction, actor, task, "task_cancelled")

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from sqlalchemy import CompoundSelect, Select, select
 
-from otonari.buddies.queries import select_buddy_id, select_paired_worker_ids
 from otonari.buddies.models import BuddyPair
+from otonari.buddies.queries import select_buddy_id, select_paired_worker_ids
 from otonari.cases.queries import select_case_member_ids, select_case_records
 from otonari.core.clock import get_japan_day_end, get_japan_day_start
 from otonari.tasks.models import SupportTask

@@ -1,9 +1,12 @@
 from uuid import UUID, uuid4
 
+from sqlalchemy import ColumnElement, select, update
+
 from otonari.audit.service import record_audit_event
-from otonari.tasks.notifications import notify_task_change, notify_task_update
+from otonari.buddies.models import BuddyPair
+from otonari.buddies.queries import select_buddy_id
 from otonari.core.clock import get_now
-from otonari.core.errors import ForbiddenError
+from otonari.core.errors import ForbiddenError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
@@ -16,15 +19,13 @@ from otonari.tasks.models import (
     TaskStatus,
     TransportDirection,
 )
+from otonari.tasks.notifications import notify_task_change, notify_task_update
 from otonari.tasks.queries import select_task_reader_ids, select_visible_tasks
 from otonari.tasks.rules import check_status_transition, check_task_fields, check_task_schedule
 from otonari.tasks.schemas import TaskCreate, TaskUpdate
 from otonari.users.models import Role, User
-from sqlalchemy import ColumnElement, select, update
 from otonari.users.queries import select_active_staff
 from otonari.workers.models import Worker
-from otonari.buddies.models import BuddyPair
-from otonari.buddies.queries import select_buddy_id
 from otonari.workers.queries import select_visible_workers
 
 
@@ -33,9 +34,7 @@ def publish_task_change(
 ) -> None:
     record_audit_event(transaction, actor, action, task.id, task.worker_id, category=task.category, **details)
     payload = {"id": task.id, "workerId": task.worker_id, "status": task.status}
-    emit_after_commit(
-        transaction, select_task_reader_ids(task), "task:updated", payload
-    )
+    emit_after_commit(transaction, select_task_reader_ids(task), "task:updated", payload)
 
 
 def sync_video_room(task: SupportTask) -> None:
@@ -107,9 +106,7 @@ async def update_task(transaction: Transaction, user: User, task_id: UUID, body:
     await notify_task_update(transaction, user, task, previous_status, changed_fields)
 
 
-async def unassign_open_tasks(
-    transaction: Transaction, *conditions: ColumnElement[bool]
-) -> None:
+async def unassign_open_tasks(transaction: Transaction, *conditions: ColumnElement[bool]) -> None:
     await transaction.execute(
         update(SupportTask)
         .where(SupportTask.status.in_(OPEN_TASK_STATUSES), *conditions)

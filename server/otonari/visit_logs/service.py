@@ -36,7 +36,9 @@ async def create_visit_log(transaction: Transaction, supporter: User, body: Visi
         visit_log.request_id = request.id
 
 
-async def update_visit_log(transaction: Transaction, supporter: User, visit_log_id: UUID, body: VisitLogUpdate) -> None:
+async def update_visit_log(
+    transaction: Transaction, supporter: User, visit_log_id: UUID, body: VisitLogUpdate
+) -> None:
     visit_log = await lock_record(transaction, select_visible_visit_logs(supporter), visit_log_id)
     check_edit_conflict(visit_log, body)
     apply_changes(visit_log, body.get_changes())

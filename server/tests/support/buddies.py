@@ -3,6 +3,7 @@ from uuid import UUID
 from otonari.buddies.models import BuddyPair, PairStatus
 from otonari.core.clock import get_now
 from otonari.core.runtime import open_transaction
+from tests.support.dates import format_relative_date, format_relative_time
 
 
 async def pair_users(factory, worker, supporter):
@@ -17,3 +18,36 @@ async def pair_users(factory, worker, supporter):
     async with open_transaction(factory.runtime) as transaction:
         transaction.add(pair)
     return str(pair.id)
+
+
+async def propose_pair(staff, worker, supporter):
+    """Return the path of the new pair."""
+    pair = await staff.post_json("/buddy-pairs", {"workerId": worker.id, "supporterId": supporter.id})
+    return f"/buddy-pairs/{pair['id']}"
+
+
+def build_accompany_body(**fields):
+    return {"purposeKey": "dentist", "date": format_relative_time(days=3), "meetingPoint": "Station"} | fields
+
+
+async def request_accompaniment(worker, **fields):
+    """Return the path of the new request."""
+    request = await worker.post_json("/accompany-requests", build_accompany_body(**fields))
+    return f"/accompany-requests/{request['id']}"
+
+
+def build_visit_body(worker_id, **fields):
+    return {"workerId": worker_id, "date": format_relative_date(0), "note": "We had tea."} | fields
+
+
+def build_event_body(**fields):
+    return {
+        "title": "Lantern festival",
+        "date": format_relative_time(days=7),
+        "place": "Castle",
+        "kind": "festival",
+    } | fields
+
+
+async def create_event(author, **fields):
+    return await author.post_json("/events", build_event_body(**fields))
