@@ -5,6 +5,8 @@ import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { toTimestamp } from "../utils/dates";
+import { hasComplianceProblem } from "../utils/interviews";
+import { toInterviewBody } from "../utils/meetingForm";
 import { combineQueries } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
@@ -38,22 +40,43 @@ export function useMeetingWithReport({ workerId, meetingId }) {
   return combineQueries([useMeeting(meetingId), useWorkerReports(workerId)], attachReport);
 }
 
-export function createMeeting(worker, values, formContext) {
-  const mutation = {
-    ...buildCreateMutation(resource, { ...values, workerId: worker.id }),
-    title: i18n.t("meetings:record"),
-    subtitle: worker.displayName,
-    preview: { workerName: worker.displayName },
-  };
-  return submitMutation(mutation, formContext);
+/** Adds the reference to `sharedInterview`, and previews the `issuesFound` that the server will derive. */
+function submitMeeting({ body, ...mutation }, { workerName, sharedInterview }, formContext) {
+  const interviews = [body.workerInterview, body.supervisorInterview, sharedInterview];
+  const hasIssues = interviews.some((interview) => hasComplianceProblem(interview?.answers));
+  return submitMutation(
+    {
+      ...mutation,
+      body: { ...body, supervisorInterviewId: sharedInterview?.id },
+      title: i18n.t("meetings:record"),
+      subtitle: workerName,
+      preview: {
+        workerName,
+        ...(hasIssues && { issuesFound: true }),
+        ...(sharedInterview && { supervisorInterview: { ...sharedInterview, isShared: true } }),
+      },
+    },
+    formContext,
+  );
 }
 
-export function correctMeeting(meeting, { correctionReason, ...values }, formContext) {
-  const mutation = buildUpdateMutation(resource, meeting, values);
+export function createMeeting(worker, { sharedInterview, ...values }, formContext) {
+  const mutation = buildCreateMutation(resource, { ...values, workerId: worker.id });
+  return submitMeeting(mutation, { workerName: worker.displayName, sharedInterview }, formContext);
+}
+
+export function correctMeeting(meeting, { correctionReason, sharedInterview, ...values }, formContext) {
+  const baseRecord = {
+    ...meeting,
+    workerInterview: toInterviewBody(meeting.workerInterview),
+    supervisorInterview: toInterviewBody(meeting.supervisorInterview),
+  };
+  const mutation = buildUpdateMutation(resource, baseRecord, values);
   // Every correction sends its reason, also one that repeats the previous reason.
-  const body = { ...mutation.body, correctionReason };
-  return submitMutation(
-    { ...mutation, body, title: i18n.t("meetings:record"), subtitle: meeting.workerName },
+  const body = { ...mutation.body, ...(correctionReason && { correctionReason }) };
+  return submitMeeting(
+    { ...mutation, body },
+    { workerName: meeting.workerName, sharedInterview },
     formContext,
   );
 }

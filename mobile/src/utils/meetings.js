@@ -1,3 +1,5 @@
+import i18n from "../i18n";
+
 /**
  * The state of a meeting that has its `report` attached. It is derived on the phone, so that it is right
  * while the meeting or its report is still in the outbox.
@@ -8,4 +10,9 @@ export function getMeetingState({ status, issuesFound, report }) {
   if (!report) return "open";
   if (report.status === "filed") return "filed";
   return report.noReportReason ? "no_report_needed" : "draft";
+}
+
+/** The params of the PrintPreview route for a meeting's two interview records. */
+export function buildMeetingPrintParams(meetingId) {
+  return { path: `/meetings/${meetingId}/document`, title: i18n.t("meetings:record") };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { isMeetingIncomplete } from "../../utils/interviews";
 import { getMeetingState } from "../../utils/meetings";
 import SyncTag from "../outbox/SyncTag";
 import Row from "../ui/Row";
@@ -20,6 +21,9 @@ export default function MeetingStateTag({ meeting }) {
   return (
     <Row gap="sm" isWrapping>
       <Tag {...STATE_STYLES[state]} label={t(`meetings:states.${state}`)} />
+      {isMeetingIncomplete(meeting) && (
+        <Tag tone="warning" icon="warning" label={t("interviewsOffice:incomplete")} />
+      )}
       <SyncTag record={meeting.report?.syncStatus ? meeting.report : meeting} />
     </Row>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useWorkerMeetings } from "../../hooks/useMeetings";
+import SelfCheckSummary from "../interviews/SelfCheckSummary";
 import Notice from "../ui/Notice";
 import QueryContent from "../ui/QueryContent";
 import SectionHeading from "../ui/SectionHeading";
@@ -48,6 +49,7 @@ export default function MeetingsTab({ worker: { id: workerId } }) {
         workerId={workerId}
         empty={<Notice tone="neutral" icon="calendar-outline" message={t("meetings:notBooked")} />}
       />
+      <SelfCheckSummary workerId={workerId} />
       <SectionHeading
         title={t("meetings:past")}
         actionLabel={t("meetings:recordAction")}

@@ -5,6 +5,7 @@ import FailedChanges from "../outbox/FailedChanges";
 import DetailRow from "../ui/DetailRow";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+import BreachSummary from "./BreachSummary";
 
 export default function ReportSummary({ report }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export default function ReportSummary({ report }) {
           <DetailRow label={t("meetings:report.noReportReason")} value={report.noReportReason} />
         ) : null}
       </RowGroup>
+      {report.isBreach && <BreachSummary report={report} />}
     </>
   );
 }

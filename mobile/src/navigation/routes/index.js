@@ -3,6 +3,7 @@ export { default as attachments } from "./attachments";
 export { default as common } from "./common";
 export { default as guide } from "./guide";
 export { default as housing } from "./housing";
+export { default as interviews } from "./interviews";
 export { default as jobChange } from "./jobChange";
 export { default as lessons } from "./lessons";
 export { default as meetings } from "./meetings";

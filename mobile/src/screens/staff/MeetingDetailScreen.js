@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import MeetingInterviews from "../../components/interviews/MeetingInterviews";
+import SelfCheckSummary from "../../components/interviews/SelfCheckSummary";
 import MenuButton from "../../components/layout/MenuButton";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
@@ -9,12 +11,13 @@ import MeetingStateTag from "../../components/meetings/MeetingStateTag";
 import ReportSummary from "../../components/meetings/ReportSummary";
 import FailedChanges from "../../components/outbox/FailedChanges";
 import Button from "../../components/ui/Button";
+import ButtonRow from "../../components/ui/ButtonRow";
 import DetailRow from "../../components/ui/DetailRow";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
 import { useMeetingWithReport } from "../../hooks/useMeetings";
-import { getMeetingState } from "../../utils/meetings";
+import { getMeetingState, buildMeetingPrintParams } from "../../utils/meetings";
 
 export default function MeetingDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -45,12 +48,23 @@ export default function MeetingDetailScreen({ route, navigation }) {
         onPress={openReport}
       />
     );
+    const footer = (
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon="print"
+          label={t("interviewsOffice:print")}
+          onPress={() => navigation.navigate("PrintPreview", buildMeetingPrintParams(meetingId))}
+        />
+        {meeting.issuesFound && reportButton}
+      </ButtonRow>
+    );
     return (
       <Screen
         title={t("meetings:record")}
         eyebrow={meeting.workerName}
         headerAction={!isVoided && <MenuButton title={t("meetings:record")} items={menuItems} />}
-        footer={meeting.issuesFound && !isVoided && reportButton}
+        footer={!isVoided && footer}
       >
         <ScrollBody isRefreshable>
           <QueryStatus query={query} />
@@ -59,6 +73,7 @@ export default function MeetingDetailScreen({ route, navigation }) {
             <MeetingStateTag meeting={meeting} />
           </MeetingCard>
           {getMeetingState(meeting) === "open" && <Notice tone="warning" message={t("meetings:staysOpen")} />}
+          <MeetingInterviews meeting={meeting} />
           <RowGroup>
             <DetailRow
               label={t("meetings:fields.issuesFound")}
@@ -76,6 +91,7 @@ export default function MeetingDetailScreen({ route, navigation }) {
             )}
           </RowGroup>
           {meeting.report && <ReportSummary report={meeting.report} />}
+          <SelfCheckSummary workerId={workerId} meetingId={meetingId} />
         </ScrollBody>
       </Screen>
     );

@@ -1,94 +1,104 @@
-import { useNavigation } from "@react-navigation/native";
-import pick from "lodash/pick";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import CheckboxField from "../../components/form/CheckboxField";
-import ChoiceField from "../../components/form/ChoiceField";
-import DateTimeField from "../../components/form/DateTimeField";
 import FormScreen from "../../components/form/FormScreen";
+import SubmitButton from "../../components/form/SubmitButton";
 import TextField from "../../components/form/TextField";
+import InterviewStep from "../../components/interviews/InterviewStep";
 import QueryGate from "../../components/layout/QueryGate";
+import MeetingFields from "../../components/meetings/MeetingFields";
+import Button from "../../components/ui/Button";
+import Notice from "../../components/ui/Notice";
+import { INTERVIEW_KINDS } from "../../constants/interviews";
 import { combineQueries } from "../../hooks/useCachedQuery";
-import { correctMeeting, createMeeting, useMeeting } from "../../hooks/useMeetings";
-import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
+import { useIsOnline } from "../../hooks/useConnection";
+import { useMeetingForm } from "../../hooks/useMeetingForm";
+import { useMeeting } from "../../hooks/useMeetings";
+import { useSnapshot } from "../../hooks/useRecordForm";
+import { useSelfChecks } from "../../hooks/useSelfChecks";
 import { useWorker } from "../../hooks/useWorkers";
-import { getCurrentDateTime } from "../../utils/dates";
+import {
+  getEntryStep,
+  hasInterviewIssues,
+  isInterviewComplete,
+  isMeetingCorrection,
+} from "../../utils/meetingForm";
 
-const ATTENDEE_ROLES = ["worker", "supervisor"];
-
-function MeetingForm({ worker, currentMeeting, taskId }) {
+function MeetingForm({ worker, currentMeeting, taskId, interviewKind }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const meeting = useSnapshot(currentMeeting);
-  const newValues = {
-    heldAt: getCurrentDateTime(),
-    attendees: ATTENDEE_ROLES,
-    summary: "",
-    issuesFound: false,
-    reportNeeded: false,
-  };
-  const form = useRecordForm({
-    schemaName: "MeetingUpdate",
-    defaultValues: meeting ? { ...pick(meeting, Object.keys(newValues)), correctionReason: "" } : newValues,
-    getRequiredFields: () => ["correctionReason"],
-    onSave(inputValues, formContext) {
-      const values = { ...inputValues, reportNeeded: inputValues.issuesFound && inputValues.reportNeeded };
-      return meeting
-        ? correctMeeting(meeting, values, formContext)
-        : createMeeting(worker, { ...values, taskId }, formContext);
-    },
-    onSaved({ recordId }, { issuesFound }) {
-      if (issuesFound && !meeting?.issuesFound)
-        navigation.replace("ViolationReport", { meetingId: recordId });
-      else navigation.goBack();
-    },
-  });
-  const issuesFound = useWatch({ control: form.control, name: "issuesFound" });
+  const form = useMeetingForm({ worker, meeting, taskId });
+  const values = useWatch({ control: form.control });
+  const selfCheckQuery = useSelfChecks(worker.id, meeting?.id);
+  const [step, setStep] = useState(interviewKind ? getEntryStep(values, interviewKind) : null);
+  if (step) {
+    return (
+      <InterviewStep
+        form={form}
+        worker={worker}
+        selfCheckQuery={selfCheckQuery}
+        step={step}
+        onStepChange={setStep}
+      />
+    );
+  }
+
+  function openInterview(kind) {
+    form.prefillSupervisor();
+    setStep(getEntryStep(values, kind));
+  }
+
+  const isCorrection = Boolean(meeting) && (!interviewKind || isMeetingCorrection(meeting, values));
+  const hasIssues = values.issuesFound || hasInterviewIssues(values);
+  const canPrint =
+    isOnline && !meeting && !hasIssues && INTERVIEW_KINDS.every((kind) => isInterviewComplete(values, kind));
+  const footer = (
+    <>
+      <SubmitButton form={form} label={t("common:save")} />
+      {canPrint && (
+        <Button
+          variant="tonal"
+          icon="print"
+          label={t("interviewsOffice:saveAndPrint")}
+          onPress={form.submitAndPrint}
+        />
+      )}
+    </>
+  );
 
   return (
     <FormScreen
       form={form}
-      title={t(meeting ? "meetings:correct" : "meetings:recordAction")}
+      title={t(isCorrection ? "meetings:correct" : "meetings:recordAction")}
       eyebrow={worker.displayName}
       audience={t("meetings:audience")}
+      footer={footer}
     >
-      <DateTimeField name="heldAt" label={t("meetings:fields.heldAt")} />
-      <ChoiceField
-        name="attendees"
-        isMultiple
-        label={t("meetings:fields.attendees")}
-        options={ATTENDEE_ROLES.map((value) => ({ value, label: t(`meetings:attendees.${value}`) }))}
-      />
-      <TextField name="summary" multiline isOptional label={t("meetings:fields.summary")} />
-      <CheckboxField
-        name="issuesFound"
-        label={t("meetings:fields.issuesFound")}
-        description={t("meetings:issuesHint")}
-      />
-      {issuesFound && (
-        <CheckboxField
-          name="reportNeeded"
-          label={t("meetings:fields.reportNeeded")}
-          description={t("meetings:reportNeededHint")}
-        />
+      <MeetingFields values={values} onOpenInterview={openInterview} />
+      {isCorrection && meeting.supervisorInterview?.isShared && (
+        <Notice icon="people" message={t("interviewsOffice:shared.hint")} />
       )}
-      {meeting && <TextField name="correctionReason" label={t("meetings:fields.correctionReason")} />}
+      {isCorrection && <TextField name="correctionReason" label={t("meetings:fields.correctionReason")} />}
     </FormScreen>
   );
 }
 
-/** Route params: `workerId`; `meetingId` to correct a meeting; `taskId` to complete a booking. */
+/**
+ * Route params: `workerId`; `taskId` to complete a booking; `meetingId` to correct a meeting, and with it
+ * `interviewKind` to add a missing interview.
+ */
 export default function MeetingFormScreen({ route }) {
   const { t } = useTranslation();
-  const { workerId, meetingId, taskId } = route.params;
-  const query = combineQueries([useWorker(workerId), useMeeting(meetingId)], (worker, meeting) => ({
+  const { workerId, meetingId, taskId, interviewKind } = route.params;
+  const query = combineQueries([useWorker(workerId), useMeeting(meetingId)], (worker, currentMeeting) => ({
     worker,
-    meeting,
+    currentMeeting,
   }));
   return (
     <QueryGate query={query} title={t("meetings:recordAction")}>
-      {({ worker, meeting }) => <MeetingForm worker={worker} currentMeeting={meeting} taskId={taskId} />}
+      {(records) => <MeetingForm {...records} taskId={taskId} interviewKind={interviewKind} />}
     </QueryGate>
   );
 }

@@ -1,3 +1,4 @@
+import pick from "lodash/pick";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -6,13 +7,32 @@ import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
+import BreachFields from "../../components/meetings/BreachFields";
 import Notice from "../../components/ui/Notice";
+import { COMPLIANCE_ITEMS, INTERVIEW_KINDS } from "../../constants/interviews";
 import { combineQueries } from "../../hooks/useCachedQuery";
 import { useMeeting } from "../../hooks/useMeetings";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { saveViolationReport, useViolationReport } from "../../hooks/useViolationReports";
+import i18n from "../../i18n";
+import {
+  clearHiddenBreachFields,
+  EMPTY_BREACH_VALUES,
+  listRequiredBreachFields,
+} from "../../utils/breachForm";
 import { getJapanToday } from "../../utils/dates";
+import { listProblemItems } from "../../utils/interviews";
 import { getMeetingState } from "../../utils/meetings";
+
+/** The meeting's summary, followed by the details of each compliance problem in its interviews. */
+function summarizeIssues(meeting) {
+  const problemLines = INTERVIEW_KINDS.flatMap((kind) => {
+    const answers = meeting[`${kind}Interview`]?.answers;
+    const items = listProblemItems(answers).filter((item) => COMPLIANCE_ITEMS.includes(item));
+    return items.map((item) => `${i18n.t(`domain:interviewItems.${item}`)}: ${answers[item].details}`);
+  });
+  return [meeting.summary, ...problemLines].filter(Boolean).join("\n");
+}
 
 function ViolationReportForm({ meeting, currentReport }) {
   const { t } = useTranslation();
@@ -21,19 +41,28 @@ function ViolationReportForm({ meeting, currentReport }) {
     schemaName: "ViolationReportCreate",
     defaultValues: {
       authority: report?.authority ?? "",
-      summary: report?.summary ?? meeting.summary,
+      summary: report?.summary ?? summarizeIssues(meeting),
       state: report ? getMeetingState({ issuesFound: true, report }) : "draft",
       filedAt: report?.filedAt ?? getJapanToday(),
       noReportReason: report?.noReportReason ?? "",
+      ...EMPTY_BREACH_VALUES,
+      ...pick(report, Object.keys(EMPTY_BREACH_VALUES)),
     },
-    getRequiredFields: ({ state }) => (state === "no_report_needed" ? ["noReportReason"] : []),
+    getRequiredFields: (values) => [
+      ...listRequiredBreachFields(values),
+      ...(values.state === "no_report_needed" ? ["noReportReason"] : []),
+    ],
     onSave({ state, filedAt, noReportReason, ...values }, formContext) {
       const stateValues = {
         status: state === "filed" ? "filed" : "draft",
         filedAt: state === "filed" ? filedAt : null,
         noReportReason: state === "no_report_needed" ? noReportReason : "",
       };
-      return saveViolationReport({ meeting, report }, { ...values, ...stateValues }, formContext);
+      return saveViolationReport(
+        { meeting, report },
+        { ...clearHiddenBreachFields(values), ...stateValues },
+        formContext,
+      );
     },
   });
   const state = useWatch({ control: form.control, name: "state" });
@@ -70,6 +99,7 @@ function ViolationReportForm({ meeting, currentReport }) {
       {state === "no_report_needed" && (
         <TextField name="noReportReason" multiline label={t("meetings:report.noReportReason")} />
       )}
+      <BreachFields />
     </FormScreen>
   );
 }

@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import SelfCheckCard from "../../components/interviews/SelfCheckCard";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import MeetingBookings from "../../components/meetings/MeetingBookings";
 import MeetingCard from "../../components/meetings/MeetingCard";
+import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import SectionHeading from "../../components/ui/SectionHeading";
 import StateMessage from "../../components/ui/StateMessage";
@@ -15,7 +18,9 @@ import { formatDate } from "../../utils/formatDates";
 export default function MeetingsScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const dueDate = useWorker(user.id).data?.meetingDueDate;
+  const navigation = useNavigation();
+  const worker = useWorker(user.id).data;
+  const dueDate = worker?.meetingDueDate;
   const query = useWorkerMeetings(user.id);
   const notBookedMessage = dueDate
     ? t("meetings:willBeArranged", { date: formatDate(dueDate) })
@@ -25,6 +30,7 @@ export default function MeetingsScreen() {
     <>
       <SectionHeading title={t("meetings:next")} />
       <MeetingBookings workerId={user.id} empty={<Notice icon="calendar" message={notBookedMessage} />} />
+      {worker && <SelfCheckCard worker={worker} />}
       <SectionHeading title={t("meetings:past")} />
     </>
   );
@@ -39,6 +45,14 @@ export default function MeetingsScreen() {
               authority: report.authority,
               date: formatDate(report.filedAt),
             })}
+          />
+        )}
+        {meeting.workerInterview && (
+          <Button
+            variant="tonal"
+            icon="clipboard-outline"
+            label={t("interviews:myAnswers")}
+            onPress={() => navigation.navigate("InterviewDetail", { meetingId: meeting.id, kind: "worker" })}
           />
         )}
       </MeetingCard>
