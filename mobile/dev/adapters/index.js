@@ -1,4 +1,5 @@
 export * as appSettings from "./appSettings";
+export * as backgroundTask from "./backgroundTask";
 export * as callMode from "./callMode";
 export * as datePicker from "./datePicker";
 export * as documentViewer from "./documentViewer";
@@ -8,6 +9,7 @@ export * as fileSharing from "./fileSharing";
 export * as fileStore from "./fileStore";
 export * as haptics from "./haptics";
 export * as network from "./network";
+export * as notifications from "./notifications";
 export * as printer from "./printer";
 export * as speech from "./speech";
 export * as textSharing from "./textSharing";

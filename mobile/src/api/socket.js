@@ -3,6 +3,7 @@ import { io } from "socket.io-client";
 
 import { getAdapters } from "../adapters/registry";
 import i18n from "../i18n";
+import { connection$ } from "../store/connection";
 import { session$ } from "../store/session";
 import { ApiError } from "../utils/errors";
 
@@ -64,7 +65,8 @@ export function openSocket() {
 /** Resolves to the acknowledgement's data, or rejects with an ApiError. */
 export async function emitWithAcknowledgement(event, payload) {
   const networkError = new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
-  if (!currentSocket?.connected) throw networkError;
+  // A socket notices a lost network only at its next heartbeat.
+  if (!currentSocket?.connected || !connection$.hasNetwork.peek()) throw networkError;
   const response = await currentSocket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck(event, payload)

@@ -10,8 +10,10 @@ import { invalidateResources, queryClient } from "../store/queryClient";
 import { reportError } from "../utils/errors";
 import { useIsSessionExpired } from "./useAuth";
 import { useIsOnline } from "./useConnection";
+import { useNotificationSync } from "./useNotificationSync";
 import { useOfflinePrefetch } from "./useOfflinePrefetch";
 import { useSocketEvent } from "./useSocket";
+import { useThreadListSync } from "./useThreads";
 
 function useAccountRefresh(userId) {
   const { data: account } = useQuery({ queryKey: ["me", "detail", userId], queryFn: fetchAccount });
@@ -49,4 +51,6 @@ export function useSessionSync(user) {
 
   useAccountRefresh(user.id);
   useOfflinePrefetch(user);
+  useNotificationSync();
+  useThreadListSync(user.id);
 }

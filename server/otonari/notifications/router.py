@@ -72,7 +72,7 @@ async def get_notification_settings(
     user: CurrentUser, transaction: RequestTransaction
 ) -> NotificationSettingsResponse:
     return NotificationSettingsResponse.model_validate(
-        await transaction.get(NotificationSettings, user.id) or {}
+        await transaction.get(NotificationSettings, user.id) or {"user_id": user.id}
     )
 
 

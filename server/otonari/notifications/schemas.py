@@ -34,6 +34,7 @@ class ReadAllRequest(RequestSchema):
 
 
 class NotificationSettingsResponse(ResponseSchema):
+    id: UUID = Field(validation_alias="user_id", description="The user's id.")
     muted_categories: list[NotificationCategory] = Field(default_factory=list)
     email_enabled: bool = True
     reminders_enabled: bool = True

@@ -114,4 +114,4 @@ async def update_settings(transaction: Transaction, user: User, body: Notificati
         .values(values)
         .on_conflict_do_update(index_elements=["user_id"], set_=values)
     )
-    emit_resource_changed(transaction, [user.id], "notificationSettings")
+    emit_resource_changed(transaction, [user.id], "notification-settings")

@@ -56,16 +56,23 @@ def encode_text_value(value: object) -> ColumnElement[Any]:
             return build_json_object({"text": value})
 
 
+def format_day(day: date, language: str) -> str:
+    return format_skeleton("MMMEd", day, locale=language.split("-")[0])
+
+
+def format_japan_time(instant: datetime, language: str) -> str:
+    japan_time = instant.astimezone(JAPAN_TIME_ZONE)
+    return f"{format_day(japan_time.date(), language)} {japan_time:%H:%M}"
+
+
 def render_text_value(stored_value: dict[str, Any], language: str) -> str:
-    locale = language.split("-")[0]
     match stored_value:
         case {"key": key}:
             return translate(key, language)
         case {"datetime": text}:
-            japan_time = datetime.fromisoformat(text).astimezone(JAPAN_TIME_ZONE)
-            return f"{format_skeleton('MMMEd', japan_time.date(), locale=locale)} {japan_time:%H:%M}"
+            return format_japan_time(datetime.fromisoformat(text), language)
         case {"date": text}:
-            return format_skeleton("MMMEd", date.fromisoformat(text), locale=locale)
+            return format_day(date.fromisoformat(text), language)
         case _:
             return str(stored_value["text"])
 

@@ -1,27 +1,13 @@
 from datetime import UTC, date, datetime
+from typing import get_args
 from uuid import UUID
 
 import pytest
 
-from otonari.core.runtime import open_transaction
-from otonari.notifications.models import NotificationCategory
-from otonari.notifications.service import NotificationContent, notify
+from otonari.core.i18n import Language
 from otonari.notifications.text import TextKey
-
-
-async def send_notification(runtime, recipient, due_date=date(2027, 3, 1), **fields):
-    content = NotificationContent(
-        "meeting_due_soon",
-        NotificationCategory.MEETINGS,
-        route="WorkerCase",
-        params={"workerId": UUID(recipient.id), "tab": NotificationCategory.MEETINGS},
-        values={"dueDate": due_date},
-        worker_id=UUID(recipient.id),
-        **fields,
-    )
-    async with open_transaction(runtime) as transaction:
-        await notify(transaction, [UUID(recipient.id)], content)
-    await runtime.wait_for_background_tasks()
+from tests.notifications.sending import get_unread_count, send_notification
+from tests.support.clients import get_invalid_fields
 
 
 @pytest.mark.parametrize(
@@ -40,4 +26,83 @@ async def test_placeholder_is_rendered_by_its_type(runtime, staff, value, expect
     [notification] = await staff.get_items("/notifications")
 
     assert notification["body"] == f"Meet Test staff by {expected_text}."
-    assert runtime.gateways.push.list_pushes(staff.id)
+
+
+@pytest.mark.parametrize("language", get_args(Language))
+async def test_time_is_formatted_in_every_language(runtime, factory, language):
+    user = await factory.create_user("admin", language=language)
+    await send_notification(runtime, user, datetime(2027, 3, 1, 1, 0, tzinfo=UTC))
+
+    [notification] = await user.get_items("/notifications")
+
+    assert "10:00" in notification["body"]
+
+
+async def test_inbox_follows_a_language_change(runtime, staff):
+    await send_notification(runtime, staff)
+
+    await staff.patch_json("/me", {"language": "ja"})
+
+    [notification] = await staff.get_items("/notifications")
+    assert notification["title"] == "定期面談の期限が近づいています"
+
+
+async def test_actor_is_not_notified(runtime, staff):
+    await send_notification(runtime, staff, actor_id=UUID(staff.id))
+
+    assert await staff.get_items("/notifications") == []
+
+
+async def test_replacement_makes_a_read_notification_unread(runtime, staff):
+    await send_notification(runtime, staff, deduplication_key="key", replaces_duplicate=True)
+    [notification] = await staff.get_items("/notifications")
+    await staff.post_json(f"/notifications/{notification['id']}/read")
+
+    await send_notification(runtime, staff, "Friday", deduplication_key="key", replaces_duplicate=True)
+
+    [notification] = await staff.get_items("/notifications")
+    assert (notification["body"], notification["readAt"]) == ("Meet Test staff by Friday.", None)
+
+
+async def test_read_notification_leaves_the_unread_list(runtime, staff):
+    await send_notification(runtime, staff)
+    [notification] = await staff.get_items("/notifications", unread=True)
+
+    await staff.post_json(f"/notifications/{notification['id']}/read")
+
+    assert await staff.get_items("/notifications", unread=True) == []
+
+
+async def test_mark_all_read_skips_a_later_notification(runtime, staff):
+    await send_notification(runtime, staff)
+    [notification] = await staff.get_items("/notifications")
+    await send_notification(runtime, staff)
+
+    await staff.post_json("/notifications/read", {"until": notification["createdAt"]})
+
+    assert await get_unread_count(staff) == 1
+
+
+async def test_settings_update_keeps_the_other_fields(staff):
+    await staff.patch_json("/notification-settings", {"emailEnabled": False})
+
+    settings = await staff.patch_json("/notification-settings", {"mutedCategories": ["tasks"]})
+
+    assert settings == {
+        "id": staff.id,
+        "mutedCategories": ["tasks"],
+        "emailEnabled": False,
+        "remindersEnabled": True,
+    }
+
+
+async def test_settings_default_to_everything_enabled(staff):
+    settings = await staff.get_json("/notification-settings")
+
+    assert settings == {"id": staff.id, "mutedCategories": [], "emailEnabled": True, "remindersEnabled": True}
+
+
+async def test_settings_update_rejects_an_unknown_category(staff):
+    response = await staff.patch("/notification-settings", {"mutedCategories": ["unknown"]})
+
+    assert get_invalid_fields(response) == ["mutedCategories.0"]

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useSession";
 import { getNow } from "../../utils/clock";
+import NotificationBell from "../notifications/NotificationBell";
 import HeroPanel from "../ui/HeroPanel";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
@@ -37,6 +38,7 @@ export default function GreetingPanel({ caption, children }) {
             </Typography>
           </View>
         ) : null}
+        <NotificationBell variant="onPrimary" />
       </Row>
       <View>
         <Typography color="onPrimaryMuted">{t(getGreetingKey())}</Typography>

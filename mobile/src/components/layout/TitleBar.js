@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../constants/theme";
 import { useIsTabScreen } from "../../hooks/useIsTabScreen";
+import NotificationBell from "../notifications/NotificationBell";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
@@ -30,6 +31,7 @@ export default function TitleBar({ title, eyebrow, action }) {
         </Typography>
       </View>
       {action}
+      {isTabScreen && <NotificationBell />}
     </Row>
   );
 }

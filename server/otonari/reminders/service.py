@@ -1,0 +1,107 @@
+"""The local notifications that a phone schedules, so that it can remind its user without a connection."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from otonari.core.clock import get_now
+from otonari.core.i18n import translate
+from otonari.core.runtime import Transaction
+from otonari.lessons.models import Lesson, LessonStatus
+from otonari.lessons.queries import build_membership_condition, select_visible_lessons
+from otonari.notifications.models import NotificationSettings
+from otonari.notifications.text import format_japan_time
+from otonari.reminders.schemas import ReminderResponse
+from otonari.tasks.models import OPEN_TASK_STATUSES, SupportTask
+from otonari.tasks.queries import select_visible_tasks
+from otonari.tasks.templates import get_task_title
+from otonari.users.models import Role, User
+
+LEAD_TIMES = {"day": timedelta(days=1), "hour": timedelta(hours=1)}
+SCHEDULING_PERIOD = timedelta(days=21)
+# iOS keeps at most 64 scheduled notifications per app.
+MAX_REMINDER_COUNT = 60
+
+
+@dataclass(frozen=True)
+class Appointment:
+    id: UUID
+    title: str
+    starts_at: datetime
+    place: str | None
+    route: str
+    id_parameter: str
+
+
+async def list_task_appointments(transaction: Transaction, user: User) -> list[Appointment]:
+    """A worker's own tasks, or those assigned to another user. An upcoming meeting is a task too."""
+    attendee_id = SupportTask.worker_id if user.role == Role.WORKER else SupportTask.assignee_id
+    tasks = await transaction.scalars(
+        select_visible_tasks(user)
+        .where(
+            attendee_id == user.id,
+            SupportTask.status.in_(OPEN_TASK_STATUSES),
+            SupportTask.scheduled_at.between(get_now(), get_now() + SCHEDULING_PERIOD),
+        )
+        .order_by(SupportTask.scheduled_at)
+        .limit(MAX_REMINDER_COUNT)
+    )
+    return [
+        Appointment(
+            task.id,
+            get_task_title(task, user.language),
+            task.scheduled_at,
+            task.place,
+            "TaskDetail",
+            "taskId",
+        )
+        for task in tasks
+    ]
+
+
+async def list_lesson_appointments(transaction: Transaction, user: User) -> list[Appointment]:
+    lessons = await transaction.scalars(
+        select_visible_lessons(user)
+        .where(
+            build_membership_condition(user),
+            Lesson.status == LessonStatus.SCHEDULED,
+            Lesson.starts_at.between(get_now(), get_now() + SCHEDULING_PERIOD),
+        )
+        .order_by(Lesson.starts_at)
+        .limit(MAX_REMINDER_COUNT)
+    )
+    default_title = translate("lessonDefaultTitle", user.language)
+    return [
+        Appointment(
+            lesson.id, lesson.title or default_title, lesson.starts_at, None, "LessonDetail", "lessonId"
+        )
+        for lesson in lessons
+    ]
+
+
+def build_reminder(appointment: Appointment, lead_name: str, language: str) -> ReminderResponse:
+    details = [format_japan_time(appointment.starts_at, language), appointment.place]
+    return ReminderResponse(
+        id=f"{appointment.id}:{lead_name}",
+        remind_at=appointment.starts_at - LEAD_TIMES[lead_name],
+        title=translate(f"reminders.{lead_name}", language, title=appointment.title),
+        body=" · ".join(filter(None, details)),
+        route=appointment.route,
+        params={appointment.id_parameter: appointment.id},
+    )
+
+
+async def list_reminders(transaction: Transaction, user: User) -> list[ReminderResponse]:
+    settings = await transaction.get(NotificationSettings, user.id)
+    if settings and not settings.reminders_enabled:
+        return []
+    appointments = await list_task_appointments(transaction, user) + await list_lesson_appointments(
+        transaction, user
+    )
+    reminders = [
+        build_reminder(appointment, lead_name, user.language)
+        for appointment in appointments
+        for lead_name, lead_time in LEAD_TIMES.items()
+        if appointment.starts_at - lead_time > get_now()
+    ]
+    return sorted(reminders, key=lambda reminder: reminder.remind_at)[:MAX_REMINDER_COUNT]
