@@ -1,5 +1,6 @@
 export { default as admin } from "./admin";
 export { default as attachments } from "./attachments";
+export { default as chat } from "./chat";
 export { default as common } from "./common";
 export { default as guide } from "./guide";
 export { default as housing } from "./housing";
@@ -7,6 +8,7 @@ export { default as interviews } from "./interviews";
 export { default as jobChange } from "./jobChange";
 export { default as lessons } from "./lessons";
 export { default as meetings } from "./meetings";
+export { default as notifications } from "./notifications";
 export { default as profile } from "./profile";
 export { default as records } from "./records";
 export { default as tasks } from "./tasks";
