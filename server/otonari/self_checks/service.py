@@ -3,9 +3,9 @@ from uuid import UUID
 
 from sqlalchemy import update
 
-from otonari.cases.confidential import select_readers, select_responsible_staff
+from otonari.cases.confidential import check_sole_reader, select_readers
 from otonari.core.clock import get_japan_day_end, get_japan_today, to_japan_date
-from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
@@ -23,12 +23,6 @@ from otonari.workers.queries import select_visible_workers
 
 async def list_reader_ids(transaction: Transaction, self_check: SelfCheck) -> list[UUID]:
     return list(await transaction.scalars(select_readers(self_check).with_only_columns(User.id)))
-
-
-async def check_sole_reader(transaction: Transaction, self_check: SelfCheck) -> None:
-    statement = select_responsible_staff(self_check.worker_id).where(User.id == self_check.sole_reader_id)
-    if self_check.sole_reader_id and not await transaction.scalar(statement):
-        raise InvalidValueError("bad_request", field="sole_reader_id")
 
 
 async def publish_self_check(transaction: Transaction, user: User, self_check: SelfCheck) -> None:

@@ -2,6 +2,7 @@ import isEmpty from "lodash/isEmpty";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import ReaderField from "../../components/consultations/ReaderField";
 import Field from "../../components/form/Field";
 import FormScreen from "../../components/form/FormScreen";
 import QuestionCard from "../../components/interviews/QuestionCard";
@@ -72,6 +73,7 @@ function SelfCheckForm({ workerId, currentSelfCheck }) {
       submitLabel={t("interviews:selfCheck.send")}
     >
       <AnswersField name="answers" />
+      <ReaderField workerId={workerId} />
     </FormScreen>
   );
 }
