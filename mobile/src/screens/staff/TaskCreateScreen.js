@@ -63,10 +63,10 @@ function TaskCreateForm({ worker, template, date }) {
 
 export default function TaskCreateScreen({ route }) {
   const { t } = useTranslation();
-  const { workerId, category, templateKey, date } = route.params;
+  const { workerId, category, templateKey, title, date } = route.params;
   return (
     <QueryGate query={useWorker(workerId)} title={t("tasks:new")}>
-      {(worker) => <TaskCreateForm worker={worker} template={{ category, templateKey }} date={date} />}
+      {(worker) => <TaskCreateForm worker={worker} template={{ category, templateKey, title }} date={date} />}
     </QueryGate>
   );
 }
