@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import AttachmentSection from "../../components/attachments/AttachmentSection";
+import BriefingSection from "../../components/briefings/BriefingSection";
 import TaskGuideLink from "../../components/guide/TaskGuideLink";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
@@ -49,6 +50,7 @@ export default function TaskDetailScreen({ route }) {
             <FailedChanges recordId={task.id} />
             <JoinTaskRoomButton task={task} />
             <TaskSummary task={task} />
+            <BriefingSection task={task} />
             <AttachmentSection
               parentType="task"
               parentId={task.id}

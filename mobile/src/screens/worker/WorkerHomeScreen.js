@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import UnreadMessagesCard from "../../components/chat/UnreadMessagesCard";
+import SelfCheckCard from "../../components/interviews/SelfCheckCard";
 import GreetingPanel from "../../components/layout/GreetingPanel";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
@@ -57,6 +59,7 @@ export default function WorkerHomeScreen({ navigation }) {
             />
           )}
         </GreetingPanel>
+        {worker && <SelfCheckCard worker={worker} />}
         <SectionHeading
           title={t("home:comingUp")}
           actionLabel={t("common:seeAll")}
@@ -65,6 +68,7 @@ export default function WorkerHomeScreen({ navigation }) {
         <QueryContent query={tasksQuery} skeletonRowCount={UPCOMING_TASK_COUNT}>
           {renderTasks}
         </QueryContent>
+        <UnreadMessagesCard />
         <ShortcutGrid shortcuts={shortcuts} />
         <AddEmailNotice />
       </ScrollBody>
