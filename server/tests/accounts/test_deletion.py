@@ -12,6 +12,7 @@ from tests.support.accounts import delete_account, read_latest_code, upload_phot
 from tests.support.attachments import list_stored_files
 from tests.support.buddies import pair_users
 from tests.support.clients import get_rejection
+from tests.support.factory import generate_email
 from tests.support.records import create_meeting, create_task, create_worker_record
 
 

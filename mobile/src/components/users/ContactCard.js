@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
+import { dialPhoneNumber } from "../../utils/phoneCalls";
 import Avatar from "../ui/Avatar";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
@@ -23,7 +24,7 @@ export default function ContactCard({ person, subtitle, trailing, children }) {
           icon="call"
           title={phone}
           subtitle={t("common:phone")}
-          onPress={() => Linking.openURL(`tel:${phone.replace(/[^+\d]/g, "")}`)}
+          onPress={() => dialPhoneNumber(phone)}
         />
       )}
       {email && (
