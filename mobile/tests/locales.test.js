@@ -67,7 +67,9 @@ test("every key that the app names exists", () => {
 });
 
 test("every error code that the server raises has a message", () => {
-  const errorKeys = listMatches(SERVER_SOURCE, /Error\(\s*"(\w+)"/g).map((code) => `domain:errors.${code}`);
+  const errorKeys = listMatches(SERVER_SOURCE, /(?<!Pydantic\w+)Error\(\s*"(\w+)"/g).map(
+    (code) => `domain:errors.${code}`,
+  );
 
   expect(difference(errorKeys, ENGLISH_KEYS)).toEqual([]);
 });
