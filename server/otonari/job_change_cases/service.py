@@ -5,7 +5,7 @@ from sqlalchemy import select
 from otonari.cases.service import publish_case_change
 from otonari.core.clock import get_japan_today, get_now
 from otonari.core.errors import ConflictError
-from otonari.core.lookup import get_record, lock_record
+from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.deadlines.models import DeadlineKind
@@ -73,20 +73,17 @@ async def create_case(transaction: Transaction, staff: User, body: JobChangeCase
 async def update_case(
     transaction: Transaction, staff: User, case_id: UUID, body: JobChangeCaseUpdate
 ) -> None:
-    visible_cases = select_visible_job_change_cases(staff)
-    # Every write locks the worker before the case, so two writes cannot deadlock.
-    worker_id = (await get_record(transaction, visible_cases, case_id)).worker_id
-    worker = await lock_record(transaction, select_visible_workers(staff), worker_id)
-    case = await lock_record(transaction, visible_cases, case_id)
+    case = await lock_record(transaction, select_visible_job_change_cases(staff), case_id)
     check_edit_conflict(case, body)
+    if body.reference_letter_html and not case.reference_letter_html:
+        await notify_letter_written(transaction, staff, case)
 
     fields = apply_changes(case, body.get_changes("status"))
     if fields:
         publish_case_change(transaction, staff, case, "job_change_updated", CHANGED_RESOURCES, fields=fields)
-    if body.reference_letter_html:
-        await notify_letter_written(transaction, staff, case)
     if body.status in (None, case.status):
         return
+    worker = await lock_record(transaction, select_visible_workers(staff), case.worker_id)
     if body.status == JobChangeStatus.OPEN:
         await open_case(transaction, case, worker)
         publish_case_change(transaction, staff, case, "job_change_reopened", CHANGED_RESOURCES)

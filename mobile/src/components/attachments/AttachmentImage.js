@@ -20,7 +20,7 @@ export default function AttachmentImage({
         <Image
           source={{ uri: source.uri }}
           cachePolicy="none"
-          alt={label ?? ""}
+          accessibilityLabel={label ?? ""}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -48,7 +48,7 @@ export default function ZoomableImage({ source, label }) {
         <Animated.View style={[styles.image, transformStyle]}>
           <Image
             source={{ uri: source.uri }}
-            alt={label}
+            accessibilityLabel={label}
             cachePolicy="none"
             contentFit="contain"
             allowDownscaling={false}

@@ -1,0 +1,22 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+export const PHOTO = {
+  name: "在留カード.png",
+  mimeType: "image/png",
+  buffer: readFileSync(path.resolve(__dirname, "../../mobile/assets/logo.png")),
+};
+
+/** Taps "Add a file" and picks `file`, a Playwright `{name, mimeType, buffer}`. */
+export async function addFile(phone, file) {
+  await phone.tap("Add a file");
+  const fileChooser = phone.page.waitForEvent("filechooser");
+  await phone.tap("Choose a file");
+  await (await fileChooser).setFiles(file);
+}
+
+/** Taps a button that saves or shares a file, and returns the file's `name` and `content`. */
+export async function tapAndDownload(phone, buttonName) {
+  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap(buttonName)]);
+  return { name: download.suggestedFilename(), content: readFileSync(await download.path()) };
+}
