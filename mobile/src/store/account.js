@@ -2,6 +2,7 @@
 import { getAdapters } from "../adapters/registry";
 import { abortDownloads } from "../api/files";
 import { INTERFACE_LANGUAGES } from "../i18n/languages";
+import { clearDeviceNotifications } from "./deviceNotifications";
 import { closeDialog } from "./dialog";
 import { loadDrafts, unloadDrafts } from "./drafts";
 import { loadOutbox, unloadOutbox } from "./outbox";
@@ -67,6 +68,7 @@ export async function resetAccountState() {
   await Promise.all([
     removeKeys([USER_KEY]),
     eraseCaches(),
+    clearDeviceNotifications(),
     getAdapters().tokenStore.deleteToken(),
     getAdapters().fileStore.eraseTemporaryFiles(),
   ]);

@@ -53,8 +53,15 @@ export default function AttachmentSection({
       ) : (
         <QueryStatus query={query} skeletonRowCount={1} />
       )}
-      {isEmpty && emptyMessage && <StateMessage icon="folder-open" message={emptyMessage} />}
-      {isEmpty && canEdit && (
+      {isEmpty && emptyMessage && (
+        <StateMessage
+          icon="folder-open"
+          message={emptyMessage}
+          actionLabel={t("files:add")}
+          onAction={canEdit ? addFiles : undefined}
+        />
+      )}
+      {isEmpty && !emptyMessage && canEdit && (
         <Button variant="tonal" icon="attach" label={t("files:add")} onPress={addFiles} />
       )}
       {attachments.length > 0 && (

@@ -4,6 +4,7 @@ import DutyStatusTag from "../tasks/DutyStatusTag";
 import CheckboxRow from "../ui/CheckboxRow";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
+import Tag from "../ui/Tag";
 
 const CONTRACT_ICONS = { bankDone: "card", phoneDone: "phone-portrait", utilitiesDone: "flash" };
 
@@ -27,7 +28,13 @@ export default function ContractList({ housing, onChange }) {
             icon={icon}
             tone="housing"
             title={t(`housing:contracts.${name}`)}
-            trailing={<DutyStatusTag status={housing[name] ? "done" : "not_started"} />}
+            trailing={
+              housing[name] ? (
+                <DutyStatusTag status="done" />
+              ) : (
+                <Tag tone="neutral" icon="time" label={t("housing:notYet")} />
+              )
+            }
           />
         ),
       )}

@@ -28,13 +28,14 @@ export default function ProcedureSection({ jobChange, canEdit }) {
     const isDone = jobChange.completedProcedures.includes(procedure);
     if (canEdit) {
       return (
-        <CheckboxRow
-          key={procedure}
-          label={title}
-          description={steps}
-          isChecked={isDone}
-          onChange={() => toggleProcedure(procedure)}
-        />
+        <View key={procedure} style={styles.checkbox}>
+          <CheckboxRow
+            label={title}
+            description={steps}
+            isChecked={isDone}
+            onChange={() => toggleProcedure(procedure)}
+          />
+        </View>
       );
     }
     return (
@@ -56,4 +57,7 @@ export default function ProcedureSection({ jobChange, canEdit }) {
   );
 }
 
-const styles = StyleSheet.create({ procedure: { gap: spacing.xs, paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  checkbox: { paddingVertical: spacing.sm },
+  procedure: { gap: spacing.xs, paddingVertical: spacing.md },
+});
