@@ -1,5 +1,7 @@
 import i18n from "../i18n";
 import { countDaysUntil, toTimestamp } from "./dates";
+import { formatAppointment } from "./formatDates";
+import { joinDetails } from "./text";
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
@@ -10,6 +12,9 @@ const ROOM_OPENING_LEAD_MS = 10 * MINUTE_MS;
 const getOpeningTime = (lesson) => toTimestamp(lesson.startsAt) - ROOM_OPENING_LEAD_MS;
 
 export const getLessonTitle = (lesson) => lesson.title ?? i18n.t("domain:lessonDefaultTitle");
+
+export const formatLessonTime = ({ startsAt, durationMin }) =>
+  joinDetails(formatAppointment(startsAt), i18n.t("lessons:minutes", { minutes: durationMin }));
 
 /** "cancelled", "upcoming", "open" (the room can be joined) or "ended". */
 export function getLessonPhase(lesson, now) {

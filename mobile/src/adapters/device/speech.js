@@ -4,7 +4,7 @@ import { getAvailableVoicesAsync, speak, stop } from "expo-speech";
 const LANGUAGE = "ja";
 
 export async function hasJapaneseVoice() {
-  return (await getAvailableVoicesAsync()).some((voice) => voice.language.startsWith(LANGUAGE));
+  return (await getAvailableVoicesAsync()).some((voice) => voice.language.split(/[-_]/)[0] === LANGUAGE);
 }
 
 /** Resolves when the utterance ends or is stopped. `rate` 1 is the normal speed. */

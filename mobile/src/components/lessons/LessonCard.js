@@ -1,13 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useLessonPhase } from "../../hooks/useLessonClock";
 import { useCurrentUser } from "../../hooks/useSession";
-import { formatAppointment } from "../../utils/formatDates";
-import { getLessonTitle } from "../../utils/lessons";
-import { joinDetails } from "../../utils/text";
+import { formatLessonTime, getLessonTitle } from "../../utils/lessons";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
 import IconTile from "../ui/IconTile";
@@ -18,11 +15,9 @@ import LessonActions, { hasLessonActions } from "./LessonActions";
 import LessonTags from "./LessonTags";
 
 export default function LessonCard({ lesson }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const phase = useLessonPhase(lesson);
-  const duration = t("lessons:minutes", { minutes: lesson.durationMin });
   return (
     <Card>
       <Touchable
@@ -33,7 +28,7 @@ export default function LessonCard({ lesson }) {
           <IconTile icon="school" tone="japanese" />
           <TitleBlock
             title={getLessonTitle(lesson)}
-            subtitle={joinDetails(formatAppointment(lesson.startsAt), duration, lesson.teacherName)}
+            subtitle={[formatLessonTime(lesson), lesson.teacherName].filter(Boolean).join("\n")}
           />
           <Icon name="chevron-forward" size={18} />
         </Row>

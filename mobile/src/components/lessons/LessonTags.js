@@ -30,19 +30,12 @@ function EnrollmentTag({ lesson, phase }) {
   if (phase === "ended") {
     return attendeeCount > 0 && <Tag icon="checkmark-circle" tone="success" label={t("lessons:attended")} />;
   }
+  if (lesson.workerIds.includes(user.id)) {
+    return <Tag icon="checkmark-circle" tone="success" label={t("lessons:reserved")} />;
+  }
   const freeCount = lesson.capacity - lesson.enrollmentCount;
-  return (
-    <>
-      <Tag
-        icon="people"
-        tone={freeCount > 0 ? "neutral" : "warning"}
-        label={freeCount > 0 ? t("lessons:seatsLeft", { count: freeCount }) : t("lessons:noSeats")}
-      />
-      {lesson.workerIds.includes(user.id) && (
-        <Tag icon="checkmark-circle" tone="success" label={t("lessons:reserved")} />
-      )}
-    </>
-  );
+  if (freeCount === 0) return <Tag icon="people" tone="warning" label={t("lessons:noSeats")} />;
+  return <Tag icon="people" tone="neutral" label={t("lessons:seatsLeft", { count: freeCount })} />;
 }
 
 export default function LessonTags({ lesson, phase }) {

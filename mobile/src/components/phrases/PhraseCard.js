@@ -18,23 +18,10 @@ export default function PhraseCard({ phrase, isFavourite, onToggleFavourite }) {
   const navigation = useNavigation();
   return (
     <Card>
-      <Row gap="xs" style={styles.top}>
-        <View style={styles.text}>
-          <Typography variant="label" color="primary">
-            {getPhraseMeaning(phrase)}
-          </Typography>
-          <Typography variant="pageTitle" language="ja">
-            {phrase.japanese}
-          </Typography>
-          {phrase.kana.replaceAll(" ", "") !== phrase.japanese && (
-            <Typography color="textSecondary" language="ja">
-              {phrase.kana}
-            </Typography>
-          )}
-          <Typography color="textSecondary" language="en">
-            {phrase.romaji}
-          </Typography>
-        </View>
+      <Row>
+        <Typography variant="cardTitle" color="primary" style={styles.meaning}>
+          {getPhraseMeaning(phrase)}
+        </Typography>
         <IconButton
           role="checkbox"
           aria-checked={isFavourite}
@@ -45,6 +32,19 @@ export default function PhraseCard({ phrase, isFavourite, onToggleFavourite }) {
           onPress={onToggleFavourite}
         />
       </Row>
+      <View style={styles.text}>
+        <Typography variant="pageTitle" language="ja">
+          {phrase.japanese}
+        </Typography>
+        {phrase.kana.replaceAll(" ", "") !== phrase.japanese && (
+          <Typography color="textSecondary" language="ja">
+            {phrase.kana}
+          </Typography>
+        )}
+        <Typography color="textSecondary" language="en">
+          {phrase.romaji}
+        </Typography>
+      </View>
       <ButtonRow>
         <SpeakButton text={phrase.japanese} style={styles.button} />
         <SpeakButton text={phrase.japanese} isSlow style={styles.button} />
@@ -61,7 +61,7 @@ export default function PhraseCard({ phrase, isFavourite, onToggleFavourite }) {
 }
 
 const styles = StyleSheet.create({
-  top: { alignItems: "flex-start" },
-  text: { flex: 1, gap: 2 },
+  meaning: { flex: 1 },
+  text: { gap: 2, marginTop: -spacing.sm },
   button: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

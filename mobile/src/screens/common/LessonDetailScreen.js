@@ -21,8 +21,7 @@ import Typography from "../../components/ui/Typography";
 import { useLessonPhase } from "../../hooks/useLessonClock";
 import { cancelLesson, useLesson } from "../../hooks/useLessons";
 import { useCurrentUser } from "../../hooks/useSession";
-import { formatAppointment } from "../../utils/formatDates";
-import { getLessonTitle } from "../../utils/lessons";
+import { formatLessonTime, getLessonTitle } from "../../utils/lessons";
 import { joinDetails } from "../../utils/text";
 
 function LessonMenuButton({ lesson }) {
@@ -76,10 +75,7 @@ function LessonDetail({ lesson, query }) {
           <DetailRow
             icon="time-outline"
             label={t("tasks:fields.scheduledAt")}
-            value={joinDetails(
-              formatAppointment(lesson.startsAt),
-              t("lessons:minutes", { minutes: lesson.durationMin }),
-            )}
+            value={formatLessonTime(lesson)}
           />
           <DetailRow icon="person-outline" label={t("lessons:teacher")} value={lesson.teacherName} />
         </RowGroup>
