@@ -37,7 +37,9 @@ async def open_reassignment_deadline(
 ) -> None:
     """A change of several cases is one notification to immigration, so it has one deadline."""
     supported_workers = [
-        worker for worker in workers if worker.employment_status != EmploymentStatus.DEPARTED
+        worker
+        for worker in workers
+        if worker.assigned_staff_id and worker.employment_status != EmploymentStatus.DEPARTED
     ]
     if len(supported_workers) == 1:
         await open_plan_change_deadline(transaction, actor, supported_workers[0])
@@ -53,11 +55,11 @@ async def set_assigned_staff(
     changed_workers = [worker for worker in workers if worker.assigned_staff_id != staff_id]
     if not changed_workers:
         return
+    await open_reassignment_deadline(transaction, actor, changed_workers)
     for worker in changed_workers:
         details = {"previous_staff_id": worker.assigned_staff_id, "assigned_staff_id": staff_id}
         record_audit_event(transaction, actor, "staff_assigned", worker.id, worker.id, **details)
         worker.assigned_staff_id = staff_id
-    await open_reassignment_deadline(transaction, actor, changed_workers)
     staff_ids = select_active_staff(changed_workers[0].org_id).with_only_columns(User.id)
     emit_resource_changed(transaction, staff_ids, "workers", *RESTRICTED_RESOURCES)
     emit_resource_changed(transaction, [worker.id for worker in changed_workers], "workers")

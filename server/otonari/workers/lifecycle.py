@@ -3,10 +3,14 @@
 from datetime import date
 from uuid import UUID
 
+from sqlalchemy import select
+
 from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes
+from otonari.deadlines.support_end import sync_support_end_deadlines
+from otonari.job_change_cases.models import JobChangeCase, JobChangeStatus
 from otonari.users.hooks import run_account_hooks
 from otonari.users.models import User
 from otonari.workers.meeting_status import refresh_meeting_status
@@ -44,8 +48,18 @@ async def end_support(transaction: Transaction, staff: User, worker_id: UUID, bo
     apply_changes(worker, body.get_values())
     worker.employment_status = EmploymentStatus.DEPARTED
     await refresh_meeting_status(transaction, worker)
+    await sync_support_end_deadlines(transaction, staff, worker)
     await run_account_hooks("release_user", transaction, staff, worker.user)
     publish_worker_change(transaction, staff, worker, "support_ended", **body.get_values())
+
+
+async def derive_resumed_status(transaction: Transaction, worker: Worker) -> EmploymentStatus:
+    open_case_id = await transaction.scalar(
+        select(JobChangeCase.id).where(
+            JobChangeCase.worker_id == worker.id, JobChangeCase.status == JobChangeStatus.OPEN
+        )
+    )
+    return EmploymentStatus.JOB_CHANGE if open_case_id else get_initial_status(worker.arrival_date)
 
 
 async def resume_support(transaction: Transaction, staff: User, worker_id: UUID) -> None:
@@ -55,6 +69,7 @@ async def resume_support(transaction: Transaction, staff: User, worker_id: UUID)
         return
     worker.support_ended_on = None
     worker.support_end_reason = None
-    worker.employment_status = get_initial_status(worker.arrival_date)
+    worker.employment_status = await derive_resumed_status(transaction, worker)
     await refresh_meeting_status(transaction, worker)
+    await sync_support_end_deadlines(transaction, staff, worker)
     publish_worker_change(transaction, staff, worker, "support_resumed")

@@ -6,6 +6,7 @@ import { getCountryName } from "../../utils/countries";
 import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { formatDueCountdown, getMeetingUrgency } from "../../utils/meetingDue";
 import { joinDetails } from "../../utils/text";
+import SyncTag from "../outbox/SyncTag";
 import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import HeroCallout from "../ui/HeroCallout";
@@ -78,13 +79,14 @@ export default function CaseSummaryPanel({ worker }) {
 
   return (
     <HeroPanel>
-      <Row>
+      <Row isWrapping>
         <Avatar name={worker.displayName} userId={worker.id} size={52} isOnPrimary />
         <TitleBlock
           isOnPrimary
           title={describeStatus()}
           subtitle={joinDetails(getCountryName(worker.nationality), worker.employerName)}
         />
+        <SyncTag record={worker} />
       </Row>
       {worker.supportEndedOn ? (
         <HeroCallout

@@ -33,7 +33,7 @@ export default function ProfileScreen({ navigation }) {
           {user.role === "supporter" &&
             renderLink("SupporterProfileForm", "location", t("supportersOffice:profile.title"))}
           <LanguageRow />
-          {renderLink("NotificationSettings", "notifications", t("profile:notifications"))}
+          {renderLink("NotificationSettings", "notifications", t("notifications:settings.title"))}
           {renderLink("Devices", "phone-portrait", t("profile:devices.title"))}
         </RowGroup>
         <SectionHeading title={t("profile:yourData")} />

@@ -63,7 +63,7 @@ export default function WorkersScreen({ navigation }) {
     <StateMessage
       icon="people"
       message={t("workers:empty.message")}
-      actionLabel={t("workers:empty.action")}
+      actionLabel={t(counts?.departed ? "workers:form.addTitle" : "workers:empty.action")}
       onAction={openWorkerForm}
     />
   );
