@@ -177,6 +177,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
     )
     op.create_index(
+        op.f("ix_audit_events_record_id_created_at_id"),
+        "audit_events",
+        ["record_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("worker_id IS NULL"),
+    )
+    op.create_index(
         op.f("ix_audit_events_worker_id_created_at_id"),
         "audit_events",
         ["worker_id", "created_at", "id"],
@@ -1547,6 +1554,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_audit_events_worker_id_created_at_id"), table_name="audit_events")
+    op.drop_index(
+        op.f("ix_audit_events_record_id_created_at_id"),
+        table_name="audit_events",
+        postgresql_where=sa.text("worker_id IS NULL"),
+    )
     op.drop_table("audit_events")
     op.drop_index(op.f("ix_attachments_uploaded_by_id"), table_name="attachments")
     op.drop_index(op.f("ix_attachments_parent_id_parent_type_created_at_id"), table_name="attachments")

@@ -3,8 +3,14 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 
 from otonari.audit.models import AuditEvent
+from otonari.core.i18n import DEFAULT_LANGUAGE, load_catalog
 from otonari.core.runtime import Transaction
 from otonari.users.models import User
+
+
+def check_action_label(action: str) -> None:
+    if f"auditActions.{action}" not in load_catalog(DEFAULT_LANGUAGE):
+        raise LookupError(f"action {action!r} has no label under auditActions in locales/*/audit_office.json")
 
 
 def record_audit_event(
@@ -15,7 +21,13 @@ def record_audit_event(
     worker_id: UUID | None = None,
     **details: object,
 ) -> None:
-    """Append an event. `details` outlive account deletion, so they hold no name or contact detail."""
+    """Append an event. `details` outlive account deletion, so they hold no name or contact detail.
+
+    All staff see an event with a `worker_id` on that case's timeline, with the exceptions in
+    select_case_events. An event whose `record_id` is an organisation's appears on its timeline.
+    """
+    if worker_id or (actor and record_id == actor.org_id):
+        check_action_label(action)
     transaction.add(
         AuditEvent(
             actor_id=actor.id if actor else None,

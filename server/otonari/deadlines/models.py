@@ -39,7 +39,7 @@ class Deadline(Record):
     # Null for a deadline of the whole organisation.
     worker_id: Mapped[UUID | None] = mapped_column(ForeignKey("workers.id"))
     kind: Mapped[DeadlineKind]
-    # The record that triggered the deadline, such as a violation report.
+    # The record that triggered the deadline, such as the meeting that found a breach.
     source_id: Mapped[UUID]
     # The date of the event; for a residence renewal, the card's expiry date.
     trigger_date: Mapped[date]

@@ -16,11 +16,11 @@ from otonari.users.models import User
 from otonari.users.queries import select_active_staff
 from otonari.workers.models import Worker
 
-AFFECTED_RESOURCES = ("deadlines", "schedule", "readiness")
+# The app caches the calendar under "tasks".
+AFFECTED_RESOURCES = ("deadlines", "readiness", "tasks")
 # One source triggers these again, such as a housing record at each move.
 RECURRING_KINDS = (
     DeadlineKind.ADDRESS_REGISTRATION,
-    DeadlineKind.ANNUAL_NOTIFICATION,
     DeadlineKind.CONTRACT_END,
     DeadlineKind.RESIDENCE_RENEWAL,
 )
@@ -97,7 +97,7 @@ async def sync_deadline(
             publish_deadline_change(transaction, actor, open_deadline, "deadline_withdrawn")
     elif open_deadline:
         set_trigger_date(open_deadline, trigger_date)
-        publish_deadline_change(transaction, actor, open_deadline, "deadline_moved")
+        publish_deadline_change(transaction, actor, open_deadline, "deadline_updated")
     else:
         add_deadline(transaction, actor, build_deadline(kind, owner, source_id, trigger_date))
 

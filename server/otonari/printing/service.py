@@ -40,7 +40,7 @@ async def render_meeting(transaction: Transaction, staff: User, meeting_id: UUID
 async def render_briefing(transaction: Transaction, staff: User, briefing_id: UUID) -> HTMLResponse:
     briefing = await get_record(transaction, select_case_records(Briefing, staff), briefing_id)
     record_audit_event(
-        transaction, staff, "briefing_printed", briefing.id, briefing.worker_id, category=briefing.kind
+        transaction, staff, "briefing_printed", briefing.id, briefing.worker_id, kind=briefing.kind
     )
     return render_document(
         "briefing.html",
@@ -62,7 +62,7 @@ async def render_consultation_log(transaction: Transaction, staff: User, period:
     record_audit_event(
         transaction,
         staff,
-        "help_log_printed",
+        "consultation_log_printed",
         staff.org_id,
         date_from=period.date_from,
         date_to=period.date_to,

@@ -4,6 +4,8 @@ from typing import Any
 
 from sqlalchemy import Date, DateTime, Integer, Select, cast, func, select
 
+from otonari.deadlines.models import Deadline
+from otonari.deadlines.queries import IS_OPEN, select_visible_deadlines
 from otonari.tasks.models import SupportTask
 from otonari.tasks.queries import select_visible_tasks
 from otonari.users.models import User
@@ -23,8 +25,10 @@ def select_schedule_days(user: User, month: date) -> Select[*tuple[Any, ...]]:
         SupportTask.scheduled_at >= day_start, SupportTask.scheduled_at < next_day_start
     )
     due_workers = select_visible_workers(user).where(Worker.due_sort_date == day)
+    deadlines = select_visible_deadlines(user).where(IS_OPEN, Deadline.due_on == day)
     return select(
         day.label("date"),
         tasks.with_only_columns(SupportTask.id).exists().label("has_task"),
         due_workers.with_only_columns(Worker.id).exists().label("has_meeting_due"),
+        deadlines.with_only_columns(Deadline.id).exists().label("has_deadline"),
     )

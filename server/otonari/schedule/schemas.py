@@ -11,6 +11,7 @@ class ScheduleDayResponse(ResponseSchema):
     date: date
     has_task: bool
     has_meeting_due: bool
+    has_deadline: bool
 
 
 class ScheduleResponse(ResponseSchema):

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import DeadlineRow from "../../components/deadlines/DeadlineRow";
+import { useDeadlines } from "../../hooks/useDeadlines";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import TaskRow from "../../components/tasks/TaskRow";
@@ -26,6 +28,7 @@ export default function ScheduleScreen({ navigation }) {
   const tasksQuery = useTasksOnDate(date);
   const dueWorkersQuery = useWorkers({ dueFrom: date, dueTo: date });
   const dayQuery = concatenateLists([
+    useDeadlines({ dueOn: date }),
     { ...tasksQuery, data: tasksQuery.data && sortTasksByTime(tasksQuery.data) },
     dueWorkersQuery,
   ]);
@@ -34,6 +37,7 @@ export default function ScheduleScreen({ navigation }) {
   const markers = [
     { label: t("tasks:title"), color: colors.primary, dates: listMarkedDates("hasTask") },
     { label: t("schedule:meetingDue"), color: colors.solidRed, dates: listMarkedDates("hasMeetingDue") },
+    { label: t("deadlinesOffice:deadline"), color: colors.solidGreen, dates: listMarkedDates("hasDeadline") },
   ];
   const header = (
     <>
@@ -47,6 +51,12 @@ export default function ScheduleScreen({ navigation }) {
   );
 
   function renderRecord(record) {
+    if (record.dueOn)
+      return (
+        <RowGroup>
+          <DeadlineRow deadline={record} />
+        </RowGroup>
+      );
     if (record.category)
       return (
         <RowGroup>
