@@ -67,6 +67,8 @@ export async function createConsultation(worker, { photos = [], ...values }, for
     },
   };
   const result = await submitMutation(mutation, formContext);
+  // The photos of a corrected entry are already in the outbox.
+  if (formContext.failedEntryId) return result;
   for (const file of photos) {
     // The consultation is already stored, so a failure here must not make the form submit it again.
     await enqueueUpload({

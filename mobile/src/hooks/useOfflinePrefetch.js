@@ -2,24 +2,81 @@ import { useEffect } from "react";
 
 import { addDaysToDate, getJapanToday } from "../utils/dates";
 import { reportError } from "../utils/errors";
+import { defineAccompanyRequestList } from "./useAccompanyRequests";
+import { defineAttachmentList } from "./useAttachments";
+import { defineBriefingList } from "./useBriefings";
+import { definePairList } from "./useBuddyPairs";
 import { useIsOnline } from "./useConnection";
+import { defineConsultationList, defineReaderList, defineReplyList } from "./useConsultations";
 import { defineDutyOverrideList } from "./useDuties";
+import { prefetchEmergencyCard } from "./useEmergencyCard";
+import { defineUpcomingEventList } from "./useEvents";
+import { defineHotlineList } from "./useHotlines";
+import { prefetchHousing } from "./useHousing";
+import { defineJobChangeCaseList } from "./useJobChangeCases";
 import { defineMeetingList } from "./useMeetings";
 import { prefetchRecordList } from "./useRecordList";
+import { defineReusableInterviewList } from "./useReusableInterviews";
+import { defineSelfCheckList } from "./useSelfChecks";
 import { defineScheduledTaskList, defineTaskList } from "./useTasks";
+import { defineThreadList } from "./useThreads";
+import { defineAnnouncementList } from "./useAnnouncements";
 import { defineStaffList } from "./useUsers";
 import { defineReportList } from "./useViolationReports";
+import { defineVisitLogList } from "./useVisitLogs";
 import { defineWorkerList, prefetchWorker } from "./useWorkers";
 
 // The delay gives the first screen's requests priority.
 const PREFETCH_DELAY_MS = 2000;
 const PREFETCH_WINDOW_DAYS = 14;
 
-const CASE_LIST_DEFINERS = [defineTaskList, defineDutyOverrideList, defineMeetingList, defineReportList];
+const CASE_LIST_DEFINERS = [
+  defineTaskList,
+  defineDutyOverrideList,
+  defineMeetingList,
+  defineReportList,
+  defineSelfCheckList,
+  defineBriefingList,
+  defineJobChangeCaseList,
+  definePairList,
+  (workerId) => defineAttachmentList("document", workerId),
+];
+
+const prefetchLists = (definitions) => Promise.all(definitions.map(prefetchRecordList));
 
 function prefetchCase(workerId) {
-  const listRequests = CASE_LIST_DEFINERS.map((defineList) => prefetchRecordList(defineList(workerId)));
-  return Promise.all([prefetchWorker(workerId), ...listRequests]);
+  const definitions = CASE_LIST_DEFINERS.map((defineList) => defineList(workerId));
+  return Promise.all([prefetchWorker(workerId), prefetchHousing(workerId), prefetchLists(definitions)]);
+}
+
+async function prefetchWorkerRecords(workerId) {
+  const [consultations] = await Promise.all([
+    prefetchRecordList(defineConsultationList(workerId)),
+    prefetchCase(workerId),
+    prefetchEmergencyCard(),
+    prefetchLists([
+      defineHotlineList(),
+      defineThreadList(),
+      defineAnnouncementList(),
+      defineReaderList(workerId),
+      defineAccompanyRequestList(workerId),
+      defineVisitLogList(workerId),
+      defineUpcomingEventList(),
+    ]),
+  ]);
+  const unresolvedConsultations = consultations.filter(({ status }) => status !== "resolved");
+  await prefetchLists(unresolvedConsultations.map(({ id }) => defineReplyList(id)));
+}
+
+function prefetchSupporterRecords() {
+  return prefetchLists([
+    defineThreadList(),
+    definePairList(),
+    defineAccompanyRequestList(),
+    defineVisitLogList(),
+    defineTaskList(),
+    defineUpcomingEventList(),
+  ]);
 }
 
 async function prefetchUpcomingCases(signal) {
@@ -35,7 +92,7 @@ async function prefetchUpcomingCases(signal) {
     ...dueWorkers.map(({ id }) => id),
   ])) {
     if (signal.aborted) return;
-    await prefetchCase(workerId);
+    await Promise.all([prefetchCase(workerId), prefetchRecordList(defineReusableInterviewList(workerId))]);
   }
 }
 
@@ -47,7 +104,8 @@ export function useOfflinePrefetch({ id, role }) {
     if (!isOnline) return undefined;
     const controller = new AbortController();
     const timer = setTimeout(() => {
-      if (role === "worker") prefetchCase(id).catch(reportError);
+      if (role === "worker") prefetchWorkerRecords(id).catch(reportError);
+      if (role === "supporter") prefetchSupporterRecords().catch(reportError);
       if (role === "staff") prefetchUpcomingCases(controller.signal).catch(reportError);
     }, PREFETCH_DELAY_MS);
     return () => {

@@ -15,6 +15,7 @@ from otonari.buddy_complaints.schemas import (
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, fetch_page
+from otonari.idempotency.dependencies import Idempotency
 
 router = APIRouter(prefix="/buddy-complaints", tags=["buddies"])
 
@@ -40,7 +41,13 @@ async def get_complaint(
 
 @router.post("/{complaint_id}/review")
 async def review_complaint(
-    complaint_id: UUID, body: BuddyComplaintReview, user: AdminUser, transaction: RequestTransaction
+    complaint_id: UUID,
+    body: BuddyComplaintReview,
+    user: AdminUser,
+    transaction: RequestTransaction,
+    idempotency: Idempotency,
 ) -> BuddyComplaintResponse:
-    await service.review_complaint(transaction, user, complaint_id, body.review_note)
+    await idempotency.run_once(
+        complaint_id, lambda: service.review_complaint(transaction, user, complaint_id, body.review_note)
+    )
     return await get_complaint(complaint_id, user, transaction)

@@ -1,5 +1,8 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useActivePair } from "../../hooks/useBuddyPairs";
+import { joinDetails } from "../../utils/text";
 import { VIDEO_CATEGORIES } from "../../constants/duties";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useStaffMembers } from "../../hooks/useUsers";
@@ -8,13 +11,17 @@ import DateTimeField from "../form/DateTimeField";
 import SelectField from "../form/SelectField";
 import TextField from "../form/TextField";
 
-export default function TaskFields({ category }) {
+/** `workerId` is that of an existing task. A new task's workers are in the form's `workers` field. */
+export default function TaskFields({ category, workerId }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const staffMembers = useStaffMembers().data ?? [user];
+  const workers = useWatch({ name: "workers" });
+  const pair = useActivePair(workers?.length === 1 ? workers[0].id : workerId);
   const assigneeOptions = [
     { value: "", label: t("tasks:unassigned") },
     ...staffMembers.map(({ id, displayName }) => ({ value: id, label: displayName })),
+    ...(pair ? [{ value: pair.supporterId, label: joinDetails(pair.supporterName, t("buddy:title")) }] : []),
   ];
   return (
     <>

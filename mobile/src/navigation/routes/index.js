@@ -1,7 +1,10 @@
 export { default as admin } from "./admin";
 export { default as attachments } from "./attachments";
+export { default as buddies } from "./buddies";
 export { default as chat } from "./chat";
 export { default as common } from "./common";
+export { default as consultations } from "./consultations";
+export { default as events } from "./events";
 export { default as guide } from "./guide";
 export { default as housing } from "./housing";
 export { default as interviews } from "./interviews";
