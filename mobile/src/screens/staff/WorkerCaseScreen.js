@@ -8,6 +8,7 @@ import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import MeetingsTab from "../../components/meetings/MeetingsTab";
+import RecordsTab from "../../components/records/RecordsTab";
 import TasksTab from "../../components/tasks/TasksTab";
 import TabStrip from "../../components/ui/TabStrip";
 import CaseMenuButton from "../../components/workers/CaseMenuButton";
@@ -21,6 +22,7 @@ const TAB_COMPONENTS = {
   housing: HousingTab,
   job_change: JobChangeTab,
   documents: DocumentsTab,
+  records: RecordsTab,
 };
 
 /** Route params: `workerId`, and optionally the `tab` to open. */
