@@ -137,7 +137,11 @@ test("offline, one supervisor interview covers two workers", async ({ openPhone,
   await phone.getByRole("heading", "Meeting record").waitFor();
   await phone.openRoute("Workers");
   await openInterview(phone, "Hnin Wai", /Supervisor interview/);
-  await phone.tap("Use it");
+  await phone.tap("Reuse");
+  await phone
+    .getByRole("dialog")
+    .getByRole("button", { name: /Takeshi Yamamoto/ })
+    .click();
   await phone.tap("Save");
   await phone.getByRole("heading", "Meeting record").waitFor();
   await phone.setOffline(false);

@@ -128,4 +128,7 @@ export default function InterviewStep({ form, worker, selfCheckQuery, step, onSt
   );
 }
 
-const styles = StyleSheet.create({ draftStatus: { flex: 2 }, next: { flex: 3 } });
+const styles = StyleSheet.create({
+  draftStatus: { flexGrow: 1, flexBasis: 72 },
+  next: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { showMenu } from "../../hooks/useFeedback";
 import { useField } from "../../hooks/useField";
 import { useReusableInterviews } from "../../hooks/useReusableInterviews";
 import { formatDate } from "../../utils/formatDates";
@@ -31,13 +32,19 @@ export default function SharedInterviewField({ worker, onSelect }) {
       />
     );
   }
-  return reusableInterviews.map((interview) => (
+  if (reusableInterviews.length === 0) return null;
+
+  const menuItems = reusableInterviews.map((interview) => ({
+    label: describeInterview(interview),
+    icon: "briefcase",
+    onPress: () => selectInterview(interview),
+  }));
+  return (
     <Notice
-      key={interview.id}
       icon="people"
-      message={t("interviewsOffice:shared.offer", { interview: describeInterview(interview) })}
+      message={t("interviewsOffice:shared.offer")}
       actionLabel={t("interviewsOffice:shared.use")}
-      onAction={() => selectInterview(interview)}
+      onAction={() => showMenu({ title: t("interviewsOffice:shared.question"), items: menuItems })}
     />
-  ));
+  );
 }
