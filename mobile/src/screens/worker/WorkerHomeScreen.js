@@ -21,6 +21,7 @@ import { listUpcomingTasks } from "../../utils/tasks";
 const UPCOMING_TASK_COUNT = 3;
 const SHORTCUTS = [
   { routeName: "Lessons", labelKey: "lessons:title", icon: "school", tone: "japanese" },
+  { routeName: "Events", labelKey: "events:title", icon: "balloon", tone: "exchange" },
   { routeName: "Meetings", labelKey: "meetings:title", icon: "calendar", tone: "meeting" },
   { routeName: "LifeGuide", labelKey: "guide:title", icon: "book", tone: "orientation" },
 ];
