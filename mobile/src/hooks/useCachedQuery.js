@@ -2,12 +2,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 
 import { queryClient } from "../store/queryClient";
+import { isAccessLost } from "../utils/errors";
 
 /** Refetches everything that the focused screen shows. */
 export const refetchVisibleQueries = () => queryClient.refetchQueries({ type: "active" });
-
-/** Whether the server has withdrawn a record, so that its cached copy must not be shown. */
-export const isAccessLost = (error) => error?.status === 403 || error?.status === 404;
 
 /** useQuery, stored for offline use, and refetched only while its screen is focused. */
 export function useCachedQuery(options) {

@@ -1,6 +1,7 @@
 import { findListedRecord } from "../store/recordCache";
+import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
-import { isAccessLost, useCachedQuery } from "./useCachedQuery";
+import { useCachedQuery } from "./useCachedQuery";
 import { useIsAwaitingCreation, useResourceEntries } from "./useOutbox";
 
 /**

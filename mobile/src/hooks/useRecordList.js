@@ -3,8 +3,9 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { queryClient } from "../store/queryClient";
 import { flattenPages } from "../store/recordCache";
+import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
-import { combineQueries, isAccessLost } from "./useCachedQuery";
+import { combineQueries } from "./useCachedQuery";
 import { useIsAwaitingCreation, useResourceEntries } from "./useOutbox";
 
 const MAX_PAGE_SIZE = 200;

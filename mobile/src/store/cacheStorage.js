@@ -3,7 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import sortBy from "lodash/sortBy";
 
 import { getSessionUserId } from "./session";
-import { buildUserKey, listCacheKeys, removeKeys } from "./storage";
+import { buildUserKey, listCacheKeys, listKeys, removeKeys } from "./storage";
 
 const MAX_ENTRY_LENGTH = 500_000;
 const MAX_TOTAL_LENGTH = 2_500_000;
@@ -29,6 +29,11 @@ async function evictOldestEntries() {
 export const cacheStorage = {
   getItem: (key) => AsyncStorage.getItem(buildCacheKey(key)),
   removeItem: (key) => AsyncStorage.removeItem(buildCacheKey(key)),
+  async entries() {
+    const prefix = buildCacheKey("");
+    const entries = await AsyncStorage.multiGet(await listKeys(prefix));
+    return entries.map(([key, value]) => [key.slice(prefix.length), value]);
+  },
   async setItem(key, value) {
     if (!getSessionUserId() || value.length > MAX_ENTRY_LENGTH) return;
     await AsyncStorage.setItem(buildCacheKey(key), value);

@@ -1,8 +1,9 @@
 // Query keys are [resource, "list", params], [resource, "detail", id] or [resource, otherName, ...].
 import { experimental_createQueryPersister as createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { version } from "../../package.json";
+import { isAccessLost, reportError } from "../utils/errors";
 import { cacheStorage } from "./cacheStorage";
 
 const STALE_TIME_MS = 30_000;
@@ -15,7 +16,12 @@ export const queryPersister = createQueryPersister({
   refetchOnRestore: "always",
 });
 
+function eraseWithdrawnResult(error, { queryKey }) {
+  if (isAccessLost(error)) queryPersister.removeQueries({ queryKey, exact: true }).catch(reportError);
+}
+
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: eraseWithdrawnResult }),
   defaultOptions: {
     queries: {
       persister: queryPersister.persisterFn,
@@ -30,4 +36,12 @@ export const queryClient = new QueryClient({
 
 export function invalidateResources(...resources) {
   return queryClient.invalidateQueries({ predicate: (query) => resources.includes(query.queryKey[0]) });
+}
+
+/** For a loss of access: removes the resources' results from memory and from storage, then refetches. */
+export async function eraseResources(...resources) {
+  for (const resource of resources) {
+    await queryPersister.removeQueries({ queryKey: [resource] });
+    queryClient.resetQueries({ queryKey: [resource] });
+  }
 }

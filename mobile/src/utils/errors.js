@@ -13,6 +13,9 @@ export class ApiError extends UserFacingError {
 
 export const isNetworkError = (error) => error?.code === "network_error";
 
+/** Whether the server has withdrawn a record, so that its cached copy must not be shown. */
+export const isAccessLost = (error) => error?.status === 403 || error?.status === 404;
+
 /** Logs a background failure. A lost connection or session is not logged, because the screen shows it. */
 export function reportError(error) {
   if (!(error instanceof ApiError && [undefined, 401].includes(error.status))) console.error(error);

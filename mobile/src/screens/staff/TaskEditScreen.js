@@ -18,7 +18,7 @@ function TaskEditForm({ currentTask }) {
   });
   return (
     <FormScreen form={form} title={t("tasks:edit")} eyebrow={task.workerName} audience={t("tasks:audience")}>
-      <TaskFields category={task.category} />
+      <TaskFields category={task.category} workerId={task.workerId} />
     </FormScreen>
   );
 }

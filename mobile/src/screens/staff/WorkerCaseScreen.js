@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DocumentsTab from "../../components/attachments/DocumentsTab";
+import CaseBuddyRow from "../../components/buddies/CaseBuddyRow";
 import HousingTab from "../../components/housing/HousingTab";
 import JobChangeTab from "../../components/jobChange/JobChangeTab";
 import QueryGate from "../../components/layout/QueryGate";
@@ -47,6 +48,7 @@ export default function WorkerCaseScreen({ route }) {
           <ScrollBody isRefreshable>
             <CaseSummaryPanel worker={worker} />
             <CaseNotices worker={worker} />
+            <CaseBuddyRow workerId={worker.id} />
             <TabStrip options={tabOptions} value={tab} onChange={setTab} />
             <TabComponent worker={worker} />
           </ScrollBody>
