@@ -24,7 +24,12 @@ from otonari.users.models import Role, User
 
 async def lock_member_threads(transaction: Transaction, user: User, *other_ids: UUID) -> Sequence[Thread]:
     thread_ids = {*await transaction.scalars(queries.select_member_thread_ids(user.id)), *other_ids}
-    statement = select(Thread).where(Thread.id.in_(thread_ids)).order_by(Thread.id)
+    statement = (
+        select(Thread)
+        .where(Thread.id.in_(thread_ids))
+        .order_by(Thread.id)
+        .execution_options(populate_existing=True)
+    )
     return (await transaction.scalars(statement.with_for_update(of=Thread, key_share=True))).all()
 
 

@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import case, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import update
 from starlette.datastructures import UploadFile
 
 from otonari.attachments.schemas import AttachmentCreate
 from otonari.attachments.service import create_attachment
-from otonari.chat.models import Message, MessageKind, Thread, ThreadKind, ThreadMember
+from otonari.chat.models import Message, MessageKind, Thread, ThreadMember
 from otonari.chat.queries import select_audience_ids, select_visible_messages, select_visible_threads
 from otonari.chat.schemas import MessageCreate, MessageResponse, ReadMarkUpdate
+from otonari.chat.statements import build_message_parameters, get_member_upsert, get_message_insert
 from otonari.core.clock import get_now
 from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.i18n import DEFAULT_LANGUAGE, load_catalog
@@ -38,50 +38,8 @@ async def insert_message(
             **values,
         }
     )
-    inserted_id = await transaction.scalar(
-        insert(Message)
-        .values(message.model_dump(by_alias=False, exclude={"sender_name"}))
-        .on_conflict_do_nothing(index_elements=["id"])
-        .returning(Message.id)
-    )
-    if inserted_id is None:
-        return None
-    thread.last_sequence_number = message.sequence_number
-    return message
-
-
-async def update_thread_lists(
-    transaction: Transaction, thread: Thread, message: MessageResponse
-) -> list[UUID]:
-    """Move `thread` to the top of its members' lists, and return their ids. Sending also marks it read."""
-    latest_values = {
-        "last_message_at": message.created_at,
-        "last_received_sequence_number": message.sequence_number,
-    }
-    # A case thread gains a member when its officer changes or a colleague writes.
-    if message.sequence_number == 1 or thread.kind == ThreadKind.CASE:
-        row = {
-            "thread_id": thread.id,
-            "last_read_sequence_number": message.sequence_number - 1,
-            **latest_values,
-        }
-        user_ids = {message.sender_id, *thread.participant_ids.values()}
-        await transaction.execute(
-            insert(ThreadMember).on_conflict_do_nothing(),
-            [row | {"user_id": user_id} for user_id in user_ids],
-        )
-    read_mark = case(
-        (ThreadMember.user_id == message.sender_id, message.sequence_number),
-        else_=ThreadMember.last_read_sequence_number,
-    )
-    member_ids = await transaction.scalars(
-        update(ThreadMember)
-        .where(ThreadMember.thread_id == thread.id)
-        .values(last_read_sequence_number=read_mark, **latest_values)
-        .returning(ThreadMember.user_id),
-        execution_options={"synchronize_session": False},
-    )
-    return list(member_ids)
+    is_inserted = await transaction.scalar(get_message_insert(), build_message_parameters(message))
+    return message if is_inserted else None
 
 
 def build_preview(message: MessageResponse) -> str | TextKey:
@@ -93,7 +51,9 @@ def build_preview(message: MessageResponse) -> str | TextKey:
 
 
 async def publish_message(transaction: Transaction, thread: Thread, message: MessageResponse) -> None:
-    member_ids = await update_thread_lists(transaction, thread, message)
+    user_ids = [message.sender_id, *thread.participant_ids.values()]
+    parameters = build_message_parameters(message) | {"user_ids": user_ids}
+    member_ids = (await transaction.scalars(get_member_upsert(), parameters)).all()
     emit_after_commit(transaction, select_audience_ids(thread), "message:new", message)
     content = NotificationContent(
         MESSAGE_NOTIFICATION_KIND,

@@ -1,12 +1,16 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
+from otonari.auth.models import AuthSession
 from otonari.core.runtime import Runtime, open_transaction
 from otonari.gateways.push import DeviceToken
 from otonari.notifications.models import PushToken
-from otonari.realtime.service import emit_to_sessions, select_session_ids
+from otonari.realtime.service import VALID_SESSION_IDS, emit_to_sessions, fetch_rows
+
+REGISTERED_SESSION_IDS = VALID_SESSION_IDS.join(PushToken).where(AuthSession.user_id == bindparam("user_id"))
 
 
 class SocketPushGateway:
@@ -24,8 +28,6 @@ class SocketPushGateway:
             )
 
     async def send(self, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
-        async with open_transaction(self.runtime) as transaction:
-            session_ids = (await transaction.scalars(select_session_ids([user_id]).join(PushToken))).all()
-        await emit_to_sessions(
-            self.runtime, session_ids, "push", {"title": title, "body": body, "data": data}
-        )
+        sessions = await fetch_rows(self.runtime, REGISTERED_SESSION_IDS, user_id=user_id)
+        payload = {"title": title, "body": body, "data": data}
+        await emit_to_sessions(self.runtime, [session.id for session in sessions], "push", payload)

@@ -4,21 +4,36 @@ import logging
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 
 from otonari.auth.models import AuthSession
-from otonari.core.clock import get_now
 from otonari.core.i18n import translate
-from otonari.core.runtime import Runtime, open_transaction
+from otonari.core.runtime import Runtime
 from otonari.notifications.models import Notification, NotificationSettings
 from otonari.notifications.queries import IS_MUTED
 from otonari.notifications.schemas import NotificationResponse
 from otonari.notifications.text import render_notification
-from otonari.realtime.service import emit_to_sessions
+from otonari.realtime.service import VALID_SESSION_IDS, emit_to_sessions, fetch_rows
 from otonari.users.models import User
 
 DELIVERY_BATCH_SIZE = 500
 INBOX_ROUTE = "Notifications"
+
+DELIVERY_ROWS = (
+    select(
+        Notification.__table__,
+        Notification.actor_name.label("actor_name"),
+        Notification.worker_name.label("worker_name"),
+        User.language,
+        IS_MUTED.label("is_muted"),
+        func.array(VALID_SESSION_IDS.where(AuthSession.user_id == User.id).scalar_subquery()).label(
+            "session_ids"
+        ),
+    )
+    .join_from(Notification, User, User.id == Notification.user_id)
+    .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
+    .where(Notification.id == any_(bindparam("notification_ids", type_=ARRAY(Uuid))))
+)
 
 logger = logging.getLogger(__name__)
 
@@ -39,22 +54,11 @@ async def send_push(
 
 
 async def deliver_batch(runtime: Runtime, counts_by_id: dict[UUID, int]) -> None:
-    valid_session_ids = select(func.array_agg(AuthSession.id)).where(
-        AuthSession.user_id == User.id, AuthSession.expires_at > get_now()
-    )
-    async with open_transaction(runtime) as transaction:
-        result = await transaction.execute(
-            select(Notification, User.language, IS_MUTED, valid_session_ids.scalar_subquery())
-            .join(User, User.id == Notification.user_id)
-            .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
-            .where(Notification.id.in_(counts_by_id))
-        )
-        rows = result.all()
-    for notification, language, is_muted, session_ids in rows:
-        response = render_notification(notification, language)
-        await emit_to_sessions(runtime, session_ids or [], "notify", response)
-        if not is_muted:
-            await send_push(runtime, notification.user_id, language, response, counts_by_id[notification.id])
+    for row in await fetch_rows(runtime, DELIVERY_ROWS, notification_ids=list(counts_by_id)):
+        notification = render_notification(row, row.language)
+        await emit_to_sessions(runtime, row.session_ids, "notify", notification)
+        if not row.is_muted:
+            await send_push(runtime, row.user_id, row.language, notification, counts_by_id[row.id])
 
 
 async def deliver_notifications(runtime: Runtime, deliveries: Sequence[tuple[UUID, int]]) -> None:

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from itertools import chain
 from typing import Any
-from uuid import UUID
 
 from babel.dates import format_skeleton
-from sqlalchemy import ColumnElement, Date, DateTime, Text, Uuid, func, literal
+from pydantic_core import to_jsonable_python
+from sqlalchemy import ColumnElement, Date, DateTime, SQLColumnExpression, func, literal
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import QueryableAttribute
 
 from otonari.core.clock import JAPAN_TIME_ZONE
@@ -16,6 +17,7 @@ from otonari.notifications.models import Notification
 from otonari.notifications.schemas import NotificationResponse
 
 MAX_PREVIEW_LENGTH = 120
+DATE_LOCALES = {"en": "en_GB", "ja-x-easy": "ja"}
 
 
 @dataclass(frozen=True)
@@ -29,35 +31,29 @@ def truncate_preview(text: str) -> str:
     return text if len(text) <= MAX_PREVIEW_LENGTH else f"{text[:MAX_PREVIEW_LENGTH]}…"
 
 
-def to_expression(value: object) -> ColumnElement[Any]:
-    if isinstance(value, QueryableAttribute):
-        return value.expression
-    if isinstance(value, ColumnElement):
-        return value
-    # jsonb_build_object needs typed parameters. SQLAlchemy types neither None, a StrEnum nor asyncpg's UUID.
-    if isinstance(value, UUID):
-        return literal(value, Uuid)
-    return literal(value, Text) if isinstance(value, str | None) else literal(value)
+def encode_json_object(values: dict[str, Any]) -> Any:
+    """Return `values` as JSON data or, if any of them is a column, as a JSONB expression."""
+    columns = {name: value for name, value in values.items() if isinstance(value, SQLColumnExpression)}
+    constants = to_jsonable_python({name: value for name, value in values.items() if name not in columns})
+    if not columns:
+        return constants
+    return literal(constants, JSONB).concat(func.jsonb_build_object(*chain.from_iterable(columns.items())))
 
 
-def build_json_object(values: dict[str, Any]) -> ColumnElement[Any]:
-    return func.jsonb_build_object(*map(to_expression, chain.from_iterable(values.items())))
-
-
-def encode_text_value(value: object) -> ColumnElement[Any]:
+def encode_text_value(value: Any) -> Any:
     if isinstance(value, TextKey):
-        return build_json_object({"key": value.key})
-    match to_expression(value).type:
-        case DateTime():
-            return build_json_object({"datetime": value})
-        case Date():
-            return build_json_object({"date": value})
+        return encode_json_object({"key": value.key})
+    match value.type if isinstance(value, ColumnElement | QueryableAttribute) else value:
+        case datetime() | DateTime():
+            return encode_json_object({"datetime": value})
+        case date() | Date():
+            return encode_json_object({"date": value})
         case _:
-            return build_json_object({"text": value})
+            return encode_json_object({"text": value})
 
 
 def format_day(day: date, language: str) -> str:
-    return format_skeleton("MMMEd", day, locale=language.split("-")[0])
+    return format_skeleton("MMMEd", day, locale=DATE_LOCALES.get(language, language))
 
 
 def format_japan_time(instant: datetime, language: str) -> str:

@@ -1,18 +1,28 @@
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import CompoundSelect, Select, select
+from sqlalchemy import CompoundSelect, Select, bindparam, select
 
 from otonari.auth.models import AuthSession
 from otonari.core.clock import get_now
-from otonari.core.runtime import Runtime, Transaction, open_transaction
+from otonari.core.runtime import Runtime, Transaction
 
 UserIds = Collection[UUID] | Select[UUID] | CompoundSelect[UUID]
 
 
-def select_session_ids(user_ids: UserIds) -> Select[UUID]:
-    return select(AuthSession.id).where(AuthSession.user_id.in_(user_ids), AuthSession.expires_at > get_now())
+# Statements on the path of every chat message are built once: building costs more than executing.
+VALID_SESSION_IDS = select(AuthSession.id).where(AuthSession.expires_at > bindparam("now", callable_=get_now))
+
+
+async def fetch_rows(
+    runtime: Runtime, statement: Select[*tuple[Any, ...]], **parameters: object
+) -> Sequence[Any]:
+    """Run one query without the BEGIN and COMMIT round trips of a transaction."""
+    async with runtime.engine.connect() as connection:
+        await connection.execution_options(isolation_level="AUTOCOMMIT")
+        return (await connection.execute(statement, parameters)).all()
 
 
 async def emit_to_sessions(
@@ -26,9 +36,8 @@ async def emit_to_sessions(
 
 async def emit_to_users(runtime: Runtime, user_ids: UserIds, event: str, payload: object) -> None:
     """Emit to the sessions that are valid now, so that a revoked token's socket receives nothing."""
-    async with open_transaction(runtime) as transaction:
-        session_ids = (await transaction.scalars(select_session_ids(user_ids))).all()
-    await emit_to_sessions(runtime, session_ids, event, payload)
+    sessions = await fetch_rows(runtime, VALID_SESSION_IDS.where(AuthSession.user_id.in_(user_ids)))
+    await emit_to_sessions(runtime, [session.id for session in sessions], event, payload)
 
 
 def emit_after_commit(transaction: Transaction, user_ids: UserIds, event: str, payload: object) -> None:

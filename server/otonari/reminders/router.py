@@ -11,5 +11,5 @@ router = APIRouter(prefix="/reminders", tags=["notifications"])
 
 @router.get("")
 async def list_reminders(user: CurrentUser, transaction: RequestTransaction) -> Page[ReminderResponse]:
-    """List the next 60 reminders of the user's tasks, meetings and lessons, soonest first."""
+    """List the next 60 reminders of the user's tasks, meetings, lessons and buddy visits, soonest first."""
     return Page(items=await service.list_reminders(transaction, user), next_cursor=None)

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from otonari.accompany_requests.models import AccompanyRequest, AccompanyStatus
+from otonari.accompany_requests.queries import select_visible_requests
 from otonari.core.clock import get_now
 from otonari.core.i18n import translate
 from otonari.core.runtime import Transaction
@@ -79,6 +81,22 @@ async def list_lesson_appointments(transaction: Transaction, user: User) -> list
     ]
 
 
+async def list_visit_appointments(transaction: Transaction, user: User) -> list[Appointment]:
+    if user.role not in (Role.WORKER, Role.SUPPORTER):
+        return []
+    requests = await transaction.scalars(
+        select_visible_requests(user).where(
+            AccompanyRequest.status == AccompanyStatus.ACCEPTED,
+            AccompanyRequest.date.between(get_now(), get_now() + SCHEDULING_PERIOD),
+        )
+    )
+    title = translate("reminders.buddyVisit", user.language)
+    return [
+        Appointment(request.id, title, request.date, request.meeting_point, "AccompanyRequest", "requestId")
+        for request in requests
+    ]
+
+
 def build_reminder(appointment: Appointment, lead_name: str, language: str) -> ReminderResponse:
     details = [format_japan_time(appointment.starts_at, language), appointment.place]
     return ReminderResponse(
@@ -95,9 +113,11 @@ async def list_reminders(transaction: Transaction, user: User) -> list[ReminderR
     settings = await transaction.get(NotificationSettings, user.id)
     if settings and not settings.reminders_enabled:
         return []
-    appointments = await list_task_appointments(transaction, user) + await list_lesson_appointments(
-        transaction, user
-    )
+    appointments = [
+        *await list_task_appointments(transaction, user),
+        *await list_lesson_appointments(transaction, user),
+        *await list_visit_appointments(transaction, user),
+    ]
     reminders = [
         build_reminder(appointment, lead_name, user.language)
         for appointment in appointments

@@ -13,8 +13,8 @@ from tests.support.clients import get_invalid_fields
 @pytest.mark.parametrize(
     ("value", "expected_text"),
     [
-        (date(2027, 3, 1), "Mon, Mar 1"),
-        (datetime(2027, 2, 28, 16, 30, tzinfo=UTC), "Mon, Mar 1 01:30"),
+        (date(2027, 3, 1), "Mon 1 Mar"),
+        (datetime(2027, 2, 28, 16, 30, tzinfo=UTC), "Mon 1 Mar 01:30"),
         (TextKey("deletedUser"), "Deleted user"),
         ("{{workerName}}", "{{workerName}}"),
         (3, "3"),

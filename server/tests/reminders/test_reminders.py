@@ -1,5 +1,6 @@
 from datetime import datetime, timedelta
 
+from tests.support.buddies import pair_users
 from tests.support.dates import format_relative_time
 from tests.support.records import create_task
 
@@ -60,3 +61,13 @@ async def test_disabled_reminders_are_not_listed(staff, worker):
     await worker.patch_json("/notification-settings", {"remindersEnabled": False})
 
     assert await list_titles(worker) == []
+
+
+async def test_supporter_is_reminded_of_an_accepted_accompaniment(factory, worker, supporter):
+    await pair_users(factory, worker, supporter)
+    body = {"purposeKey": "bank", "date": format_relative_time(hours=3), "meetingPoint": "Station"}
+    request = await worker.post_json("/accompany-requests", body)
+
+    await supporter.patch_json(f"/accompany-requests/{request['id']}", {"status": "accepted"})
+
+    assert await list_titles(supporter) == ["In one hour: Meet your buddy"]
