@@ -11,8 +11,11 @@ from otonari.core.runtime import open_transaction
 from tests.support.accounts import delete_account, read_latest_code, upload_photo
 from tests.support.attachments import list_stored_files
 from tests.support.buddies import pair_users
+from tests.support.chat import create_message, open_case_thread, open_direct_thread
 from tests.support.clients import get_rejection
+from tests.support.consultations import create_consultation
 from tests.support.factory import generate_email
+from tests.support.job_change import create_job_change_case
 from tests.support.records import create_meeting, create_task, create_worker_record
 
 
@@ -41,6 +44,10 @@ async def create_shared_history(factory, admin, staff, worker, supporter):
     await create_task(staff, worker.id, assigneeId=staff.id)
     await create_meeting(staff, worker.id, heldAt="2020-04-01T10:00:00+09:00")
     await admin.post_json(f"/compliance/{worker.id}/remind")
+    await create_consultation(worker)
+    await create_job_change_case(staff, worker.id)
+    await create_message(factory.runtime, staff, await open_case_thread(worker))
+    await create_message(factory.runtime, worker, await open_direct_thread(worker, supporter))
 
 
 @pytest.mark.parametrize("role", ["worker", "staff", "supporter", "admin"])

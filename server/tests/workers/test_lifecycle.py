@@ -1,8 +1,10 @@
 import pytest
 
 from tests.support.accounts import build_support_end_body, end_support, list_ids
+from tests.support.buddies import pair_users
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
+from tests.support.job_change import create_job_change_case
 from tests.support.records import create_worker_record
 
 
@@ -89,6 +91,23 @@ async def test_resuming_support_restores_the_case(staff, worker):
     await end_support(staff, worker.id)
 
     assert await staff.post_json(f"/workers/{worker.id}/resume-support") == case_before
+
+
+async def test_resuming_support_restores_an_open_job_change(staff, worker):
+    await create_job_change_case(staff, worker.id)
+    await end_support(staff, worker.id)
+
+    case = await staff.post_json(f"/workers/{worker.id}/resume-support")
+
+    assert case["employmentStatus"] == "job_change"
+
+
+async def test_end_of_support_ends_the_pairing(factory, staff, worker, supporter):
+    pair_id = await pair_users(factory, worker, supporter)
+
+    await end_support(staff, worker.id)
+
+    assert (await staff.get_json(f"/buddy-pairs/{pair_id}"))["status"] == "ended"
 
 
 async def test_list_filters_by_employer(staff, worker):
