@@ -53,3 +53,10 @@ async def test_case_cannot_go_to_a_deactivated_staff_member(admin, staff, worker
     await deactivate_user(admin, colleague)
 
     assert get_invalid_fields(await assign_workers(staff, [worker], colleague)) == ["assignedStaffId"]
+
+
+@pytest.mark.parametrize("case_count", [1, 2])
+async def test_assignment_opens_one_support_plan_deadline(factory, staff, colleague, case_count):
+    await assign_workers(staff, [await factory.create_worker(staff) for _ in range(case_count)], colleague)
+
+    assert [deadline["kind"] for deadline in await staff.get_items("/deadlines")] == ["support_plan_change"]

@@ -110,6 +110,22 @@ async def test_end_of_support_ends_the_pairing(factory, staff, worker, supporter
     assert (await staff.get_json(f"/buddy-pairs/{pair_id}"))["status"] == "ended"
 
 
+async def test_end_of_support_opens_the_contract_end_deadline(staff, worker):
+    await end_support(staff, worker.id)
+
+    assert [deadline["kind"] for deadline in await staff.get_items("/deadlines", workerId=worker.id)] == [
+        "contract_end"
+    ]
+
+
+async def test_resuming_support_withdraws_the_deadline(staff, worker):
+    await end_support(staff, worker.id)
+
+    await staff.post_json(f"/workers/{worker.id}/resume-support")
+
+    assert await list_ids(staff, "/deadlines", workerId=worker.id) == []
+
+
 async def test_list_filters_by_employer(staff, worker):
     other_worker = await create_worker_record(staff, employerName="Iyo Care Home")
 

@@ -29,6 +29,7 @@ export default function CaseMenuButton({ worker }) {
     buildItem("Thread", "chatbubbles", t("chatOffice:openCaseThread"), { caseWorkerId: worker.id }),
     worker.isActive &&
       buildItem("Thread", "chatbubble", t("chatOffice:openDirectThread"), { userId: worker.id }),
+    buildItem("BuddyPairing", "heart", t("buddy:title")),
     buildItem("WorkerDetails", "id-card", t("workers:details")),
     buildItem("WorkerForm", "create", t("workers:form.editTitle")),
     worker.isActive && buildItem("WorkerInvite", "qr-code", t("workers:invite.title")),

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { useActivePair } from "../../hooks/useBuddyPairs";
 import { useIsDueDatePending } from "../../hooks/useOutbox";
+import { useCurrentUser } from "../../hooks/useSession";
 import { getCountryName } from "../../utils/countries";
 import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { formatDueCountdown, getMeetingUrgency } from "../../utils/meetingDue";
@@ -66,6 +68,8 @@ function MeetingCallout({ worker }) {
 export default function CaseSummaryPanel({ worker }) {
   const { t } = useTranslation();
   const { employmentStatus, arrivalDate } = worker;
+  const { orgName } = useCurrentUser();
+  const activePair = useActivePair(worker.id);
 
   function describeStatus() {
     // The server sets the status, so a worker who is still in the outbox has none.
@@ -84,7 +88,11 @@ export default function CaseSummaryPanel({ worker }) {
         <TitleBlock
           isOnPrimary
           title={describeStatus()}
-          subtitle={joinDetails(getCountryName(worker.nationality), worker.employerName)}
+          subtitle={joinDetails(
+            getCountryName(worker.nationality),
+            worker.employerName !== orgName && worker.employerName,
+            activePair && t("lifecycleOffice:buddyName", { name: activePair.supporterName }),
+          )}
         />
         <SyncTag record={worker} />
       </Row>

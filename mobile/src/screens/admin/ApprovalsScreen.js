@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import ComplaintNotice from "../../components/buddies/ComplaintNotice";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import ApprovalCard from "../../components/supporters/ApprovalCard";
@@ -16,11 +17,14 @@ export default function ApprovalsScreen({ navigation }) {
   const query = useSupporters({ approvalStatus });
 
   const header = (
-    <FilterBar
-      options={STATUSES.map((value) => ({ value, label: t(`supportersOffice:statuses.${value}`) }))}
-      value={approvalStatus}
-      onChange={setApprovalStatus}
-    />
+    <>
+      <ComplaintNotice />
+      <FilterBar
+        options={STATUSES.map((value) => ({ value, label: t(`supportersOffice:statuses.${value}`) }))}
+        value={approvalStatus}
+        onChange={setApprovalStatus}
+      />
+    </>
   );
   const empty =
     approvalStatus === "pending" ? (

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ComplianceTableRow from "../../components/compliance/ComplianceTableRow";
 import ComplianceTotalsPanel from "../../components/compliance/ComplianceTotalsPanel";
+import CaseloadNotice from "../../components/deadlines/CaseloadNotice";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import OrganisationSheet from "../../components/organisations/OrganisationSheet";
@@ -29,6 +30,7 @@ export default function ComplianceScreen({ navigation }) {
   const header = (
     <>
       <ComplianceTotalsPanel totals={totals} onSelectFilter={setFilter} />
+      <CaseloadNotice />
       <AddEmailNotice />
       <FilterBar
         options={filters.map((value) => ({ value, label: t(`adminOffice:compliance.filters.${value}`) }))}

@@ -2,6 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import CaseloadNotice from "../../components/deadlines/CaseloadNotice";
+import DeadlineNotice from "../../components/deadlines/DeadlineNotice";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import AddEmailNotice from "../../components/profile/AddEmailNotice";
@@ -38,6 +40,8 @@ export default function WorkersScreen({ navigation }) {
   const header = (
     <>
       <WorkerCountsPanel counts={counts} onSelectFilter={(filter) => setFilters({ filter })} />
+      <DeadlineNotice />
+      <CaseloadNotice />
       <AddEmailNotice />
       <Row gap="sm">
         <SearchInput
