@@ -45,8 +45,9 @@ async def test_letter_without_text_is_stored_as_empty(staff, case_path):
     assert await save_letter(staff, case_path, "<p>&nbsp;<br></p>") == ""
 
 
-async def test_letter_over_the_limit_is_rejected(staff, case_path):
-    response = await staff.patch(case_path, {"referenceLetterHtml": "あ" * 100_001})
+@pytest.mark.parametrize("html", ["あ" * 100_001, "<div>" * 19_000], ids=["length", "depth"])
+async def test_letter_over_a_limit_is_rejected(staff, case_path, html):
+    response = await staff.patch(case_path, {"referenceLetterHtml": html})
 
     assert get_invalid_fields(response) == ["referenceLetterHtml"]
 
