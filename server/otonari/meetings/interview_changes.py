@@ -35,7 +35,7 @@ async def apply_interviews(
         stored_interview, interview_body = getattr(meeting, field), getattr(body, field)
         interview = stored_interview
         if kind == InterviewKind.SUPERVISOR and body.supervisor_interview_id:
-            meeting_date = to_japan_date(meeting.held_at)
+            meeting_date = to_japan_date(body.held_at or meeting.held_at)
             interview = await share_interview(transaction, worker, meeting_date, body.supervisor_interview_id)
         elif interview_body and stored_interview and interview_body.id == stored_interview.id:
             if correct_interview(stored_interview, interview_body):

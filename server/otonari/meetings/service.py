@@ -144,11 +144,13 @@ async def update_meeting(
     worker, meeting = await lock_meeting(transaction, staff, meeting_id)
     # The base value of an interview has the shape of its request body.
     check_edit_conflict(MeetingCreate.model_validate(meeting, from_attributes=True), body)
-    previous_interview_id = meeting.supervisor_interview_id
+    previous_interview = meeting.supervisor_interview
+    # This flushes, so it precedes the unchecked changes to the meeting's own fields.
+    interview_changes = await apply_interviews(transaction, staff, worker, meeting, body)
     changed_fields = apply_changes(
         meeting, body.get_changes("status", "correction_reason", *INTERVIEW_FIELDS)
     )
-    for field, change in (await apply_interviews(transaction, staff, worker, meeting, body)).items():
+    for field, change in interview_changes.items():
         # Adding a missing interview completes the record, so it needs no correction_reason.
         if change == "added":
             publish_case_change(
@@ -174,7 +176,7 @@ async def update_meeting(
     await refresh_meeting_status(transaction, worker)
     if meeting.report_id:
         await sync_breach_deadline(transaction, staff, worker, meeting)
-    if "supervisor_interview" in changed_fields and meeting.supervisor_interview_id == previous_interview_id:
+    if "supervisor_interview" in changed_fields and meeting.supervisor_interview is previous_interview:
         await propagate_interview_correction(transaction, staff, meeting)
     action = "meeting_voided" if is_voiding else "meeting_corrected"
     publish_case_change(

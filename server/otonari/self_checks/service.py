@@ -65,7 +65,9 @@ async def update_self_check(
     previous_reader_ids = await list_reader_ids(transaction, self_check)
     changed_fields = apply_changes(self_check, body.get_changes())
     if "sole_reader_id" in changed_fields:
-        await check_sole_reader(transaction, self_check)
+        # A flush before the check would fail on the foreign key of an unknown sole_reader_id.
+        with transaction.no_autoflush:
+            await check_sole_reader(transaction, self_check)
         emit_resource_changed(transaction, previous_reader_ids, "self-checks")
     if changed_fields:
         await publish_self_check(transaction, user, self_check)

@@ -146,3 +146,13 @@ async def test_one_id_for_both_interviews_is_rejected(staff, worker):
     body = build_meeting_body(worker.id, workerInterview=interview, supervisorInterview=interview)
 
     assert get_rejection(await staff.post("/meetings", body)) == (409, "duplicate_record")
+
+
+async def test_report_needed_with_an_added_no_problem_interview_is_rejected(staff, worker):
+    meeting = await create_meeting(staff, worker.id)
+
+    response = await staff.patch(
+        f"/meetings/{meeting['id']}", {"reportNeeded": True, "workerInterview": build_interview_body()}
+    )
+
+    assert get_rejection(response) == (422, "report_requires_issues")

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -98,3 +98,9 @@ async def test_worker_is_invited_once_when_the_self_check_opens(runtime, worker,
     await run_job_to_completion(runtime, send_self_check_invitations)
 
     assert len(await list_notifications(worker, "self_check_open")) == expected_count
+
+
+async def test_update_rejects_an_unknown_reader(worker, self_check_path):
+    assert get_invalid_fields(await worker.patch(self_check_path, {"soleReaderId": str(uuid4())})) == [
+        "soleReaderId"
+    ]
