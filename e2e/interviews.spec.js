@@ -113,7 +113,7 @@ test("working hours flagged in a self-check reach the deadline and the printed r
 
   await test.step("the 14-day deadline appears on the dashboard", async () => {
     await phone.openRoute("Workers");
-    await expect(phone.getText(/基準不適合/)).toBeVisible();
+    await expect(phone.getText(/基準不適合の届出 · .*14日/)).toBeVisible();
   });
 
   await test.step("the worker reads their own interview but not the supervisor's", async () => {
