@@ -38,7 +38,7 @@ async def get_room(transaction: Transaction, user: User, room_id: UUID) -> Room:
         return lesson
     if task := await transaction.scalar(tasks):
         return task
-    raise NotFoundError("not_found")
+    raise NotFoundError("room_not_found")
 
 
 def is_room_open(room: Room) -> bool:

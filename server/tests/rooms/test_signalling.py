@@ -105,7 +105,7 @@ async def test_signal_cannot_cross_rooms(connect_socket, worker, task, teacher):
 async def test_replaced_teacher_can_no_longer_signal(staff, supporter, lesson, teacher, student):
     await staff.patch_json(f"/lessons/{lesson['id']}", {"teacherId": supporter.id})
 
-    assert (await teacher.send_offer(student))["error"]["code"] == "not_found"
+    assert (await teacher.send_offer(student))["error"]["code"] == "room_not_found"
 
 
 async def test_call_continues_after_its_task_is_marked_done(connect_socket, staff, worker, task):

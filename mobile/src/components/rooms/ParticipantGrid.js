@@ -54,5 +54,5 @@ export default function ParticipantGrid({ call }) {
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
 });

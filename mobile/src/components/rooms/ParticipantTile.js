@@ -48,6 +48,7 @@ export default function ParticipantTile({ participant, isAudioOnly, size }) {
 
 const styles = StyleSheet.create({
   tile: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
