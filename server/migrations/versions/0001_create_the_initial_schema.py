@@ -1006,6 +1006,16 @@ def upgrade() -> None:
         op.f("ix_room_participants_session_id"), "room_participants", ["session_id"], unique=False
     )
     op.create_table(
+        "roster_fingerprints",
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_roster_fingerprints_worker_id")),
+        sa.PrimaryKeyConstraint("worker_id", name=op.f("pk_roster_fingerprints")),
+    )
+    op.create_index(
+        op.f("ix_roster_fingerprints_fingerprint"), "roster_fingerprints", ["fingerprint"], unique=False
+    )
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1465,6 +1475,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_tasks_assignee_id_scheduled_at_id"), table_name="tasks")
     op.drop_table("tasks")
+    op.drop_index(op.f("ix_roster_fingerprints_fingerprint"), table_name="roster_fingerprints")
+    op.drop_table("roster_fingerprints")
     op.drop_index(op.f("ix_room_participants_session_id"), table_name="room_participants")
     op.drop_index(op.f("ix_room_participants_room_id"), table_name="room_participants")
     op.drop_table("room_participants")

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import SubmitButton from "../form/SubmitButton";
 import TextField from "../form/TextField";
+import InviteScanButton from "./InviteScanButton";
 
 export default function InviteSignInForm({ onSubmitCode }) {
   const { t } = useTranslation();
@@ -12,8 +13,15 @@ export default function InviteSignInForm({ onSubmitCode }) {
     defaultValues: { code: "" },
     onSubmit: onSubmitCode,
   });
+
+  function submitScannedCode(code) {
+    form.setValue("code", code);
+    form.submit();
+  }
+
   return (
     <FormProvider {...form}>
+      <InviteScanButton onScanCode={submitScannedCode} />
       <TextField
         name="code"
         label={t("auth:methods.invite")}

@@ -14,5 +14,6 @@ export { default as meetings } from "./meetings";
 export { default as notifications } from "./notifications";
 export { default as profile } from "./profile";
 export { default as records } from "./records";
+export { default as rosters } from "./rosters";
 export { default as tasks } from "./tasks";
 export { default as workers } from "./workers";

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import Field from "../form/Field";
+import ListRow from "../ui/ListRow";
+import RowGroup from "../ui/RowGroup";
+
+const SHEET_ICONS = {
+  workers: "people-outline",
+  tasks: "checkbox-outline",
+  meetings: "calendar-outline",
+  consultations: "chatbubbles-outline",
+  deadlines: "alarm-outline",
+  annual: "document-text-outline",
+  compliance: "shield-checkmark-outline",
+};
+
+export default function ExportContents({ sheetNames }) {
+  const { t } = useTranslation();
+  return (
+    <Field label={t("exportsOffice:contents")}>
+      <RowGroup>
+        {sheetNames.map((name) => (
+          <ListRow
+            key={name}
+            isCompact
+            icon={SHEET_ICONS[name]}
+            title={t(`exportsOffice:sheets.${name}.title`)}
+            subtitle={t(`exportsOffice:sheets.${name}.message`)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import ConnectionGate from "../../components/layout/ConnectionGate";
+import Screen from "../../components/layout/Screen";
+import ScrollBody from "../../components/layout/ScrollBody";
+import ExportContents from "../../components/rosters/ExportContents";
+import Button from "../../components/ui/Button";
+import Notice from "../../components/ui/Notice";
+import { exportWorkbook } from "../../hooks/useExports";
+
+export default function ComplianceExportScreen() {
+  const { t } = useTranslation();
+  const title = t("exportsOffice:title");
+  const footer = <Button label={t("exportsOffice:export")} onPress={() => exportWorkbook("compliance")} />;
+  return (
+    <ConnectionGate title={title}>
+      <Screen title={title} footer={footer}>
+        <ScrollBody>
+          <ExportContents sheetNames={["compliance"]} />
+          <Notice tone="neutral" icon="eye-outline" message={t("exportsOffice:audience")} />
+        </ScrollBody>
+      </Screen>
+    </ConnectionGate>
+  );
+}
