@@ -44,6 +44,12 @@ export default function ComplianceScreen({ navigation }) {
           isSelected={Boolean(organisation)}
           onPress={() => setIsSheetVisible(true)}
         />
+        <Chip
+          role="button"
+          icon="download-outline"
+          label={t("exportsOffice:title")}
+          onPress={() => navigation.navigate("ComplianceExport")}
+        />
       </FilterBar>
     </>
   );
