@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { anonymous, createTask, createUser, getRelativeTime, signInAs } from "./support/api";
+import { PHOTO } from "./support/files";
 import { expect, test as baseTest } from "./support/fixtures";
 
 async function createSupporter(displayName) {
@@ -115,7 +116,7 @@ test("a photo added to a help request reaches staff", async ({ openPhone, staff,
   await phone.tap("Add a photo");
   const fileChooser = phone.page.waitForEvent("filechooser");
   await phone.tap("Choose from photos");
-  await (await fileChooser).setFiles("mobile/assets/logo.png");
+  await (await fileChooser).setFiles(PHOTO);
   await phone.getByRole("button", "Remove photo").waitFor();
   await phone.tap("Send");
 

@@ -21,6 +21,7 @@ import { defineSelfCheckList } from "./useSelfChecks";
 import { defineScheduledTaskList, defineTaskList } from "./useTasks";
 import { defineThreadList } from "./useThreads";
 import { defineAnnouncementList } from "./useAnnouncements";
+import { useEndedPairCleanup } from "./useEndedPairCleanup";
 import { defineStaffList } from "./useUsers";
 import { defineReportList } from "./useViolationReports";
 import { defineVisitLogList } from "./useVisitLogs";
@@ -96,9 +97,10 @@ async function prefetchUpcomingCases(signal) {
   }
 }
 
-/** Caches the records that the user is likely to need without a connection. */
+/** Caches the records that the user is likely to need without a connection, while they may read them. */
 export function useOfflinePrefetch({ id, role }) {
   const isOnline = useIsOnline();
+  useEndedPairCleanup(role);
 
   useEffect(() => {
     if (!isOnline) return undefined;

@@ -1,4 +1,3 @@
-
 from tests.support.buddies import propose_pair
 from tests.support.clients import get_rejection
 from tests.support.consultations import create_consultation

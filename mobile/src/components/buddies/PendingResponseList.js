@@ -12,7 +12,6 @@ import {
 } from "../../utils/buddies";
 import { formatDateTime } from "../../utils/formatDates";
 import Row from "../ui/Row";
-import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
 import Typography from "../ui/Typography";
 import PendingResponseCard from "./PendingResponseCard";
@@ -47,7 +46,9 @@ export default function PendingResponseList({ pairs, requests }) {
   return (
     <>
       <Row isSpread>
-        <SectionHeading title={t("buddyOffice:home.pending")} />
+        <Typography role="heading" variant="section">
+          {t("buddyOffice:home.pending")}
+        </Typography>
         <Typography variant="label" color="primary">
           {t("buddyOffice:home.pendingCount", { pendingCount })}
         </Typography>

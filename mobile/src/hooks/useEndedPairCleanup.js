@@ -1,0 +1,30 @@
+import difference from "lodash/difference";
+import { useEffect } from "react";
+
+import { eraseResources, queryClient } from "../store/queryClient";
+import { flattenPages } from "../store/recordCache";
+import { listActivePairs } from "../utils/buddies";
+import { reportError } from "../utils/errors";
+
+// The resources that may hold records which a user could read only while paired.
+const PAIR_RESOURCES_BY_ROLE = {
+  worker: ["threads", "messages"],
+  supporter: ["threads", "messages", "tasks", "attachments"],
+};
+
+/** Erases the stored records that depended on a pair, once the user's pair list shows that it has ended. */
+export function useEndedPairCleanup(role) {
+  useEffect(() => {
+    const resources = PAIR_RESOURCES_BY_ROLE[role];
+    if (!resources) return undefined;
+    let previousPairIds = [];
+    return queryClient.getQueryCache().subscribe(({ query }) => {
+      const [resource, kind] = query.queryKey;
+      if (resource !== "buddy-pairs" || kind !== "list" || !query.state.data) return;
+      const pairIds = listActivePairs(flattenPages(query.state.data)).map((pair) => pair.id);
+      const hasEndedPair = difference(previousPairIds, pairIds).length > 0;
+      previousPairIds = pairIds;
+      if (hasEndedPair) eraseResources(...resources).catch(reportError);
+    });
+  }, [role]);
+}
