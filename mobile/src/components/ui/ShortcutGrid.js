@@ -10,7 +10,7 @@ export default function ShortcutGrid({ shortcuts }) {
   return (
     <View style={styles.grid}>
       {shortcuts.map(({ label, icon, tone, onPress }) => (
-        <Card key={label} onPress={onPress} style={styles.tile}>
+        <Card key={label} onPress={onPress} style={[styles.tile, shortcuts.length <= 2 && styles.equalWidth]}>
           <IconTile icon={icon} tone={tone} />
           <Typography variant={shortcuts.length > 2 ? "badge" : "label"} isCentered>
             {label}
@@ -23,6 +23,7 @@ export default function ShortcutGrid({ shortcuts }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  equalWidth: { flexBasis: 0 },
   tile: {
     flexGrow: 1,
     minWidth: 64,

@@ -1,4 +1,4 @@
-import DocumentPreview from "../../components/attachments/DocumentPreview";
+import DocumentPreview from "../../components/printing/DocumentPreview";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import { usePrintableDocument } from "../../hooks/usePrintableDocument";
