@@ -32,6 +32,11 @@ body {
   line-height: 1.9;
 }
 
+/* Without the padding, Chromium clips the right border of a table. */
+.page {
+  padding: 0 0.5mm;
+}
+
 .page + .page {
   break-before: page;
 }

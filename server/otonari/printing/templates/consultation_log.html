@@ -10,7 +10,7 @@
   <p class="secondary">出力した職員が閲覧できる相談のみを掲載しています。</p>
   {% for consultation in consultations %}
   <h2>{{ loop.index }}　相談受理日：{{ consultation.received_at | date }}</h2>
-  <table>
+  <table class="unbroken">
     {{ render_identity_rows(identities[consultation.worker_id]) }}
     <tr>
       <th>相談内容</th>
