@@ -2,7 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from otonari.core.clock import get_japan_today
-from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.errors import InvalidValueError
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes
 from otonari.interviews.models import Interview, InterviewerRole, InterviewKind
@@ -18,24 +18,24 @@ def check_interview_date(kind: InterviewKind, body: InterviewInput) -> None:
         raise InvalidValueError("date_in_future", field=f"{kind}_interview")
 
 
-async def create_interview(
-    transaction: Transaction, staff: User, worker: Worker, kind: InterviewKind, body: InterviewInput
+async def get_interviewer_role(transaction: Transaction, staff: User) -> InterviewerRole:
+    organisation = await transaction.get_one(Organisation, staff.org_id)
+    is_lead = organisation.support_lead_id == staff.id
+    return InterviewerRole.SUPPORT_LEAD if is_lead else InterviewerRole.SUPPORT_STAFF
+
+
+def build_interview(
+    staff: User, interviewer_role: InterviewerRole, worker: Worker, kind: InterviewKind, body: InterviewInput
 ) -> Interview:
     check_interview_date(kind, body)
-    if await transaction.get(Interview, body.id):
-        raise ConflictError("duplicate_record")
-    organisation = await transaction.get_one(Organisation, worker.org_id)
-    is_lead = organisation.support_lead_id == staff.id
-    interview = Interview(
+    return Interview(
         **body.get_values(),
         kind=kind,
         org_id=worker.org_id,
         employer_name=worker.employer_name,
         interviewer_id=staff.id,
-        interviewer_role=InterviewerRole.SUPPORT_LEAD if is_lead else InterviewerRole.SUPPORT_STAFF,
+        interviewer_role=interviewer_role,
     )
-    transaction.add(interview)
-    return interview
 
 
 def correct_interview(interview: Interview, body: InterviewInput) -> bool:

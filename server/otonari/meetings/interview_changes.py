@@ -6,10 +6,15 @@ from uuid import UUID
 from sqlalchemy import select
 
 from otonari.core.clock import to_japan_date
-from otonari.core.errors import InvalidValueError
+from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.runtime import Transaction
 from otonari.interviews.models import InterviewKind
-from otonari.interviews.service import correct_interview, create_interview, share_interview
+from otonari.interviews.service import (
+    build_interview,
+    correct_interview,
+    get_interviewer_role,
+    share_interview,
+)
 from otonari.meetings.models import Meeting
 from otonari.meetings.queries import select_visible_meetings
 from otonari.meetings.schemas import MeetingCreate, MeetingUpdate
@@ -30,6 +35,7 @@ async def apply_interviews(
     if body.supervisor_interview and body.supervisor_interview_id:
         raise InvalidValueError("bad_request", field="supervisor_interview_id")
     changes: dict[str, InterviewChange] = {}
+    role = None
     for kind in InterviewKind:
         field = f"{kind}_interview"
         stored_interview, interview_body = getattr(meeting, field), getattr(body, field)
@@ -41,7 +47,10 @@ async def apply_interviews(
             if correct_interview(stored_interview, interview_body):
                 changes[field] = "corrected"
         elif interview_body:
-            interview = await create_interview(transaction, staff, worker, kind, interview_body)
+            if any(other.id == interview_body.id for other in meeting.interviews):
+                raise ConflictError("duplicate_record", field=field)
+            role = role or await get_interviewer_role(transaction, staff)
+            interview = build_interview(staff, role, worker, kind, interview_body)
         elif field in body.model_fields_set:
             interview = None
         if interview is not stored_interview:

@@ -47,9 +47,12 @@ class Meeting(CaseRecord):
     recorded_by_name: Mapped[str] = map_display_name(recorded_by_id)
 
     @property
+    def interviews(self) -> list[Interview]:
+        return [interview for interview in (self.worker_interview, self.supervisor_interview) if interview]
+
+    @property
     def has_compliance_problem(self) -> bool:
-        interviews = (self.worker_interview, self.supervisor_interview)
-        return any(interview.has_compliance_problem for interview in interviews if interview)
+        return any(interview.has_compliance_problem for interview in self.interviews)
 
     @declared_attr
     @classmethod
