@@ -7,6 +7,7 @@ import DeadlineNotice from "../../components/deadlines/DeadlineNotice";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import AddEmailNotice from "../../components/profile/AddEmailNotice";
+import ImportRosterButton from "../../components/rosters/ImportRosterButton";
 import Button from "../../components/ui/Button";
 import Row from "../../components/ui/Row";
 import SearchInput from "../../components/ui/SearchInput";
@@ -64,12 +65,15 @@ export default function WorkersScreen({ navigation }) {
       onAction={clearFilters}
     />
   ) : (
-    <StateMessage
-      icon="people"
-      message={t("workers:empty.message")}
-      actionLabel={t(counts?.departed ? "workers:form.addTitle" : "workers:empty.action")}
-      onAction={openWorkerForm}
-    />
+    <>
+      <StateMessage
+        icon="people"
+        message={t("workers:empty.message")}
+        actionLabel={t(counts?.departed ? "workers:form.addTitle" : "workers:empty.action")}
+        onAction={openWorkerForm}
+      />
+      <ImportRosterButton />
+    </>
   );
 
   return (
