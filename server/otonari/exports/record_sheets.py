@@ -11,6 +11,7 @@ from otonari.consultations.statements import describe_matter
 from otonari.core.clock import get_japan_day_end, get_japan_day_start
 from otonari.core.i18n import translate
 from otonari.deadlines.models import Deadline
+from otonari.deadlines.queries import select_visible_deadlines
 from otonari.exports.schemas import ExportPeriod
 from otonari.exports.values import format_enum, format_name
 from otonari.exports.workbook import Columns, Sheet
@@ -85,7 +86,7 @@ CONSULTATION_COLUMNS: Columns = {
 DEADLINE_COLUMNS: Columns = {
     **CASE_COLUMNS,
     "due_on": lambda row: row.Deadline.due_on,
-    "title": lambda row: format_enum("deadlineKind", row.Deadline.kind),
+    "title": lambda row: translate(f"deadlineKinds.{row.Deadline.kind}"),
     "trigger_date": lambda row: row.Deadline.trigger_date,
     "closed_on": lambda row: row.Deadline.closed_on,
     "closed_by": lambda row: format_name(row.Deadline.closed_by_name),
@@ -117,10 +118,8 @@ def define_record_sheets(staff: User, period: ExportPeriod) -> list[Sheet]:
     consultations = select_visible_consultations(staff).where(
         build_period_condition(Consultation.received_at, period)
     )
-    deadlines = (
-        select(Deadline)
-        .where(Deadline.org_id == staff.org_id)
-        .where(Deadline.due_on.between(period.date_from, period.date_to))
+    deadlines = select_visible_deadlines(staff).where(
+        Deadline.due_on.between(period.date_from, period.date_to)
     )
     return [
         define_sheet("tasks", tasks, SupportTask.scheduled_at, TASK_COLUMNS),

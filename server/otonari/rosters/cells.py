@@ -17,9 +17,9 @@ DATE_FIELDS = (
 )
 # Maps a field to the function that finds its code, and to the error code for an unknown name.
 VOCABULARY_FIELDS = {
-    RosterField.NATIONALITY: (find_country_code, "unknown_country"),
-    RosterField.LANGUAGE: (find_language_code, "unknown_language"),
-    RosterField.SEX: (find_sex, "invalid_value"),
+    RosterField.NATIONALITY: (find_country_code, "cell_unknown_country"),
+    RosterField.LANGUAGE: (find_language_code, "cell_unknown_language"),
+    RosterField.SEX: (find_sex, "cell_invalid_value"),
 }
 
 PLACEHOLDER_PATTERN = re.compile(r"[-‐–—―−ー－]*|n/a|none|null|tbd|なし|無し|未定|未実施|不明", re.IGNORECASE)
@@ -31,7 +31,7 @@ MOBILE_NUMBER_WITHOUT_ZERO_PATTERN = re.compile(r"[789]0\d{8}")
 
 class CellError(ValueError):
     def __init__(self, code: str) -> None:
-        """`code` is a key under "rosterErrors" in the locale files."""
+        """`code` is a key under "errors" in the locale files."""
         super().__init__(code)
         self.code = code
 
@@ -40,11 +40,11 @@ def convert_date(field: RosterField, text: str, date_orders: set[DateOrder]) -> 
     try:
         value = parse_date(text, date_orders)
     except AmbiguousDateError as error:
-        raise CellError("ambiguous_date") from error
+        raise CellError("cell_ambiguous_date") from error
     except ValueError as error:
-        raise CellError("invalid_date") from error
+        raise CellError("cell_invalid_date") from error
     if field in PAST_DATE_FIELDS and value > get_japan_today():
-        raise CellError("date_in_future")
+        raise CellError("cell_date_in_future")
     return value
 
 
@@ -61,7 +61,7 @@ def convert_cell(
             return code
         raise CellError(error_code)
     if UNREADABLE_PATTERN.search(text):
-        raise CellError("unreadable_text")
+        raise CellError("cell_unreadable_text")
     # A spreadsheet stores 09012345678 as a number, which drops the zero.
     if field == RosterField.PHONE and MOBILE_NUMBER_WITHOUT_ZERO_PATTERN.fullmatch(text):
         return f"0{text}"

@@ -19,7 +19,7 @@ def reject_unavailable_emails(roster: Roster, used_emails: Collection[str | None
             continue
         email = row.worker.email
         if email in used_emails or email in earlier_emails:
-            code = "email_in_use" if email in used_emails else "duplicate_email"
+            code = "email_in_use" if email in used_emails else "cell_duplicate_email"
             row.errors.append(build_row_error(roster.columns, row.row_number, RosterField.EMAIL, code))
             row.status, row.worker, row.residence = RosterRowStatus.INVALID, None, None
         earlier_emails.add(email)

@@ -29,7 +29,7 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
 MAX_EXCERPT_LENGTH = 40
 DITTO_MARKS = ("〃", "同上")
-ERROR_CODE_BY_VALIDATION_TYPE = {"missing": "value_required", "string_too_long": "too_long"}
+ERROR_CODE_BY_VALIDATION_TYPE = {"missing": "value_required", "string_too_long": "cell_too_long"}
 
 
 def extract_texts(row: TableRow, column_fields: ColumnFields) -> FieldTexts:
@@ -79,7 +79,7 @@ def build_row_error(
     if column is None:
         message = translate("errors.roster_missing_column", label=label)
     else:
-        problem = translate(f"rosterErrors.{code}", value=text[:MAX_EXCERPT_LENGTH])
+        problem = translate(f"errors.{code}", value=text[:MAX_EXCERPT_LENGTH])
         message = translate(
             "rosterCell", row=row_number, column=column.letter, label=column.heading or label, problem=problem
         )
@@ -94,7 +94,7 @@ def validate_values(
         return schema.model_validate({name: values[name] for name in values.keys() & schema.model_fields})
     except ValidationError as error:
         for detail in error.errors():
-            code = ERROR_CODE_BY_VALIDATION_TYPE.get(detail["type"], "invalid_value")
+            code = ERROR_CODE_BY_VALIDATION_TYPE.get(detail["type"], "cell_invalid_value")
             error_codes.setdefault(RosterField(to_snake(str(detail["loc"][0]))), code)
         return None
 

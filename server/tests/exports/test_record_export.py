@@ -106,7 +106,7 @@ async def test_deadline_row_names_its_worker(staff):
 
     [row] = read_sheet(await export_records(staff, date_from="2028-03-04", date_to="2028-03-04"), "Deadlines")
 
-    assert (row["Name"], row["Title"]) == ("=1+1", "Renew the residence card")
+    assert (row["Name"], row["Title"]) == ("=1+1", "Apply to renew the residence card")
 
 
 async def test_consultation_is_exported_for_its_reader(staff, worker):

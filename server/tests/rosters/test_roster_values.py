@@ -59,15 +59,15 @@ def test_language_defaults_from_nationality(country_code, expected):
 @pytest.mark.parametrize(
     ("heading", "text", "expected_code"),
     [
-        ("arrival date", "2026-02-30", "invalid_date"),
-        ("last meeting", format_relative_date(30), "date_in_future"),
-        ("language", "Klingon", "unknown_language"),
-        ("email", "rina.example.com", "invalid_value"),
-        ("phone", "9.01E+09", "invalid_value"),
-        ("card number", "12", "invalid_value"),
-        ("supervisor", "Nguy?n", "unreadable_text"),
-        ("employer", "#REF!", "unreadable_text"),
-        ("employer", "x" * 201, "too_long"),
+        ("arrival date", "2026-02-30", "cell_invalid_date"),
+        ("last meeting", format_relative_date(30), "cell_date_in_future"),
+        ("language", "Klingon", "cell_unknown_language"),
+        ("email", "rina.example.com", "cell_invalid_value"),
+        ("phone", "9.01E+09", "cell_invalid_value"),
+        ("card number", "12", "cell_invalid_value"),
+        ("supervisor", "Nguy?n", "cell_unreadable_text"),
+        ("employer", "#REF!", "cell_unreadable_text"),
+        ("employer", "x" * 201, "cell_too_long"),
     ],
 )
 async def test_bad_value_is_a_row_error(staff, heading, text, expected_code):
@@ -81,7 +81,7 @@ async def test_row_lists_all_of_its_errors(staff):
 
     assert {error["field"]: error["code"] for error in row["errors"]} == {
         "display_name": "value_required",
-        "nationality": "unknown_country",
+        "nationality": "cell_unknown_country",
     }
 
 

@@ -27,7 +27,7 @@ const STATUS_COLORS = {
 };
 const STATUSES = Object.keys(STATUS_COLORS);
 
-const hasAmbiguousDate = (row) => row.errors.some((error) => error.code === "ambiguous_date");
+const hasAmbiguousDate = (row) => row.errors.some((error) => error.code === "cell_ambiguous_date");
 const hasArrived = ({ worker }) => worker.arrivalDate && worker.arrivalDate <= getJapanToday();
 
 export default function RosterRowsStep({ rosterImport, stepSelector }) {

@@ -10,6 +10,7 @@ import SegmentedControl from "../../components/ui/SegmentedControl";
 import { exportWorkbook } from "../../hooks/useExports";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import { addDaysToDate, getJapanToday } from "../../utils/dates";
+import { buildPeriodPresets } from "../../utils/printPeriods";
 
 const SHEET_NAMES_BY_KIND = {
   records: ["workers", "tasks", "meetings", "consultations", "deadlines"],
@@ -19,11 +20,8 @@ const FISCAL_YEAR_OPTION_COUNT = 3;
 // For this long after a fiscal year ends, its notification is the one that staff are preparing.
 const ANNUAL_FILING_SEASON_DAYS = 183;
 
-/** A fiscal year is named after the year of its April. */
-function getFiscalYear(date) {
-  const year = Number(date.slice(0, 4));
-  return date >= `${year}-04-01` ? year : year - 1;
-}
+/** A fiscal year is named after the year in which it starts. */
+const getFiscalYear = (date) => Number(buildPeriodPresets(date).currentYear.dateFrom.slice(0, 4));
 
 export default function ExportScreen() {
   const { t } = useTranslation();
@@ -32,8 +30,7 @@ export default function ExportScreen() {
   const isAnnual = kind === "annual";
   const form = useRequestForm({
     defaultValues: {
-      dateFrom: `${currentYear}-04-01`,
-      dateTo: `${currentYear + 1}-03-31`,
+      ...buildPeriodPresets(getJapanToday()).currentYear,
       fiscalYear: getFiscalYear(addDaysToDate(getJapanToday(), -ANNUAL_FILING_SEASON_DAYS)),
     },
     validate: ({ dateFrom, dateTo }) => ({
