@@ -3,10 +3,10 @@ from datetime import date, timedelta
 
 from dev.seeding import get_relative_date, get_user_by_name
 from otonari.core.runtime import Transaction
-from otonari.deadlines.editing import update_deadline
+from otonari.deadlines.editing import create_deadline, update_deadline
 from otonari.deadlines.models import Deadline
 from otonari.deadlines.queries import IS_OPEN, select_visible_deadlines
-from otonari.deadlines.schemas import DeadlineUpdate
+from otonari.deadlines.schemas import DeadlineCreate, DeadlineUpdate
 from otonari.residence.models import Sex
 from otonari.residence.schemas import ResidenceRecordUpdate
 from otonari.residence.service import add_residence_record
@@ -54,4 +54,8 @@ async def seed_records(transaction: Transaction) -> None:
                 add_residence_record(
                     transaction, staff, worker, build_residence_body(worker.user.display_name, index)
                 )
+        plan_change = DeadlineCreate(
+            trigger_date=get_relative_date(-40), note="Added online Japanese lessons."
+        )
+        await create_deadline(transaction, staff, plan_change)
         await close_past_deadlines(transaction, staff)
