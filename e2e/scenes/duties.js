@@ -44,8 +44,8 @@ export default [
     route: "WorkerInvite",
     getParams: findCase("Sok Dara"),
     async prepare({ phone, t }) {
-      await phone.tap(t("workers:invite.create"));
-      await phone.getByRole("button", t("workers:invite.share")).waitFor();
+      await phone.tap(t("workersOffice:invite.create"));
+      await phone.getByRole("button", t("workersOffice:invite.share")).waitFor();
     },
   },
   { name: "staff-task-templates", login: STAFF, route: "TaskTemplates" },

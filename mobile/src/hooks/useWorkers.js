@@ -47,7 +47,7 @@ export const useEmployers = () =>
 export function createWorker(values, formContext) {
   const mutation = buildCreateMutation(resource, values);
   return submitMutation(
-    { ...mutation, title: i18n.t("workers:form.addTitle"), subtitle: values.displayName },
+    { ...mutation, title: i18n.t("workersOffice:form.addTitle"), subtitle: values.displayName },
     formContext,
   );
 }
@@ -55,7 +55,7 @@ export function createWorker(values, formContext) {
 export function updateWorker(worker, values, formContext) {
   const mutation = buildUpdateMutation(resource, worker, values);
   return submitMutation(
-    { ...mutation, title: i18n.t("workers:form.editTitle"), subtitle: worker.displayName },
+    { ...mutation, title: i18n.t("workersOffice:form.editTitle"), subtitle: worker.displayName },
     formContext,
   );
 }

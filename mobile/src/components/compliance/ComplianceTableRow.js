@@ -32,7 +32,7 @@ export default function ComplianceTableRow({ row, isFirst, isLast, onPress }) {
           title={row.displayName}
           subtitle={joinDetails(
             row.orgName,
-            !row.lastMeetingDate && t("workers:noMeetingYet"),
+            !row.lastMeetingDate && t("workersOffice:noMeetingYet"),
             row.remindedAt && t("adminOffice:compliance.remindedOn", { date: formatDate(row.remindedAt) }),
           )}
           trailing={<ElapsedDaysTag row={row} />}

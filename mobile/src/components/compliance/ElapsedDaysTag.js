@@ -12,7 +12,7 @@ const MAX_INTERVAL_DAYS = 92;
 export default function ElapsedDaysTag({ row }) {
   const { t } = useTranslation();
   const dayCount = -countDaysUntil(row.meetingIntervalStartDate);
-  if (dayCount < 0) return <Tag icon="airplane" label={t("workers:statuses.pre_entry")} />;
+  if (dayCount < 0) return <Tag icon="airplane" label={t("workersOffice:statuses.pre_entry")} />;
 
   const { tone, icon } = URGENCY_STYLES[getMeetingUrgency(row.meetingDueDate)];
   return (

@@ -23,17 +23,17 @@ export default function InviteCodeCard({ invite, language }) {
   return (
     <>
       <Card style={styles.card}>
-        <View accessible role="img" aria-label={t("workers:invite.qrCode")}>
+        <View accessible role="img" aria-label={t("workersOffice:invite.qrCode")}>
           <QRCode value={invite.inviteCode} size={176} color={colors.primaryDark} />
         </View>
         <Typography selectable variant="hero" isCentered>
           {invite.inviteCode}
         </Typography>
         <Typography variant="secondary" isCentered>
-          {t("workers:invite.validity", { date: formatFullDate(invite.expiresAt) })}
+          {t("workersOffice:invite.validity", { date: formatFullDate(invite.expiresAt) })}
         </Typography>
       </Card>
-      <Button icon="share-outline" label={t("workers:invite.share")} onPress={shareInvite} />
+      <Button icon="share-outline" label={t("workersOffice:invite.share")} onPress={shareInvite} />
     </>
   );
 }

@@ -16,9 +16,9 @@ export default function InviteIssuer({ person, onIssue }) {
 
   async function issueInvite() {
     const warning = {
-      title: t("workers:invite.reset.title"),
-      message: t("workers:invite.reset.message"),
-      confirmLabel: t("workers:invite.reset.confirm"),
+      title: t("workersOffice:invite.reset.title"),
+      message: t("workersOffice:invite.reset.message"),
+      confirmLabel: t("workersOffice:invite.reset.confirm"),
       isDestructive: true,
     };
     if (hasSignedIn && !(await requestConfirmation(warning))) return;
@@ -32,17 +32,17 @@ export default function InviteIssuer({ person, onIssue }) {
       <StateMessage
         icon="mail"
         tone="success"
-        title={t("workers:invite.signedIn")}
-        message={t("workers:invite.recoverByEmail")}
+        title={t("workersOffice:invite.signedIn")}
+        message={t("workersOffice:invite.recoverByEmail")}
       />
     );
   }
   return (
     <StateMessage
       icon="qr-code"
-      title={t(hasSignedIn ? "workers:invite.signedIn" : "workers:invite.notSignedIn")}
-      message={t(hasSignedIn ? "workers:invite.lostPhone" : "workers:invite.explanation")}
-      actionLabel={t("workers:invite.create")}
+      title={t(hasSignedIn ? "workersOffice:invite.signedIn" : "workersOffice:invite.notSignedIn")}
+      message={t(hasSignedIn ? "workersOffice:invite.lostPhone" : "workersOffice:invite.explanation")}
+      actionLabel={t("workersOffice:invite.create")}
       onAction={issueInvite}
     />
   );

@@ -21,7 +21,7 @@ export default function MeetingsTab({ worker: { id: workerId } }) {
       return (
         <StateMessage
           icon="chatbubbles"
-          title={t("workers:noMeetingYet")}
+          title={t("workersOffice:noMeetingYet")}
           message={t("meetings:staffEmpty")}
         />
       );

@@ -46,7 +46,7 @@ export default function InviteSheetsForm({ counts, onCreated }) {
       {scope === "selected" && (
         <WorkerPickerField
           name="workers"
-          label={t("workers:title")}
+          label={t("workersOffice:title")}
           hint={t("inviteSheetsOffice:selectedHint")}
         />
       )}

@@ -53,8 +53,8 @@ function RosterRowValues({ row: { worker, residence, meetingDueDate } }) {
         <Typography variant="secondary">{t("rostersOffice:nextMeetingDue")}</Typography>
         <Typography variant="label" color={isOverdue ? "danger" : "primary"}>
           {meetingDueDate
-            ? joinDetails(formatFullDate(meetingDueDate), isOverdue && t("workers:filters.overdue"))
-            : t("workers:needsArrivalDate")}
+            ? joinDetails(formatFullDate(meetingDueDate), isOverdue && t("workersOffice:filters.overdue"))
+            : t("workersOffice:needsArrivalDate")}
         </Typography>
       </Row>
     </View>

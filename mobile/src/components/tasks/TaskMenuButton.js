@@ -15,7 +15,7 @@ export default function TaskMenuButton({ task }) {
       onPress: () => navigation.navigate("TaskEdit", { taskId: task.id }),
     },
     {
-      label: t("workers:openCase"),
+      label: t("workersOffice:openCase"),
       icon: "person",
       onPress: () => navigation.navigate("WorkerCase", { workerId: task.workerId }, { pop: true }),
     },

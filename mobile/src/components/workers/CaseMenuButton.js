@@ -30,9 +30,9 @@ export default function CaseMenuButton({ worker }) {
     worker.isActive &&
       buildItem("Thread", "chatbubble", t("chatOffice:openDirectThread"), { userId: worker.id }),
     buildItem("BuddyPairing", "heart", t("buddy:title")),
-    buildItem("WorkerDetails", "id-card", t("workers:details")),
-    buildItem("WorkerForm", "create", t("workers:form.editTitle")),
-    worker.isActive && buildItem("WorkerInvite", "qr-code", t("workers:invite.title")),
+    buildItem("WorkerDetails", "id-card", t("workersOffice:details")),
+    buildItem("WorkerForm", "create", t("workersOffice:form.editTitle")),
+    worker.isActive && buildItem("WorkerInvite", "qr-code", t("workersOffice:invite.title")),
     worker.employmentStatus === "pre_entry" &&
       buildItem("ArrivalConfirmation", "airplane", t("lifecycleOffice:arrival.title")),
     buildItem("StaffAssignment", "swap-horizontal", t("lifecycleOffice:assignment.title")),

@@ -27,8 +27,8 @@ export default function CaseNotices({ worker }) {
       {needsInvite && (
         <Notice
           icon="phone-portrait-outline"
-          message={t("workers:invite.notSignedIn")}
-          actionLabel={t("workers:invite.action")}
+          message={t("workersOffice:invite.notSignedIn")}
+          actionLabel={t("workersOffice:invite.action")}
           onAction={() => navigation.navigate("WorkerInvite", { workerId: worker.id })}
         />
       )}

@@ -42,7 +42,7 @@ function MeetingCallout({ worker }) {
       <HeroCallout
         icon="cloud-upload"
         label={label}
-        value={t("workers:dueDatePending")}
+        value={t("workersOffice:dueDatePending")}
         action={recordButton}
       />
     );
@@ -51,7 +51,7 @@ function MeetingCallout({ worker }) {
       <HeroCallout
         icon="help-circle"
         label={label}
-        value={t("workers:needsArrivalDate")}
+        value={t("workersOffice:needsArrivalDate")}
         action={renderButton("WorkerForm", t("common:add"))}
       />
     );
@@ -73,12 +73,12 @@ export default function CaseSummaryPanel({ worker }) {
 
   function describeStatus() {
     // The server sets the status, so a worker who is still in the outbox has none.
-    if (!employmentStatus) return t("workers:newWorker");
+    if (!employmentStatus) return t("workersOffice:newWorker");
     if (arrivalDate && employmentStatus === "employed")
-      return t("workers:employedSince", { date: formatFullDate(arrivalDate) });
+      return t("workersOffice:employedSince", { date: formatFullDate(arrivalDate) });
     if (arrivalDate && employmentStatus === "pre_entry")
-      return t("workers:arrivesOn", { date: formatFullDate(arrivalDate) });
-    return t(`workers:statuses.${employmentStatus}`);
+      return t("workersOffice:arrivesOn", { date: formatFullDate(arrivalDate) });
+    return t(`workersOffice:statuses.${employmentStatus}`);
   }
 
   return (

@@ -21,13 +21,13 @@ import MeetingDueTag from "./MeetingDueTag";
 function StatusTag({ worker }) {
   const { t } = useTranslation();
   if (worker.employmentStatus === "departed")
-    return <Tag tone="neutral" icon="remove-circle-outline" label={t("workers:statuses.departed")} />;
+    return <Tag tone="neutral" icon="remove-circle-outline" label={t("workersOffice:statuses.departed")} />;
   if (needsArrivalConfirmation(worker) && getMeetingUrgency(worker.meetingDueDate) !== "overdue")
     return <Tag tone="warning" icon="airplane" label={t("lifecycleOffice:arrival.title")} />;
   if (!worker.meetingDueDate)
-    return <Tag tone="neutral" icon="help-circle-outline" label={t("workers:needsArrivalDate")} />;
+    return <Tag tone="neutral" icon="help-circle-outline" label={t("workersOffice:needsArrivalDate")} />;
   if (worker.employmentStatus === "pre_entry" && getMeetingUrgency(worker.meetingDueDate) === "on_track") {
-    return <Tag icon="airplane" label={t("workers:statuses.pre_entry")} />;
+    return <Tag icon="airplane" label={t("workersOffice:statuses.pre_entry")} />;
   }
   return <MeetingDueTag dueDate={worker.meetingDueDate} />;
 }
@@ -36,12 +36,12 @@ export default function WorkerCard({ worker, onPress }) {
   const { t } = useTranslation();
   const isDueDatePending = useIsDueDatePending(worker.id);
   const dueDateKey =
-    getMeetingUrgency(worker.meetingDueDate) === "overdue" ? "workers:wasDue" : "workers:due";
+    getMeetingUrgency(worker.meetingDueDate) === "overdue" ? "workersOffice:wasDue" : "workersOffice:due";
   const dueDateText = worker.meetingDueDate && t(dueDateKey, { date: formatDate(worker.meetingDueDate) });
   const meetingLines = [
-    isDueDatePending ? t("workers:dueDatePending") : dueDateText,
-    worker.nextMeetingAt && t("workers:bookedFor", { date: formatDate(worker.nextMeetingAt) }),
-    !getLastMeetingDate(worker) && !isDueDatePending && t("workers:noMeetingYet"),
+    isDueDatePending ? t("workersOffice:dueDatePending") : dueDateText,
+    worker.nextMeetingAt && t("workersOffice:bookedFor", { date: formatDate(worker.nextMeetingAt) }),
+    !getLastMeetingDate(worker) && !isDueDatePending && t("workersOffice:noMeetingYet"),
   ].filter(Boolean);
   const dateLines = worker.supportEndedOn ? [formatFullDate(worker.supportEndedOn)] : meetingLines;
 
@@ -61,7 +61,7 @@ export default function WorkerCard({ worker, onPress }) {
             <StatusTag worker={worker} />
           </SyncTag>
           {worker.pendingReportCount > 0 && (
-            <Tag tone="warning" icon="flag" label={t("workers:filters.to_report")} />
+            <Tag tone="warning" icon="flag" label={t("workersOffice:filters.to_report")} />
           )}
         </View>
         <View style={styles.dates}>

@@ -11,7 +11,7 @@ export default function WorkerCountsPanel({ counts = {}, onSelectFilter }) {
   const isAwaitingSync = useOutboxEntries().some((entry) => entry.status === "pending");
   const isOnline = useIsOnline();
   const buildMetric = (filter, value, color) => ({
-    label: filter === "all" ? t("workers:total") : t(`workers:filters.${filter}`),
+    label: filter === "all" ? t("workersOffice:total") : t(`workersOffice:filters.${filter}`),
     value,
     color,
     onPress: () => onSelectFilter(filter),
@@ -28,7 +28,7 @@ export default function WorkerCountsPanel({ counts = {}, onSelectFilter }) {
       />
       {isAwaitingSync && !isOnline && (
         <Typography variant="secondary" color="onPrimaryMuted" isCentered>
-          {t("workers:countsPending")}
+          {t("workersOffice:countsPending")}
         </Typography>
       )}
     </HeroPanel>

@@ -22,7 +22,7 @@ export default function WorkerFilterBar({ filters, onChange }) {
 
   const showEmployerMenu = () =>
     showMenu({
-      title: t("workers:fields.employerName"),
+      title: t("workersOffice:fields.employerName"),
       items: [undefined, ...employerNames].map((employerName) => ({
         label: employerName ?? t("lifecycleOffice:allEmployers"),
         icon: employerName === filters.employerName ? "radio-button-on" : "radio-button-off",
@@ -33,7 +33,7 @@ export default function WorkerFilterBar({ filters, onChange }) {
   return (
     <>
       <FilterBar
-        options={STATUS_FILTERS.map((value) => ({ value, label: t(`workers:filters.${value}`) }))}
+        options={STATUS_FILTERS.map((value) => ({ value, label: t(`workersOffice:filters.${value}`) }))}
         value={filters.filter}
         onChange={(filter) => onChange({ filter })}
       />
@@ -52,7 +52,7 @@ export default function WorkerFilterBar({ filters, onChange }) {
             <Chip
               role="button"
               icon="chevron-down"
-              label={filters.employerName ?? t("workers:fields.employerName")}
+              label={filters.employerName ?? t("workersOffice:fields.employerName")}
               isSelected={Boolean(filters.employerName)}
               onPress={showEmployerMenu}
             />

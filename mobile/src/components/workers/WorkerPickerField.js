@@ -23,14 +23,14 @@ function WorkerOptions({ selectedWorkers, onToggle }) {
   const query = useWorkers({ search: useDebouncedValue(searchText.trim()) });
   return (
     <>
-      <SearchInput label={t("workers:search")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("workersOffice:search")} value={searchText} onChange={setSearchText} />
       <FlatList
         data={query.data ?? []}
         keyboardShouldPersistTaps="handled"
         onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
         ListHeaderComponent={<QueryStatus query={query} />}
         ListEmptyComponent={
-          query.data && <StateMessage icon="search" tone="neutral" title={t("workers:noResults")} />
+          query.data && <StateMessage icon="search" tone="neutral" title={t("workersOffice:noResults")} />
         }
         renderItem={({ item: { id, displayName, caseNumber, employerName } }) => (
           <CheckboxRow
@@ -71,7 +71,7 @@ export default function WorkerPickerField({ name, label, hint, isSingle }) {
           <WorkerOptions selectedWorkers={value} onToggle={toggleWorker} />
           {!isSingle && (
             <Button
-              label={t("workers:confirmSelection", { selectedCount: value.length })}
+              label={t("workersOffice:confirmSelection", { selectedCount: value.length })}
               onPress={closeSheet}
             />
           )}

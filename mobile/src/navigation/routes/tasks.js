@@ -4,7 +4,7 @@ export default [
     roles: ["staff"],
     tabOrder: 2,
     icon: "calendar",
-    labelKey: "schedule:title",
+    labelKey: "scheduleOffice:title",
     getComponent: () => require("../../screens/staff/ScheduleScreen").default,
   },
   {

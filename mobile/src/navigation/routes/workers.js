@@ -4,7 +4,7 @@ export default [
     roles: ["staff"],
     tabOrder: 1,
     icon: "people",
-    labelKey: "workers:title",
+    labelKey: "workersOffice:title",
     getComponent: () => require("../../screens/staff/WorkersScreen").default,
   },
   {

@@ -52,7 +52,7 @@ function ComplianceDetail({ row }) {
           <ListRow
             icon="calendar"
             title={t("duties:staffNames.meeting")}
-            subtitle={t("workers:due", { date: formatDate(row.meetingDueDate) })}
+            subtitle={t("workersOffice:due", { date: formatDate(row.meetingDueDate) })}
             trailing={<MeetingDueTag dueDate={row.meetingDueDate} />}
           />
           <ListRow

@@ -43,7 +43,7 @@ export default function InviteFormScreen({ route, navigation }) {
   if (result) {
     return (
       <Screen
-        title={t("workers:invite.title")}
+        title={t("workersOffice:invite.title")}
         eyebrow={result.displayName}
         footer={<Button variant="outline" label={t("common:done")} onPress={navigation.goBack} />}
       >
@@ -61,7 +61,7 @@ export default function InviteFormScreen({ route, navigation }) {
       form={form}
       title={t("adminOffice:invites.add")}
       audience={t("adminOffice:invites.audience")}
-      submitLabel={t("workers:invite.create")}
+      submitLabel={t("workersOffice:invite.create")}
     >
       {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t("common:needsConnection")} />}
       <ChoiceField
@@ -73,7 +73,7 @@ export default function InviteFormScreen({ route, navigation }) {
       {role === "staff" && <OrganisationPickerField name="orgId" />}
       <TextField
         name="displayName"
-        label={t("workers:fields.displayName")}
+        label={t("workersOffice:fields.displayName")}
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -33,7 +33,7 @@ function OrganisationDetail({ organisation }) {
         <Notice
           tone="warning"
           message={t("adminOffice:organisations.noLeadMessage")}
-          actionLabel={t(needsLeadChoice ? "common:choose" : "workers:invite.action")}
+          actionLabel={t(needsLeadChoice ? "common:choose" : "workersOffice:invite.action")}
           onAction={needsLeadChoice ? openForm : openInviteForm}
         />
       )}

@@ -60,7 +60,7 @@ export default function OrganisationsScreen({ navigation }) {
       {(withoutLeadCount > 0 || withoutLead) && (
         <FilterBar
           options={[
-            { value: false, label: t("workers:filters.all") },
+            { value: false, label: t("workersOffice:filters.all") },
             { value: true, label: t("adminOffice:organisations.noLead") },
           ]}
           value={withoutLead}

@@ -53,7 +53,7 @@ function UserDetail({ user }) {
           <ListRow
             isCompact
             icon="qr-code"
-            title={t("workers:invite.create")}
+            title={t("workersOffice:invite.create")}
             onPress={() => navigation.navigate("UserInvite", { userId: user.id })}
           />
         )}

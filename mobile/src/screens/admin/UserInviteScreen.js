@@ -13,7 +13,7 @@ export default function UserInviteScreen({ route }) {
   const query = useUser(route.params.userId);
   const user = query.data;
   return (
-    <Screen title={t("workers:invite.title")} eyebrow={user?.displayName}>
+    <Screen title={t("workersOffice:invite.title")} eyebrow={user?.displayName}>
       <ScrollBody>
         <QueryStatus query={query} />
         {user && <InviteIssuer person={user} onIssue={resendInvite} />}

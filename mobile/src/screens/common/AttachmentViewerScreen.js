@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import AttachmentMenuButton from "../../components/attachments/AttachmentMenuButton";
-import DocumentPreview from "../../components/attachments/DocumentPreview";
+import DocumentFileView from "../../components/attachments/DocumentFileView";
 import VideoPreview from "../../components/attachments/VideoPreview";
 import ZoomableImage from "../../components/attachments/ZoomableImage";
 import QueryGate from "../../components/layout/QueryGate";
@@ -20,7 +20,7 @@ import { formatFileSize } from "../../utils/files";
 import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 
-const PREVIEW_COMPONENTS = { image: ZoomableImage, video: VideoPreview, document: DocumentPreview };
+const PREVIEW_COMPONENTS = { image: ZoomableImage, video: VideoPreview, document: DocumentFileView };
 
 function AttachmentPreview({ attachment }) {
   const query = useContentSource(attachment);

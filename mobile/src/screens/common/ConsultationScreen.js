@@ -114,7 +114,7 @@ export default function ConsultationScreen({ navigation, route }) {
   function renderMenu({ workerId, workerName }) {
     const items = [
       {
-        label: t("workers:openCase"),
+        label: t("workersOffice:openCase"),
         icon: "person",
         onPress: () => navigation.navigate("WorkerCase", { workerId }),
       },

@@ -31,8 +31,8 @@ function ArrivalForm({ worker }) {
       <Notice icon="airplane" message={t("lifecycleOffice:arrival.consequence")} />
       <DateField
         name="arrivalDate"
-        label={t("workers:fields.arrivalDate")}
-        hint={t("workers:form.arrivalHint")}
+        label={t("workersOffice:fields.arrivalDate")}
+        hint={t("workersOffice:form.arrivalHint")}
       />
     </FormScreen>
   );

@@ -36,7 +36,11 @@ export default function ScheduleScreen({ navigation }) {
   const listMarkedDates = (marker) => days.filter((day) => day[marker]).map((day) => day.date);
   const markers = [
     { label: t("tasks:title"), color: colors.primary, dates: listMarkedDates("hasTask") },
-    { label: t("schedule:meetingDue"), color: colors.solidRed, dates: listMarkedDates("hasMeetingDue") },
+    {
+      label: t("scheduleOffice:meetingDue"),
+      color: colors.solidRed,
+      dates: listMarkedDates("hasMeetingDue"),
+    },
     { label: t("deadlinesOffice:deadline"), color: colors.solidGreen, dates: listMarkedDates("hasDeadline") },
   ];
   const header = (
@@ -72,11 +76,11 @@ export default function ScheduleScreen({ navigation }) {
   }
 
   return (
-    <Screen title={t("schedule:title")} eyebrow={user.orgName}>
+    <Screen title={t("scheduleOffice:title")} eyebrow={user.orgName}>
       <ListBody
         query={dayQuery}
         header={header}
-        empty={<StateMessage icon="calendar-clear" message={t("schedule:empty")} />}
+        empty={<StateMessage icon="calendar-clear" message={t("scheduleOffice:empty")} />}
         renderRecord={renderRecord}
       />
     </Screen>

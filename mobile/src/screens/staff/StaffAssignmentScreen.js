@@ -34,12 +34,12 @@ function StaffAssignmentForm({ worker, staffMembers }) {
     >
       <WorkerPickerField
         name="workers"
-        label={t("workers:title")}
+        label={t("workersOffice:title")}
         hint={t("lifecycleOffice:assignment.workersHint")}
       />
       <SelectField
         name="assignedStaffId"
-        label={t("workers:fields.assignedStaff")}
+        label={t("workersOffice:fields.assignedStaff")}
         hint={t("lifecycleOffice:assignment.staffHint")}
         options={staffMembers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
       />

@@ -34,11 +34,11 @@ export default function WorkerCaseScreen({ route }) {
   const TabComponent = TAB_COMPONENTS[tab];
   const tabOptions = Object.keys(TAB_COMPONENTS).map((value) => ({
     value,
-    label: t(`workers:tabs.${value}`),
+    label: t(`workersOffice:tabs.${value}`),
   }));
 
   return (
-    <QueryGate query={query} title={t("workers:case")}>
+    <QueryGate query={query} title={t("workersOffice:case")}>
       {(worker) => (
         <Screen
           title={worker.displayName}

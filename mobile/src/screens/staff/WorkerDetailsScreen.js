@@ -22,7 +22,11 @@ export default function WorkerDetailsScreen({ route, navigation }) {
     />
   );
   return (
-    <Screen title={t("workers:details")} eyebrow={query.data?.displayName} footer={query.data && editButton}>
+    <Screen
+      title={t("workersOffice:details")}
+      eyebrow={query.data?.displayName}
+      footer={query.data && editButton}
+    >
       <ScrollBody isRefreshable>
         <QueryContent query={query}>
           {(worker) => (
@@ -30,7 +34,7 @@ export default function WorkerDetailsScreen({ route, navigation }) {
               <RowGroup>
                 <DetailRow
                   icon="flag-outline"
-                  label={t("workers:fields.nationality")}
+                  label={t("workersOffice:fields.nationality")}
                   value={getCountryName(worker.nationality)}
                 />
                 <DetailRow
@@ -44,27 +48,27 @@ export default function WorkerDetailsScreen({ route, navigation }) {
               <RowGroup>
                 <DetailRow
                   icon="business-outline"
-                  label={t("workers:fields.employerName")}
+                  label={t("workersOffice:fields.employerName")}
                   value={worker.employerName}
                 />
                 <DetailRow
                   icon="person-outline"
-                  label={t("workers:fields.supervisorName")}
+                  label={t("workersOffice:fields.supervisorName")}
                   value={worker.supervisorName}
                 />
                 <DetailRow
                   icon="id-card-outline"
-                  label={t("workers:fields.assignedStaff")}
+                  label={t("workersOffice:fields.assignedStaff")}
                   value={worker.assignedStaffName}
                 />
                 <DetailRow
                   icon="document-text-outline"
-                  label={t("workers:fields.residenceAppDate")}
+                  label={t("workersOffice:fields.residenceAppDate")}
                   value={worker.residenceAppDate && formatFullDate(worker.residenceAppDate)}
                 />
                 <DetailRow
                   icon="airplane-outline"
-                  label={t("workers:fields.arrivalDate")}
+                  label={t("workersOffice:fields.arrivalDate")}
                   value={worker.arrivalDate && formatFullDate(worker.arrivalDate)}
                 />
               </RowGroup>

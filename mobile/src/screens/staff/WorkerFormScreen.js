@@ -55,21 +55,21 @@ function WorkerForm({ currentWorker }) {
   return (
     <FormScreen
       form={form}
-      title={t(worker ? "workers:form.editTitle" : "workers:form.addTitle")}
+      title={t(worker ? "workersOffice:form.editTitle" : "workersOffice:form.addTitle")}
       eyebrow={worker?.caseNumber ?? user.orgName}
-      audience={t("workers:form.audience")}
+      audience={t("workersOffice:form.audience")}
     >
       <TextField
         name="displayName"
         readOnly={isDeleted}
-        label={t("workers:fields.displayName")}
-        hint={t("workers:form.nameHint")}
+        label={t("workersOffice:fields.displayName")}
+        hint={t("workersOffice:form.nameHint")}
         autoCapitalize="words"
         autoCorrect={false}
       />
       <SelectField
         name="nationality"
-        label={t("workers:fields.nationality")}
+        label={t("workersOffice:fields.nationality")}
         options={listCountryOptions()}
         onSelect={suggestLanguage}
       />
@@ -81,13 +81,13 @@ function WorkerForm({ currentWorker }) {
       <DateField
         name="arrivalDate"
         isOptional
-        label={t("workers:fields.arrivalDate")}
-        hint={t("workers:form.arrivalHint")}
+        label={t("workersOffice:fields.arrivalDate")}
+        hint={t("workersOffice:form.arrivalHint")}
       />
       <EmailField
         isOptional
         readOnly={hasSignedIn}
-        hint={t(hasSignedIn ? "workers:form.emailLockedHint" : "workers:form.emailHint")}
+        hint={t(hasSignedIn ? "workersOffice:form.emailLockedHint" : "workersOffice:form.emailHint")}
       />
       <TextField
         name="phone"
@@ -97,24 +97,28 @@ function WorkerForm({ currentWorker }) {
         icon="call-outline"
         inputMode="tel"
       />
-      <TextField name="employerName" label={t("workers:fields.employerName")} suggestions={employerNames} />
+      <TextField
+        name="employerName"
+        label={t("workersOffice:fields.employerName")}
+        suggestions={employerNames}
+      />
       <TextField
         name="supervisorName"
         isOptional
-        label={t("workers:fields.supervisorName")}
+        label={t("workersOffice:fields.supervisorName")}
         autoCapitalize="words"
       />
       <DateField
         name="residenceAppDate"
         isOptional
-        label={t("workers:fields.residenceAppDate")}
-        hint={t("workers:form.residenceAppHint")}
+        label={t("workersOffice:fields.residenceAppDate")}
+        hint={t("workersOffice:form.residenceAppHint")}
       />
       <DateField
         name="importedLastMeetingDate"
         isOptional
-        label={t("workers:fields.importedLastMeetingDate")}
-        hint={t("workers:form.lastMeetingHint")}
+        label={t("workersOffice:fields.importedLastMeetingDate")}
+        hint={t("workersOffice:form.lastMeetingHint")}
       />
     </FormScreen>
   );
@@ -123,7 +127,7 @@ function WorkerForm({ currentWorker }) {
 export default function WorkerFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useWorker(route.params?.workerId)} title={t("workers:form.editTitle")}>
+    <QueryGate query={useWorker(route.params?.workerId)} title={t("workersOffice:form.editTitle")}>
       {(worker) => <WorkerForm currentWorker={worker} />}
     </QueryGate>
   );

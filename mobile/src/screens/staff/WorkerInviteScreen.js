@@ -10,7 +10,7 @@ export default function WorkerInviteScreen({ route }) {
   const { t } = useTranslation();
   const query = useWorker(route.params.workerId);
   return (
-    <Screen title={t("workers:invite.title")} eyebrow={query.data?.displayName}>
+    <Screen title={t("workersOffice:invite.title")} eyebrow={query.data?.displayName}>
       <ScrollBody>
         <QueryContent query={query}>
           {(worker) => <InviteIssuer person={worker} onIssue={createWorkerInvite} />}

@@ -46,7 +46,7 @@ export default function WorkersScreen({ navigation }) {
       <AddEmailNotice />
       <Row gap="sm">
         <SearchInput
-          label={t("workers:search")}
+          label={t("workersOffice:search")}
           value={searchText}
           onChange={setSearchText}
           style={styles.search}
@@ -60,16 +60,16 @@ export default function WorkersScreen({ navigation }) {
     <StateMessage
       icon="search"
       tone="neutral"
-      title={t("workers:noResults")}
-      actionLabel={t("workers:showAll")}
+      title={t("workersOffice:noResults")}
+      actionLabel={t("workersOffice:showAll")}
       onAction={clearFilters}
     />
   ) : (
     <>
       <StateMessage
         icon="people"
-        message={t("workers:empty.message")}
-        actionLabel={t(counts?.departed ? "workers:form.addTitle" : "workers:empty.action")}
+        message={t("workersOffice:empty.message")}
+        actionLabel={t(counts?.departed ? "workersOffice:form.addTitle" : "workersOffice:empty.action")}
         onAction={openWorkerForm}
       />
       <ImportRosterButton />
@@ -77,7 +77,7 @@ export default function WorkersScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("workers:title")} eyebrow={user.orgName}>
+    <Screen title={t("workersOffice:title")} eyebrow={user.orgName}>
       <ListBody
         query={query}
         header={header}

@@ -5,7 +5,7 @@ import ScrollBody from "../layout/ScrollBody";
 import StateMessage from "../ui/StateMessage";
 
 /** Shows a document in the app where the platform can, and otherwise opens it in another app. */
-export default function DocumentPreview({ source, label }) {
+export default function DocumentFileView({ source, label }) {
   const { t } = useTranslation();
   const { documentViewer } = getAdapters();
   if (documentViewer.canEmbedDocument(source)) return <documentViewer.DocumentFrame file={source} />;
