@@ -1,8 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DocumentsTab from "../../components/attachments/DocumentsTab";
-import CaseBuddyRow from "../../components/buddies/CaseBuddyRow";
 import HousingTab from "../../components/housing/HousingTab";
 import JobChangeTab from "../../components/jobChange/JobChangeTab";
 import QueryGate from "../../components/layout/QueryGate";
@@ -27,10 +25,10 @@ const TAB_COMPONENTS = {
 };
 
 /** Route params: `workerId`, and optionally the `tab` to open. */
-export default function WorkerCaseScreen({ route }) {
+export default function WorkerCaseScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useWorker(route.params.workerId);
-  const [tab, setTab] = useState(route.params.tab ?? "tasks");
+  const { tab = "tasks" } = route.params;
   const TabComponent = TAB_COMPONENTS[tab];
   const tabOptions = Object.keys(TAB_COMPONENTS).map((value) => ({
     value,
@@ -48,8 +46,11 @@ export default function WorkerCaseScreen({ route }) {
           <ScrollBody isRefreshable>
             <CaseSummaryPanel worker={worker} />
             <CaseNotices worker={worker} />
-            <CaseBuddyRow workerId={worker.id} />
-            <TabStrip options={tabOptions} value={tab} onChange={setTab} />
+            <TabStrip
+              options={tabOptions}
+              value={tab}
+              onChange={(value) => navigation.setParams({ tab: value })}
+            />
             <TabComponent worker={worker} />
           </ScrollBody>
         </Screen>
