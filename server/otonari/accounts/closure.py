@@ -75,6 +75,7 @@ async def delete_account(transaction: Transaction, actor: User, user: User) -> N
     await transaction.execute(delete(IdempotencyKey).where(IdempotencyKey.user_id == user.id))
     user.display_name = ""
     user.email = None
+    user.unconfirmed_email = None
     user.phone = None
     record_audit_event(transaction, actor, "account_deleted", user.id, user.worker_id)
 

@@ -18,6 +18,7 @@ async def update_account(transaction: Transaction, user: User, body: AccountUpda
     changes = body.get_changes()
     if "email" in changes:
         await check_not_last_admin(transaction, user)
+        changes["unconfirmed_email"] = None
     await lock_active_user(transaction, user)
     check_edit_conflict(user, body)
     if changed_fields := apply_changes(user, changes):
@@ -39,6 +40,7 @@ async def change_email(transaction: Transaction, user: User, body: EmailChange) 
     if body.email != user.email:
         await check_email_available(transaction, body.email)
         user.email = body.email
+        user.unconfirmed_email = None
         record_audit_event(transaction, user, "account_updated", user.id, fields=["email"])
         emit_user_changed(transaction, user)
 

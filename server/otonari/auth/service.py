@@ -19,7 +19,7 @@ from otonari.core.clock import get_now
 from otonari.core.errors import InvalidValueError
 from otonari.core.i18n import translate
 from otonari.core.runtime import Transaction
-from otonari.users.models import User
+from otonari.users.models import Role, User
 
 EMAIL_CODE_LIFETIME = timedelta(minutes=10)
 
@@ -81,4 +81,7 @@ async def sign_in_with_invite(transaction: Transaction, body: InviteSignInReques
     user = await transaction.scalar(select(User).where(User.id == user_id, User.is_active))
     if user is None:
         raise InvalidValueError("invalid_invite_code", field="code")
+    if user.role == Role.WORKER and user.first_signed_in_at is None:
+        # Staff entered the address and may control its mailbox, so the worker has to confirm it by code.
+        user.unconfirmed_email, user.email = user.email, None
     return await start_session(transaction, user, body.device_name)

@@ -44,7 +44,7 @@ def build_roster_columns(settings: Settings) -> Columns:
         "arrival_date": lambda row: row.Worker.arrival_date,
         "imported_last_meeting_date": lambda row: row.Worker.last_meeting_date,
         "language": lambda row: format_language(row.Worker.user.language),
-        "email": lambda row: row.Worker.user.email,
+        "email": lambda row: row.Worker.user.email or row.Worker.user.unconfirmed_email,
         "phone": lambda row: row.Worker.user.phone,
         "employer_name": lambda row: row.Worker.employer_name,
         "supervisor_name": lambda row: row.Worker.supervisor_name,

@@ -1,7 +1,7 @@
 from collections.abc import Iterable
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, Text, any_, literal, select, union
+from sqlalchemy import ColumnElement, Select, Text, any_, func, literal, select, union
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import QueryableAttribute
 
@@ -53,7 +53,7 @@ def select_match_candidates(staff: User, identities: list[Identity]) -> Select[*
             Worker.arrival_date,
             User.display_name,
             User.search_name,
-            User.email,
+            func.coalesce(User.email, User.unconfirmed_email).label("email"),
             RosterFingerprint.fingerprint,
         )
     )

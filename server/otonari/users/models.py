@@ -31,6 +31,8 @@ class User(Record):
     display_name: Mapped[str]
     search_name: Mapped[str]
     email: Mapped[str | None] = mapped_column(unique=True)
+    # An address that staff entered for a worker who then signed in by invite. It gets no mail and no sign-in.
+    unconfirmed_email: Mapped[str | None]
     phone: Mapped[str | None]
     language: Mapped[str]
     org_id: Mapped[UUID | None] = mapped_column(ForeignKey("organisations.id"))

@@ -17,6 +17,7 @@ class UserResponse(ResponseSchema):
     role: Role
     display_name: DisplayName
     email: str | None
+    unconfirmed_email: str | None
     phone: str | None
     language: str
     org_id: UUID | None

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { updateAccount } from "../../hooks/useAccount";
 import { requestConfirmation, showMenu, showSaveToast } from "../../hooks/useFeedback";
+import { formatEmail } from "../../utils/emails";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 
@@ -21,7 +22,7 @@ export default function ContactDetails({ user }) {
     if (isConfirmed) showSaveToast(await updateAccount(user, { [name]: null }));
   }
 
-  function renderRow(name, icon, routeName) {
+  function renderRow(name, value, icon, routeName) {
     const label = t(`common:${name}`);
     const openForm = () => navigation.navigate(routeName);
     const items = [
@@ -33,8 +34,8 @@ export default function ContactDetails({ user }) {
         isCompact
         icon={icon}
         title={label}
-        subtitle={user[name] ?? t("common:notSet")}
-        onPress={user[name] ? () => showMenu({ title: label, items }) : openForm}
+        subtitle={value ?? t("common:notSet")}
+        onPress={value ? () => showMenu({ title: label, items }) : openForm}
       />
     );
   }
@@ -48,8 +49,8 @@ export default function ContactDetails({ user }) {
         subtitle={user.displayName}
         onPress={() => navigation.navigate("ProfileForm")}
       />
-      {renderRow("email", "mail", "EmailChange")}
-      {renderRow("phone", "call", "ProfileForm")}
+      {renderRow("email", formatEmail(user), "mail", "EmailChange")}
+      {renderRow("phone", user.phone, "call", "ProfileForm")}
     </RowGroup>
   );
 }

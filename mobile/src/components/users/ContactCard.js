@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
+import { composeEmail } from "../../utils/emails";
 import { dialPhoneNumber } from "../../utils/phoneCalls";
 import Avatar from "../ui/Avatar";
 import ListRow from "../ui/ListRow";
@@ -33,7 +33,7 @@ export default function ContactCard({ person, subtitle, trailing, children }) {
           icon="mail"
           title={email}
           subtitle={t("common:email")}
-          onPress={() => Linking.openURL(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)}
+          onPress={() => composeEmail(email)}
         />
       )}
       {children}

@@ -10,16 +10,18 @@ import { pageContentStyle } from "../../constants/layout";
 import { showToast } from "../../hooks/useFeedback";
 import { changeEmail, requestEmailChange } from "../../hooks/useProfile";
 import { useRequestForm } from "../../hooks/useRequestForm";
+import { useCurrentUser } from "../../hooks/useSession";
 
 const SUBMIT_BUTTON_CLEARANCE = 100;
 
 /** Asks for the new address, then for the code that was mailed to it. */
 export default function EmailChangeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { unconfirmedEmail } = useCurrentUser();
   const [recipient, setRecipient] = useState(null);
   const form = useRequestForm({
     schemaName: "EmailCodeRequest",
-    defaultValues: { email: "" },
+    defaultValues: { email: unconfirmedEmail ?? "" },
     async onSubmit({ email }) {
       await requestEmailChange(email);
       setRecipient(email);

@@ -8,6 +8,7 @@ import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
 import { useWorker } from "../../hooks/useWorkers";
 import { getCountryName } from "../../utils/countries";
+import { formatEmail } from "../../utils/emails";
 import { formatFullDate } from "../../utils/formatDates";
 
 export default function WorkerDetailsScreen({ route, navigation }) {
@@ -42,7 +43,7 @@ export default function WorkerDetailsScreen({ route, navigation }) {
                   label={t("common:language")}
                   value={t(`common:languages.${worker.language}`)}
                 />
-                <DetailRow icon="mail-outline" label={t("common:email")} value={worker.email} />
+                <DetailRow icon="mail-outline" label={t("common:email")} value={formatEmail(worker)} />
                 <DetailRow icon="call-outline" label={t("common:phone")} value={worker.phone} />
               </RowGroup>
               <RowGroup>
