@@ -55,6 +55,14 @@ def select_compliance_rows(query: ComplianceListQuery) -> Select[Worker]:
     )
 
 
+def select_support_leads(org_ids: set[UUID]) -> Select[*tuple[Any, ...]]:
+    return (
+        select(User.org_id, User.id, User.display_name, User.email, User.phone)
+        .join(Organisation, Organisation.support_lead_id == User.id)
+        .where(Organisation.id.in_(org_ids))
+    )
+
+
 def select_compliance_totals(org_id: UUID | None) -> Select[*tuple[Any, ...]]:
     filed_reports = select(func.count()).where(
         ViolationReport.status == ReportStatus.FILED,

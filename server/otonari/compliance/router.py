@@ -25,9 +25,11 @@ async def list_compliance_rows(
 ) -> Page[ComplianceRowResponse]:
     """List the workers of all organisations by meeting due date, earliest first."""
     statement = queries.select_compliance_rows(query)
-    return await fetch_page(
+    page = await fetch_page(
         transaction, statement, query, ComplianceRowResponse, [Worker.due_sort_date, Worker.id]
     )
+    await service.attach_support_leads(transaction, page.items)
+    return page
 
 
 @router.get("/totals")
@@ -43,7 +45,9 @@ async def get_compliance_row(
     worker_id: UUID, user: AdminUser, transaction: RequestTransaction
 ) -> ComplianceRowResponse:
     worker = await get_record(transaction, queries.select_tracked_workers(), worker_id)
-    return ComplianceRowResponse.model_validate(worker)
+    row = ComplianceRowResponse.model_validate(worker)
+    await service.attach_support_leads(transaction, [row])
+    return row
 
 
 @router.post("/{worker_id}/remind", status_code=204)

@@ -6,6 +6,7 @@ from pydantic import AliasPath, Field
 
 from otonari.core.pagination import PageQuery
 from otonari.core.schemas import DisplayName, ResponseSchema, Schema
+from otonari.organisations.schemas import SupportLeadResponse
 
 
 class ComplianceFilter(StrEnum):
@@ -34,6 +35,7 @@ class ComplianceRowResponse(ResponseSchema):
     meeting_due_date: date
     is_overdue: bool
     reminded_at: datetime | None
+    support_lead: SupportLeadResponse | None = None
 
 
 class ComplianceTotalsResponse(ResponseSchema):

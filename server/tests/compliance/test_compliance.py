@@ -51,7 +51,16 @@ async def test_row_holds_only_name_organisation_and_meeting_dates(admin, staff):
         "meetingDueDate",
         "isOverdue",
         "remindedAt",
+        "supportLead",
     }
+
+
+async def test_listed_row_has_the_support_lead_contact(admin, staff):
+    await create_case(staff, 93)
+
+    [row] = await admin.get_items("/compliance", orgId=staff.user["orgId"])
+
+    assert (row["supportLead"]["id"], row["supportLead"]["email"]) == (staff.id, staff.user["email"])
 
 
 async def test_totals_count_workers_by_urgency(admin, staff):

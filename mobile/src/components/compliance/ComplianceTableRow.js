@@ -10,6 +10,7 @@ import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
 import ElapsedDaysTag from "./ElapsedDaysTag";
+import SupportLeadActions from "./SupportLeadActions";
 
 /** One row of a virtualised list that reads as a single card. The first row carries the column headings. */
 export default function ComplianceTableRow({ row, isFirst, isLast, onPress }) {
@@ -38,6 +39,7 @@ export default function ComplianceTableRow({ row, isFirst, isLast, onPress }) {
           trailing={<ElapsedDaysTag row={row} />}
           onPress={onPress}
         />
+        {row.isOverdue && <SupportLeadActions row={row} />}
       </View>
     </View>
   );

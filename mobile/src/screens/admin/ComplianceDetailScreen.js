@@ -2,51 +2,27 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import ElapsedDaysTag from "../../components/compliance/ElapsedDaysTag";
+import RemindButton from "../../components/compliance/RemindButton";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
-import Button from "../../components/ui/Button";
 import ListRow from "../../components/ui/ListRow";
 import Notice from "../../components/ui/Notice";
-import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
 import SectionHeading from "../../components/ui/SectionHeading";
 import ContactCard from "../../components/users/ContactCard";
 import MeetingDueTag from "../../components/workers/MeetingDueTag";
-import { sendMeetingReminder, useComplianceRow } from "../../hooks/useCompliance";
-import { showToast } from "../../hooks/useFeedback";
-import { useOrganisation } from "../../hooks/useOrganisations";
+import { useComplianceRow } from "../../hooks/useCompliance";
 import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { getMeetingUrgency } from "../../utils/meetingDue";
 
 function ComplianceDetail({ row }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const organisationQuery = useOrganisation(row.orgId);
   const needsMeeting = ["overdue", "due_soon"].includes(getMeetingUrgency(row.meetingDueDate));
 
-  async function sendReminder() {
-    await sendMeetingReminder(row.id);
-    showToast(t("adminOffice:compliance.reminderSent"));
-  }
-
-  const renderSupportLead = ({ supportLead }) =>
-    supportLead ? (
-      <ContactCard person={supportLead} subtitle={row.orgName} />
-    ) : (
-      <Notice
-        tone="warning"
-        message={t("adminOffice:organisations.noLeadMessage")}
-        actionLabel={t("common:view")}
-        onAction={() => navigation.navigate("Organisation", { orgId: row.orgId })}
-      />
-    );
-
-  const footer = needsMeeting && (
-    <Button icon="notifications" label={t("adminOffice:compliance.remind")} onPress={sendReminder} />
-  );
   return (
-    <Screen title={row.displayName} eyebrow={row.orgName} footer={footer}>
+    <Screen title={row.displayName} eyebrow={row.orgName} footer={needsMeeting && <RemindButton row={row} />}>
       <ScrollBody isRefreshable>
         <RowGroup>
           <ListRow
@@ -73,9 +49,16 @@ function ComplianceDetail({ row }) {
           />
         )}
         <SectionHeading title={t("adminOffice:supportLead")} />
-        <QueryContent query={organisationQuery} skeletonRowCount={1}>
-          {renderSupportLead}
-        </QueryContent>
+        {row.supportLead ? (
+          <ContactCard person={row.supportLead} subtitle={row.orgName} />
+        ) : (
+          <Notice
+            tone="warning"
+            message={t("adminOffice:organisations.noLeadMessage")}
+            actionLabel={t("common:view")}
+            onAction={() => navigation.navigate("Organisation", { orgId: row.orgId })}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );
