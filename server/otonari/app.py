@@ -8,7 +8,7 @@ from otonari.core.discovery import import_modules
 from otonari.core.error_handlers import register_error_handlers
 from otonari.core.errors import ErrorResponse
 from otonari.core.logs import RequestLogMiddleware
-from otonari.core.middleware import BodyLimitMiddleware, LanguageMiddleware
+from otonari.core.middleware import BodyLimitMiddleware, LanguageMiddleware, NoStoreMiddleware
 from otonari.core.runtime import Runtime
 from otonari.gateways import Gateways
 from otonari.scheduler.service import start_scheduler
@@ -43,6 +43,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(LanguageMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     for module in import_modules("otonari/*/router.py"):

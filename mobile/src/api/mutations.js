@@ -56,6 +56,22 @@ export function buildDeleteMutation(resource, record) {
   return { resource, recordId: record.id, method: "DELETE", path, parentIds: listParentIds(record) };
 }
 
+/**
+ * A POST to an action of an existing record, such as /workers/{id}/end-support.
+ *
+ * @returns {Omit<Mutation, "title">}
+ */
+export function buildActionMutation(resource, record, action, body) {
+  return {
+    resource,
+    recordId: record.id,
+    method: "POST",
+    path: `/${resource}/${record.id}/${action}`,
+    body,
+    parentIds: [],
+  };
+}
+
 export function sendMutation({ id, method, path, body }) {
   return apiClient.request({ method, url: path, data: body, headers: { "Idempotency-Key": id } });
 }

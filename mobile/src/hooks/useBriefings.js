@@ -1,6 +1,5 @@
-import { buildActionMutation } from "../api/actionMutation";
 import { fetchBriefings } from "../api/briefings";
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildActionMutation, buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { combineQueries } from "./useCachedQuery";

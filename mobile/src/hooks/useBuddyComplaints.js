@@ -1,4 +1,4 @@
-import { buildActionMutation } from "../api/actionMutation";
+import { buildActionMutation } from "../api/mutations";
 import { fetchBuddyComplaint, fetchBuddyComplaints } from "../api/buddies";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";

@@ -1,8 +1,7 @@
 import sortBy from "lodash/sortBy";
 
-import { buildActionMutation } from "../api/actionMutation";
 import { createEnrollment, deleteEnrollment, fetchLesson, fetchLessons } from "../api/lessons";
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildActionMutation, buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { invalidateResources } from "../store/queryClient";

@@ -1,7 +1,6 @@
 import pickBy from "lodash/pickBy";
 
-import { buildActionMutation } from "../api/actionMutation";
-import { buildUpdateMutation } from "../api/mutations";
+import { buildActionMutation, buildUpdateMutation } from "../api/mutations";
 import { fetchSupporter, fetchSupporterCounts, fetchSupporters } from "../api/supporters";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";

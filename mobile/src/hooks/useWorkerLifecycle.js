@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
 
-import { buildActionMutation } from "../api/actionMutation";
+import { buildActionMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { joinDetails } from "../utils/text";

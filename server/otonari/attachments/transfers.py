@@ -29,8 +29,6 @@ UPLOAD_OPENAPI = {
 }
 
 DOWNLOAD_HEADERS = {
-    # The phone's HTTP cache is not erased on sign-out, so the app stores downloads itself.
-    "Cache-Control": "no-store",
     "Content-Security-Policy": "sandbox",
     "X-Content-Type-Options": "nosniff",
 }

@@ -2,8 +2,9 @@ from datetime import datetime
 
 from otonari.briefings.models import TOPICS_BY_KIND, Briefing, SignatureMethod
 from otonari.briefings.schemas import SignatureCreate
-from otonari.core.clock import CLOCK_SKEW_TOLERANCE, JAPAN_TIME_ZONE, get_japan_today, get_now
+from otonari.core.clock import JAPAN_TIME_ZONE
 from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.validation import check_not_in_future
 
 
 def parse_sitting_time(sitting: dict[str, str], key: str) -> datetime:
@@ -19,8 +20,7 @@ def check_sittings(sittings: list[dict[str, str]]) -> None:
             raise InvalidValueError("sitting_ends_before_start", field="sittings")
         if previous_end and start < previous_end:
             raise InvalidValueError("sittings_overlap", field="sittings")
-        if start > get_now() + CLOCK_SKEW_TOLERANCE:
-            raise InvalidValueError("date_in_future", field="sittings")
+        check_not_in_future(start, field="sittings")
         previous_end = end
 
 
@@ -38,7 +38,6 @@ def check_signature(briefing: Briefing, body: SignatureCreate) -> None:
         raise InvalidValueError(
             "bad_request" if body.signature_path else "value_required", field="signature_path"
         )
-    if body.signed_on > get_japan_today():
-        raise InvalidValueError("date_in_future", field="signed_on")
+    check_not_in_future(body.signed_on, field="signed_on")
     if body.signed_on < body.sittings[-1].date:
         raise InvalidValueError("signed_before_sitting", field="signed_on")

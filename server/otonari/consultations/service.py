@@ -17,11 +17,12 @@ from otonari.consultations.queries import (
 )
 from otonari.consultations.schemas import ConsultationCreate, ConsultationReplyCreate, ConsultationUpdate
 from otonari.consultations.statements import has_known_statements
-from otonari.core.clock import CLOCK_SKEW_TOLERANCE, get_now
+from otonari.core.clock import get_now
 from otonari.core.errors import ForbiddenError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
 from otonari.realtime.service import UserIds, emit_resource_changed
@@ -60,8 +61,7 @@ def check_intake_fields(user: User, body: ConsultationCreate) -> None:
         raise ForbiddenError("forbidden")
     if user.role == Role.STAFF and not body.channel:
         raise InvalidValueError("value_required", field="channel")
-    if body.received_at and body.received_at > get_now() + CLOCK_SKEW_TOLERANCE:
-        raise InvalidValueError("date_in_future", field="received_at")
+    check_not_in_future(body.received_at, field="received_at")
     if not body.statement_keys and not body.message:
         raise InvalidValueError("consultation_empty", field="message")
 

@@ -1,4 +1,4 @@
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -20,6 +20,21 @@ class LanguageMiddleware:
         if scope["type"] == "http":
             request_language.set(parse_accept_language(Headers(scope=scope).get("accept-language", "")))
         await self.app(scope, receive, send)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of the phone's HTTP cache, which a sign-out does not erase."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_uncacheable(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_uncacheable)
 
 
 def set_body_limit(request: Request, limit_bytes: int) -> None:

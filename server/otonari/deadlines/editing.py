@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from otonari.core.clock import get_japan_today
-from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.errors import ConflictError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.deadlines import service
 from otonari.deadlines.models import Deadline, DeadlineKind
 from otonari.deadlines.queries import select_visible_deadlines
@@ -39,8 +39,7 @@ async def update_deadline(
     deadline = await lock_record(transaction, select_visible_deadlines(staff), deadline_id)
     check_edit_conflict(deadline, body)
     changes = body.get_changes()
-    if body.closed_on and body.closed_on > get_japan_today():
-        raise InvalidValueError("date_in_future", field="closed_on")
+    check_not_in_future(body.closed_on, field="closed_on")
     if deadline.closed_on and changes.get("closed_on", deadline.closed_on) is None:
         await check_can_reopen(transaction, deadline)
 

@@ -2,10 +2,10 @@ from uuid import UUID
 
 from otonari.attachments.service import delete_parent_attachments
 from otonari.cases.service import publish_case_change
-from otonari.core.clock import get_japan_today
 from otonari.core.errors import InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
+from otonari.core.validation import check_not_in_future
 from otonari.duty_overrides.models import DutyOverride, DutyOverrideKind
 from otonari.duty_overrides.queries import select_visible_duty_overrides
 from otonari.duty_overrides.schemas import DutyOverrideCreate
@@ -21,8 +21,7 @@ def check_duty_override(body: DutyOverrideCreate) -> None:
         raise InvalidValueError("value_required", field="reason")
     if body.kind == DutyOverrideKind.COMPLETED_EARLIER and not body.completed_on:
         raise InvalidValueError("value_required", field="completed_on")
-    if body.completed_on and body.completed_on > get_japan_today():
-        raise InvalidValueError("date_in_future", field="completed_on")
+    check_not_in_future(body.completed_on, field="completed_on")
 
 
 async def create_duty_override(transaction: Transaction, staff: User, body: DutyOverrideCreate) -> None:

@@ -3,19 +3,17 @@ from uuid import UUID
 from sqlalchemy import select
 
 from otonari.audit.service import record_audit_event
-from otonari.core.clock import get_japan_today
-from otonari.core.errors import InvalidValueError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.hotlines.models import Hotline
 from otonari.hotlines.schemas import HotlineCreate, HotlineUpdate
 from otonari.users.models import User
 
 
 def check_hotline(hotline: Hotline) -> None:
-    if hotline.checked_on and hotline.checked_on > get_japan_today():
-        raise InvalidValueError("date_in_future", field="checked_on")
+    check_not_in_future(hotline.checked_on, field="checked_on")
 
 
 async def create_hotline(transaction: Transaction, admin: User, body: HotlineCreate) -> None:

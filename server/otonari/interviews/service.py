@@ -1,10 +1,10 @@
 from datetime import date
 from uuid import UUID
 
-from otonari.core.clock import get_japan_today
 from otonari.core.errors import InvalidValueError
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes
+from otonari.core.validation import check_not_in_future
 from otonari.interviews.models import Interview, InterviewerRole, InterviewKind
 from otonari.interviews.queries import select_reusable_interviews
 from otonari.interviews.schemas import InterviewInput
@@ -14,8 +14,7 @@ from otonari.workers.models import Worker
 
 
 def check_interview_date(kind: InterviewKind, body: InterviewInput) -> None:
-    if body.held_on > get_japan_today():
-        raise InvalidValueError("date_in_future", field=f"{kind}_interview")
+    check_not_in_future(body.held_on, field=f"{kind}_interview")
 
 
 async def get_interviewer_role(transaction: Transaction, staff: User) -> InterviewerRole:

@@ -4,11 +4,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from otonari.cases.service import publish_case_change
-from otonari.core.clock import CLOCK_SKEW_TOLERANCE, get_now, to_japan_date
+from otonari.core.clock import to_japan_date
 from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.deadlines.models import DeadlineKind
 from otonari.deadlines.service import sync_deadline
 from otonari.meetings.interview_changes import apply_interviews, lock_covered_workers
@@ -42,8 +43,7 @@ async def lock_meeting(transaction: Transaction, staff: User, meeting_id: UUID) 
 
 
 def check_meeting_fields(meeting: Meeting) -> None:
-    if meeting.held_at > get_now() + CLOCK_SKEW_TOLERANCE:
-        raise InvalidValueError("date_in_future", field="held_at")
+    check_not_in_future(meeting.held_at, field="held_at")
     if meeting.report_needed and not meeting.issues_found:
         raise InvalidValueError("report_requires_issues", field="report_needed")
     if meeting.report_id and not meeting.issues_found:

@@ -68,4 +68,4 @@ environment.filters.update(
 
 def render_document(template_name: str, **context: object) -> HTMLResponse:
     html = environment.get_template(template_name).render(context)
-    return HTMLResponse(html, headers={"Cache-Control": "no-store"})
+    return HTMLResponse(html)

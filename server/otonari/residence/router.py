@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter
 
 from otonari.auth.dependencies import StaffUser
 from otonari.core.dependencies import RequestTransaction
@@ -9,14 +9,7 @@ from otonari.residence import service
 from otonari.residence.schemas import ResidenceRecordResponse, ResidenceRecordUpdate
 from otonari.workers.queries import select_visible_workers
 
-
-async def disable_http_cache(response: Response) -> None:
-    response.headers["Cache-Control"] = "no-store"
-
-
-router = APIRouter(
-    prefix="/workers/{worker_id}/residence", tags=["residence"], dependencies=[Depends(disable_http_cache)]
-)
+router = APIRouter(prefix="/workers/{worker_id}/residence", tags=["residence"])
 
 
 @router.get("")

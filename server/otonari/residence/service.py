@@ -2,11 +2,11 @@ from uuid import UUID, uuid4
 
 from otonari.audit.service import record_audit_event
 from otonari.cases.service import publish_case_change
-from otonari.core.clock import get_japan_today
-from otonari.core.errors import ConflictError, InvalidValueError
+from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.deadlines.models import DeadlineKind
 from otonari.deadlines.service import build_deadline, sync_deadline
 from otonari.residence.card_numbers import decrypt_card_number, encrypt_card_number, mask_card_number
@@ -45,8 +45,7 @@ def apply_residence_changes(
     settings: Settings, record: ResidenceRecord, body: ResidenceRecordUpdate
 ) -> list[str]:
     """Return the names of the changed fields."""
-    if body.birth_date and body.birth_date > get_japan_today():
-        raise InvalidValueError("date_in_future", field="birth_date")
+    check_not_in_future(body.birth_date, field="birth_date")
     changed_fields = apply_changes(record, body.get_changes("card_number"))
     if "card_number" in body.model_fields_set and (body.card_number or record.encrypted_card_number):
         record.encrypted_card_number = encrypt_card_number(settings, body.card_number)

@@ -1,5 +1,5 @@
-from otonari.core.clock import get_japan_today
 from otonari.core.errors import InvalidValueError
+from otonari.core.validation import check_not_in_future
 from otonari.violation_reports.models import BreachActionStatus, ViolationReport
 
 # The fields that each action requires once it is done.
@@ -27,5 +27,4 @@ def check_breach_fields(report: ViolationReport) -> None:
             raise InvalidValueError("value_required", field=field)
     for field in ("breach_date", "employer_notice_date"):
         day = getattr(report, field)
-        if day and day > get_japan_today():
-            raise InvalidValueError("date_in_future", field=field)
+        check_not_in_future(day, field=field)

@@ -1,11 +1,12 @@
 from uuid import UUID
 
 from otonari.cases.service import publish_case_change
-from otonari.core.clock import get_japan_today, to_japan_date
+from otonari.core.clock import to_japan_date
 from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import get_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.meetings.models import Meeting, MeetingStatus
 from otonari.meetings.service import lock_meeting, sync_breach_deadline
 from otonari.users.models import User
@@ -23,8 +24,7 @@ def check_filing_date(report: ViolationReport, meeting: Meeting) -> None:
         return
     if report.filed_at is None:
         raise InvalidValueError("value_required", field="filed_at")
-    if report.filed_at > get_japan_today():
-        raise InvalidValueError("date_in_future", field="filed_at")
+    check_not_in_future(report.filed_at, field="filed_at")
     if report.filed_at < to_japan_date(meeting.held_at):
         raise InvalidValueError("filed_before_meeting", field="filed_at")
 

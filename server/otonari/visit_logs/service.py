@@ -4,11 +4,11 @@ from otonari.accompany_requests.models import AccompanyStatus
 from otonari.accompany_requests.queries import select_visible_requests
 from otonari.accompany_requests.service import change_request_status
 from otonari.buddies.changes import lock_active_pair, publish_supporter_change
-from otonari.core.clock import get_japan_today
-from otonari.core.errors import InvalidValueError, NotFoundError
+from otonari.core.errors import NotFoundError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.users.models import User
 from otonari.visit_logs.models import VisitLog
 from otonari.visit_logs.queries import select_visible_visit_logs
@@ -19,8 +19,7 @@ async def save_visit_log(transaction: Transaction, supporter: User, visit_log: V
     pair = await lock_active_pair(transaction, supporter, visit_log.worker_id)
     if pair is None:
         raise NotFoundError("not_paired")
-    if visit_log.date > get_japan_today():
-        raise InvalidValueError("date_in_future", field="date")
+    check_not_in_future(visit_log.date, field="date")
     visit_log.org_id = pair.org_id
     transaction.add(visit_log)
     publish_supporter_change(transaction, supporter, visit_log, action, "visit-logs")

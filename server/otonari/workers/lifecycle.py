@@ -9,6 +9,7 @@ from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes
+from otonari.core.validation import check_not_in_future
 from otonari.deadlines.support_end import sync_support_end_deadlines
 from otonari.job_change_cases.models import JobChangeCase, JobChangeStatus
 from otonari.users.hooks import run_account_hooks
@@ -17,7 +18,7 @@ from otonari.workers.meeting_status import refresh_meeting_status
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
 from otonari.workers.schemas import ArrivalConfirmation, SupportEnd
-from otonari.workers.service import check_not_in_future, get_initial_status, publish_worker_change
+from otonari.workers.service import get_initial_status, publish_worker_change
 
 
 async def confirm_arrival(

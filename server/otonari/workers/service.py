@@ -7,10 +7,11 @@ from sqlalchemy import update
 from otonari.audit.service import record_audit_event
 from otonari.cases.queries import select_case_member_ids
 from otonari.core.clock import get_japan_today
-from otonari.core.errors import ConflictError, ForbiddenError, InvalidValueError
+from otonari.core.errors import ConflictError, ForbiddenError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.core.validation import check_not_in_future
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import Role, User
@@ -38,11 +39,6 @@ async def allocate_case_numbers(transaction: Transaction, org_id: UUID | None, c
 def get_initial_status(arrival_date: date | None) -> EmploymentStatus:
     has_arrived = arrival_date is not None and arrival_date <= get_japan_today()
     return EmploymentStatus.EMPLOYED if has_arrived else EmploymentStatus.PRE_ENTRY
-
-
-def check_not_in_future(value: date | None, *, field: str) -> None:
-    if value and value > get_japan_today():
-        raise InvalidValueError("date_in_future", field=field)
 
 
 def check_last_meeting_date(last_meeting_date: date | None) -> None:

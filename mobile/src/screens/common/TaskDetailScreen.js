@@ -50,6 +50,7 @@ export default function TaskDetailScreen({ route }) {
             <FailedChanges recordId={task.id} />
             <JoinTaskRoomButton task={task} />
             <TaskSummary task={task} />
+            <TaskGuideLink task={task} />
             <BriefingSection task={task} />
             <AttachmentSection
               parentType="task"
@@ -57,7 +58,6 @@ export default function TaskDetailScreen({ route }) {
               canEdit={role === "staff"}
               kinds={Object.keys(FILE_KINDS)}
             />
-            <TaskGuideLink task={task} />
           </ScrollBody>
         </Screen>
       )}

@@ -1,0 +1,10 @@
+from datetime import date, datetime
+
+from otonari.core.clock import CLOCK_SKEW_TOLERANCE, get_japan_today, get_now
+from otonari.core.errors import InvalidValueError
+
+
+def check_not_in_future(value: date | datetime | None, *, field: str) -> None:
+    latest_value = get_now() + CLOCK_SKEW_TOLERANCE if isinstance(value, datetime) else get_japan_today()
+    if value and value > latest_value:
+        raise InvalidValueError("date_in_future", field=field)
