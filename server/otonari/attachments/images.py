@@ -1,5 +1,6 @@
 """Re-encodes photos, which removes their GPS position and all other metadata."""
 
+from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 
@@ -33,12 +34,22 @@ def decode_upright_image(source: BinaryIO, image_format: str) -> Image.Image:
     return upright_image
 
 
+def save_image(image: Image.Image, path: Path, image_format: str, **options: object) -> None:
+    """Encode in memory, because Pillow ignores a short write and would truncate `path` on a full disk."""
+    buffer = BytesIO()
+    image.save(buffer, image_format, **options)
+    path.write_bytes(buffer.getbuffer())
+
+
 def write_image(source: BinaryIO, content_type: str, content_path: Path, thumbnail_path: Path) -> None:
     image_format = content_type.removeprefix("image/").upper()
-    image = decode_upright_image(source, image_format)
+    # Decoding from memory keeps a disk error from being reported as a damaged image.
+    image = decode_upright_image(BytesIO(source.read()), image_format)
     image.thumbnail(MAX_STORED_SIZE)
-    image.save(content_path, image_format, quality=IMAGE_QUALITY, icc_profile=image.info.get("icc_profile"))
+    save_image(
+        image, content_path, image_format, quality=IMAGE_QUALITY, icc_profile=image.info.get("icc_profile")
+    )
 
     image.thumbnail(THUMBNAIL_SIZE)
     thumbnail = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
-    thumbnail.convert("RGB").save(thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY)
+    save_image(thumbnail.convert("RGB"), thumbnail_path, "JPEG", quality=THUMBNAIL_QUALITY)
