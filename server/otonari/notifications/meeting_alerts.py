@@ -11,6 +11,7 @@ from otonari.workers.queries import build_filter_condition
 from otonari.workers.schemas import WorkerFilter
 
 OFFICER_ID = func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id)
+DUE_DATE_KEY = func.concat(Worker.id, ":", Worker.meeting_due_date)
 
 
 async def notify_once_per_due_date(
@@ -28,7 +29,7 @@ async def notify_once_per_due_date(
         params={"workerId": Worker.id, "tab": "meetings"},
         values={"dueDate": Worker.meeting_due_date},
         worker_id=Worker.id,
-        deduplication_key=func.concat(Worker.id, ":", Worker.meeting_due_date),
+        deduplication_key=DUE_DATE_KEY,
     )
     await notify_per_row(transaction, rows, content)
 
