@@ -1,5 +1,6 @@
 import asyncio
 import re
+import socket
 import ssl
 from email import message_from_bytes, policy
 
@@ -32,6 +33,17 @@ async def production_database_url():
 
 
 @pytest.fixture
+def read_log(capfd):
+    chunks = []
+
+    def read_output():
+        chunks.extend(capfd.readouterr())
+        return "".join(chunks)
+
+    return read_output
+
+
+@pytest.fixture
 def mailbox():
     return Mailbox()
 
@@ -41,11 +53,12 @@ async def start_smtp_server(mailbox):
     """Returns a function that starts aiosmtpd on a loopback port and returns the port."""
     servers = []
 
-    async def start_server(**smtp_options):
+    async def start_server(bound_socket=None, **smtp_options):
+        listener = bound_socket or socket.create_server(("127.0.0.1", 0))
         loop = asyncio.get_running_loop()
         servers.append(
             await loop.create_server(
-                lambda: SMTP(mailbox, hostname="localhost", **smtp_options), "127.0.0.1", 0
+                lambda: SMTP(mailbox, hostname="localhost", **smtp_options), sock=listener
             )
         )
         return servers[-1].sockets[0].getsockname()[1]

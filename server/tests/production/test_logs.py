@@ -3,22 +3,10 @@ import json
 import re
 
 import httpx
-import pytest
 
 from dev.server_process import run_server_process
 from tests.production.commands import create_admin
 from tests.support.waiting import wait_until
-
-
-@pytest.fixture
-def read_log(capfd):
-    chunks = []
-
-    def read_output():
-        chunks.extend(capfd.readouterr())
-        return "".join(chunks)
-
-    return read_output
 
 
 async def test_log_line_is_json_with_the_request_id(production_environment, read_log):
