@@ -44,7 +44,7 @@ export default function EmailChangeScreen({ navigation }) {
         >
           <EmailCodeForm
             message={t("profile:email.codeSent", { email: recipient })}
-            submitLabel={t("common:confirm")}
+            submitLabel={t("common:save")}
             onSubmit={submitCode}
             onResend={() => requestEmailChange(recipient)}
             onChangeEmail={() => setRecipient(null)}
