@@ -1,9 +1,9 @@
 // Writes screenshots/<variant>/<scene>.png. Select with --grep, as in: npm run screenshots -- -g "filled staff-"
 import { API_URL } from "./support/environment";
-import { test } from "./support/fixtures";
-import { openScene, SCENES } from "./support/scenes";
+import { SCENES, selectScenes, test } from "./support/scenes";
 
 const SMALL_VIEWPORT = { width: 320, height: 640 };
+const MAX_SCREENSHOT_HEIGHT = 2400;
 const FREE_TEXT_KEY_PATTERN = /^(name|title|place|summary|notes?|address|authority|body|area)$|Name$/;
 
 function interceptReads(handleRoute) {
@@ -32,33 +32,55 @@ function lengthenText(key, value) {
     : value;
 }
 
-const LAYOUT_VARIANTS = {
-  filled: {},
-  japanese: { language: "ja" },
-  small: { viewport: SMALL_VIEWPORT },
-  "small-japanese": { language: "ja", viewport: SMALL_VIEWPORT },
+const WORKER_SCENES = selectScenes("auth", "worker");
+// The steps of a prepared scene need its real data.
+const DATA_SCENES = SCENES.filter((scene) => scene.login && !scene.prepare);
+
+const VARIANTS = {
+  filled: { scenes: SCENES },
+  japanese: { scenes: SCENES, language: "ja" },
+  small: { scenes: SCENES, viewport: SMALL_VIEWPORT },
+  "small-japanese": { scenes: SCENES, language: "ja", viewport: SMALL_VIEWPORT },
+  burmese: { scenes: WORKER_SCENES, language: "my", viewport: SMALL_VIEWPORT },
+  nepali: { scenes: WORKER_SCENES, language: "ne", viewport: SMALL_VIEWPORT },
+  vietnamese: { scenes: WORKER_SCENES, language: "vi", viewport: SMALL_VIEWPORT },
+  "large-text": { scenes: selectScenes("auth", "supporter"), fontScale: 2 },
+  "large-text-japanese": { scenes: selectScenes("auth", "supporter"), fontScale: 2, language: "ja" },
+  loading: {
+    scenes: DATA_SCENES,
+    skipsLoading: true,
+    beforeStart: interceptReads(() => new Promise(() => {})),
+  },
+  empty: { scenes: DATA_SCENES, beforeStart: rewriteReads(emptyPage) },
+  error: { scenes: DATA_SCENES, beforeStart: interceptReads((route) => route.fulfill({ status: 502 })) },
+  offline: { scenes: DATA_SCENES, beforeStart: interceptReads((route) => route.abort()) },
+  "long-text": { scenes: DATA_SCENES, viewport: SMALL_VIEWPORT, beforeStart: rewriteReads(lengthenText) },
 };
 
-const DATA_VARIANTS = {
-  loading: { skipsLoading: true, beforeStart: interceptReads(() => new Promise(() => {})) },
-  empty: { beforeStart: rewriteReads(emptyPage) },
-  error: { beforeStart: interceptReads((route) => route.fulfill({ status: 502 })) },
-  offline: { beforeStart: interceptReads((route) => route.abort()) },
-  "long-text": { viewport: SMALL_VIEWPORT, beforeStart: rewriteReads(lengthenText) },
-};
-
-function defineScreenshot(variantName, options, scene) {
-  test(`${variantName} ${scene.name}`, async ({ openPhone }) => {
-    const { page } = await openScene(scene, openPhone, options);
-    if (!options.skipsLoading) await page.waitForLoadState("networkidle");
-    await page.evaluate(() => document.fonts.ready);
-    await page.screenshot({ path: `screenshots/${variantName}/${scene.name}.png`, animations: "disabled" });
-  });
+/** Runs in the page. Returns the height of the content that the top screen or sheet has to scroll to. */
+function measureScrollOverflow() {
+  const container = document.querySelector("[role=dialog]") ?? document;
+  const overflowHeights = [...container.querySelectorAll("div:not([aria-hidden=true] *)")]
+    .filter((element) => getComputedStyle(element).overflowY === "auto")
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...overflowHeights);
 }
 
-for (const scene of SCENES) {
-  // The steps of a prepared scene need its real data.
-  const variants = scene.prepare || !scene.login ? LAYOUT_VARIANTS : { ...LAYOUT_VARIANTS, ...DATA_VARIANTS };
-  for (const [variantName, options] of Object.entries(variants))
-    defineScreenshot(variantName, options, scene);
+async function captureWholeScreen({ page }, path) {
+  const viewport = page.viewportSize();
+  const contentHeight = viewport.height + (await page.evaluate(measureScrollOverflow));
+  await page.setViewportSize({ ...viewport, height: Math.min(contentHeight, MAX_SCREENSHOT_HEIGHT) });
+  await page.screenshot({ path, animations: "disabled" });
+  await page.setViewportSize(viewport);
+}
+
+for (const [variantName, { scenes, ...variant }] of Object.entries(VARIANTS)) {
+  for (const scene of scenes) {
+    test(`${variantName} ${scene.name}`, async ({ showScene }) => {
+      await captureWholeScreen(
+        await showScene(scene, variant),
+        `screenshots/${variantName}/${scene.name}.png`,
+      );
+    });
+  }
 }

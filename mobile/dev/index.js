@@ -2,13 +2,22 @@ import { registerRootComponent } from "expo";
 
 import App from "../App";
 import { registerAdapters } from "../src/adapters/registry";
+import { navigationRef } from "../src/navigation/navigationRef";
 import { openRoute } from "../src/navigation/openRoute";
+import { queryClient } from "../src/store/queryClient";
 import { setDeviceLanguage } from "../src/store/settings";
 import * as browserAdapters from "./adapters";
 import { signInAs } from "./devApi";
 import PreviewShell from "./PreviewShell";
 
 const MIN_SHELL_WIDTH = 760;
+
+function resetNavigation() {
+  const [{ name }] = navigationRef.getRootState().routes;
+  navigationRef.resetRoot({ routes: [{ name }] });
+}
+
+const countFetchingQueries = () => queryClient.isFetching();
 
 async function startPreview() {
   registerAdapters(browserAdapters);
@@ -19,7 +28,7 @@ async function startPreview() {
   }
   // Browser tests and the screenshot script choose the language and open screens directly.
   if (window.OTONARI_LANGUAGE) await setDeviceLanguage(window.OTONARI_LANGUAGE);
-  window.openRoute = openRoute;
+  Object.assign(window, { openRoute, resetNavigation, countFetchingQueries });
   const showsShell = searchParams.has("logins") || window.innerWidth >= MIN_SHELL_WIDTH;
   registerRootComponent(showsShell ? PreviewShell : App);
 }

@@ -12,6 +12,7 @@ export * as network from "./network";
 export * as notifications from "./notifications";
 export * as printer from "./printer";
 export * as qrScanner from "./qrScanner";
+export * as screenReader from "./screenReader";
 export * as speech from "./speech";
 export * as textSharing from "./textSharing";
 export * as tokenStore from "./tokenStore";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import CountBadge from "../components/ui/CountBadge";
 import Icon from "../components/ui/Icon";
-import Touchable from "../components/ui/Touchable";
+import TabButton from "../components/ui/TabButton";
 import Typography from "../components/ui/Typography";
 import { colors, radii, spacing } from "../constants/theme";
 
@@ -15,7 +15,7 @@ function Tab({ route, isSelected, onPress }) {
   const { t } = useTranslation();
   const color = isSelected ? "onPrimary" : "onPrimaryMuted";
   return (
-    <Touchable role="tab" aria-selected={isSelected} hasHaptics onPress={onPress} style={styles.tab}>
+    <TabButton isSelected={isSelected} onPress={onPress} style={styles.tab}>
       {route.isRaised ? (
         <View style={styles.raisedButton}>
           <Icon name={route.icon} size={28} color="onPrimary" />
@@ -27,7 +27,7 @@ function Tab({ route, isSelected, onPress }) {
         {t(route.labelKey)}
       </Typography>
       {route.useBadgeCount && <TabBadge useCount={route.useBadgeCount} />}
-    </Touchable>
+    </TabButton>
   );
 }
 

@@ -1,16 +1,21 @@
 import { createRef } from "react";
-import { AccessibilityInfo } from "react-native";
 
+import { getAdapters } from "../adapters/registry";
 import i18n from "../i18n";
 import { getErrorMessage } from "../utils/errors";
 
 export const toastRef = createRef();
 
+let latestToastId = null;
+
+/** The container adds a toast on the next frame, so `hideAll` misses one that was shown in the same frame. */
+export const isLatestToast = (toastId) => toastId === latestToastId;
+
 /** @param {"success" | "warning" | "danger"} tone */
 export function showToast(message, tone = "success") {
   toastRef.current?.hideAll();
-  toastRef.current?.show(message, { type: tone });
-  AccessibilityInfo.announceForAccessibility(message);
+  latestToastId = toastRef.current?.show(message, { type: tone });
+  getAdapters().screenReader.announceMessage(message);
 }
 
 export const showErrorToast = (error) => showToast(getErrorMessage(error), "danger");

@@ -10,7 +10,7 @@ export default function ChoiceField({ name, options, isMultiple, ...fieldProps }
   const { value, onChange, focusRef, error } = useField(name);
   return (
     <Field {...fieldProps} error={error} focusRef={focusRef}>
-      <Row gap="sm" isWrapping>
+      <Row role={isMultiple ? "group" : "radiogroup"} gap="sm" isWrapping>
         {options.map((option) => {
           const isSelected = isMultiple ? value.includes(option.value) : value === option.value;
           return (

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
+import { joinDetails } from "../../utils/text";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
@@ -18,6 +20,7 @@ export default function Field({ label, hint, isOptional, error, focusRef, childr
   const viewRef = useRef(null);
   const scrollToField = useContext(ScrollToFieldContext);
   useImperativeHandle(focusRef, () => ({ focus: () => viewRef.current && scrollToField?.(viewRef.current) }));
+  useScreenReaderAnnouncement(error && joinDetails(label, error.message));
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>

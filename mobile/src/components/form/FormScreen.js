@@ -3,6 +3,7 @@ import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { pageContentStyle } from "../../constants/layout";
@@ -34,12 +35,13 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
   function scrollToField(fieldView) {
     fieldView.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - spacing.lg }),
+      scrollViewRef.current?.scrollTo({ y: top - spacing.lg, animated: !isMotionReduced }),
     );
   }
 
@@ -48,6 +50,7 @@ export default function FormScreen({
       <Screen title={title} eyebrow={eyebrow} headerAction={headerAction}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
+          tabIndex={0}
           scrollEnabled={scrollEnabled}
           bottomOffset={FOOTER_CLEARANCE}
           keyboardShouldPersistTaps="handled"

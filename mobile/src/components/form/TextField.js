@@ -18,6 +18,7 @@ export default function TextField({ name, label, hint, isOptional, suggestions =
       <TextBox
         ref={focusRef}
         aria-label={label}
+        accessibilityHint={error?.message ?? hint}
         value={text}
         onChangeText={onChange}
         isInvalid={Boolean(error)}

@@ -1,10 +1,11 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing, tones } from "../../constants/theme";
 import { useIsOnline, useOldestUpdateTime } from "../../hooks/useConnection";
 import { useOutboxEntries } from "../../hooks/useOutbox";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { formatDateTime } from "../../utils/formatDates";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
@@ -29,6 +30,7 @@ export default function SyncStrip() {
   const isOnline = useIsOnline();
   const entries = useOutboxEntries();
   const failedCount = entries.filter((entry) => entry.status === "failed").length;
+  useScreenReaderAnnouncement(useIsFocused() && !isOnline && t("outbox:strip.offline"));
   if (isOnline && failedCount === 0) return null;
 
   const { color, fill } = isOnline ? tones.danger : tones.warning;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, spacing } from "../../constants/theme";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
@@ -26,6 +27,8 @@ export default function CallStage({ call, title, onLeave }) {
     if (remoteCount > 0) return t("rooms:participantCount", { total: remoteCount + 1 });
     return t(call.status === "active" ? "rooms:waiting" : "rooms:connecting");
   }
+
+  useScreenReaderAnnouncement(describePresence());
 
   function openStream() {
     // The others would hear the video through this microphone.
@@ -58,12 +61,7 @@ export default function CallStage({ call, title, onLeave }) {
           >
             {title}
           </Typography>
-          <Typography
-            aria-live="polite"
-            variant="secondary"
-            color="onPrimaryMuted"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Typography variant="secondary" color="onPrimaryMuted" maxFontSizeMultiplier={1.4}>
             {describePresence()}
           </Typography>
         </View>

@@ -20,6 +20,7 @@ function CalendarDay({ date, marking, onPress }) {
   return (
     <Touchable
       aria-label={joinDetails(formatFullDate(date.dateString), ...dots.map((dot) => dot.label))}
+      accessibilityState={{ selected: Boolean(isSelected) }}
       hasHaptics
       onPress={() => onPress(date)}
       style={[

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones } from "../../constants/theme";
+import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import Button from "./Button";
 import Icon from "./Icon";
 import Typography from "./Typography";
@@ -10,12 +11,9 @@ const DEFAULT_ICONS = { success: "checkmark-circle", warning: "warning", danger:
 /** A tinted message within a screen, with an optional action. */
 export default function Notice({ message, tone = "info", icon, actionLabel, onAction }) {
   const { color, fill } = tones[tone];
+  useScreenReaderAnnouncement(tone === "danger" && message);
   return (
-    <View
-      role={tone === "danger" ? "alert" : undefined}
-      aria-live={tone === "danger" ? "polite" : undefined}
-      style={[styles.notice, { backgroundColor: fill }]}
-    >
+    <View role={tone === "danger" ? "alert" : undefined} style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? "information-circle"} color={color} />
       <Typography variant="secondary" color={color} style={styles.message}>
         {message}

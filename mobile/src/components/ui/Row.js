@@ -3,9 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../../constants/theme";
 
 /** Lays children out horizontally. `isSpread` pushes them to both ends and wraps when they do not fit. */
-export default function Row({ gap = "md", isSpread, isWrapping, style, children }) {
+export default function Row({ gap = "md", isSpread, isWrapping, style, ...viewProps }) {
   return (
     <View
+      {...viewProps}
       style={[
         styles.row,
         { columnGap: spacing[gap] },
@@ -13,9 +14,7 @@ export default function Row({ gap = "md", isSpread, isWrapping, style, children 
         isSpread && styles.spread,
         style,
       ]}
-    >
-      {children}
-    </View>
+    />
   );
 }
 

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
-import Touchable from "./Touchable";
+import TabButton from "./TabButton";
 import Typography from "./Typography";
 
 export default function SegmentedControl({ options, value, onChange }) {
@@ -12,19 +12,17 @@ export default function SegmentedControl({ options, value, onChange }) {
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <TabButton
             key={option.value}
-            role="tab"
-            aria-selected={isSelected}
+            isSelected={isSelected}
             hitSlop={spacing.xs}
-            hasHaptics
             onPress={() => onChange(option.value)}
             style={[styles.segment, { minHeight }, isSelected && styles.selected]}
           >
             <Typography variant="label" color={isSelected ? "primary" : "textSecondary"} isCentered>
               {option.label}
             </Typography>
-          </Touchable>
+          </TabButton>
         );
       })}
     </View>

@@ -34,6 +34,7 @@ export default function Sheet({ isVisible, title, isFullHeight, onClose, onDismi
           style={[!isFullHeight && styles.expanded, { minHeight: insets.top + spacing.xxl }]}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             isFullHeight && styles.expanded,

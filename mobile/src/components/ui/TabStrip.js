@@ -1,30 +1,30 @@
 import { useEffect, useRef, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { colors, spacing } from "../../constants/theme";
-import Touchable from "./Touchable";
+import TabButton from "./TabButton";
 import Typography from "./Typography";
 
 /** Underlined tabs inside a screen. The selected tab scrolls into view. */
 export default function TabStrip({ options, value, onChange }) {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [tabOffsets, setTabOffsets] = useState({});
   const selectedOffset = tabOffsets[value] ?? 0;
 
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 100) });
-  }, [selectedOffset]);
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 100), animated: !isMotionReduced });
+  }, [selectedOffset, isMotionReduced]);
 
   function renderTab(option) {
     const isSelected = option.value === value;
     const recordOffset = ({ nativeEvent: { layout } }) =>
       setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }));
     return (
-      <Touchable
+      <TabButton
         key={option.value}
-        role="tab"
-        aria-selected={isSelected}
-        hasHaptics
+        isSelected={isSelected}
         onLayout={recordOffset}
         onPress={() => onChange(option.value)}
         style={[styles.tab, isSelected && styles.selected]}
@@ -32,7 +32,7 @@ export default function TabStrip({ options, value, onChange }) {
         <Typography variant={isSelected ? "label" : "body"} color={isSelected ? "primary" : "textSecondary"}>
           {option.label}
         </Typography>
-      </Touchable>
+      </TabButton>
     );
   }
 

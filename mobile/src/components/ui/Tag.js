@@ -8,16 +8,20 @@ import Typography from "./Typography";
 export default function Tag({ label, icon, tone = "info" }) {
   const { color, fill } = tones[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: fill }]}>
-      <Icon name={icon} size={14} color={color} />
-      <Typography variant="badge" color={color}>
-        {label}
-      </Typography>
+    <View style={styles.container}>
+      <View style={[styles.tag, { backgroundColor: fill }]}>
+        <Icon name={icon} size={14} color={color} />
+        <Typography variant="badge" color={color}>
+          {label}
+        </Typography>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Keeps the tag at its content width in a column, without changing its alignment in a row.
+  container: { alignItems: "flex-start", maxWidth: "100%" },
   tag: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastContainer from "react-native-toast-notifications";
 
 import { colors, radii, shadows, spacing } from "../../constants/theme";
-import { toastRef } from "../../store/toast";
+import { isLatestToast, toastRef } from "../../store/toast";
 import Icon from "./Icon";
 import Typography from "./Typography";
 
@@ -15,7 +16,8 @@ const ICONS = {
   danger: { name: "alert-circle", color: "onPrimaryDanger" },
 };
 
-function renderToast({ type, message }) {
+function renderToast({ id, type, message }) {
+  if (!isLatestToast(id)) return null;
   return (
     <View role="status" style={styles.toast}>
       <Icon {...ICONS[type]} />
@@ -26,12 +28,14 @@ function renderToast({ type, message }) {
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <ToastContainer
       ref={toastRef}
       duration={TOAST_DURATION_MS}
       offsetBottom={bottom + TAB_BAR_CLEARANCE}
       animationType="zoom-in"
+      animationDuration={isMotionReduced ? 0 : undefined}
       swipeEnabled={false}
       renderToast={renderToast}
     />

@@ -2,6 +2,7 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { getAdapters } from "../../adapters/registry";
 import { useAsyncAction } from "../../hooks/useFeedback";
+import i18n from "../../i18n";
 import { reportError } from "../../utils/errors";
 
 /**
@@ -16,7 +17,9 @@ export default function Touchable({ onPress, hasHaptics, style, children, ...pre
   return (
     <Pressable
       role="button"
+      accessibilityLanguage={i18n.language}
       {...pressableProps}
+      aria-busy={pressableProps["aria-busy"] || isBusy}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     >

@@ -14,17 +14,17 @@ const LINE_HEIGHT_RATIOS = { my: 1.9, ne: 1.6 };
  */
 export default function Typography({ variant = "body", color, isCentered, language, style, ...textProps }) {
   const { i18n } = useTranslation();
+  const textLanguage = language ?? i18n.language;
   const fontSize = typography[variant].fontSize + useScale().fontSizeIncrease;
   const colorName = color ?? (variant === "secondary" ? "textSecondary" : "text");
   const textStyle = {
     fontSize,
     fontWeight: typography[variant].fontWeight,
-    lineHeight: Math.round(
-      fontSize * (LINE_HEIGHT_RATIOS[language ?? i18n.language] ?? DEFAULT_LINE_HEIGHT_RATIO),
-    ),
+    lineHeight: Math.round(fontSize * (LINE_HEIGHT_RATIOS[textLanguage] ?? DEFAULT_LINE_HEIGHT_RATIO)),
     color: colors[colorName] ?? colorName,
     textAlign: isCentered ? "center" : "left",
     flexShrink: 1,
   };
-  return <Text {...textProps} style={[textStyle, style]} />;
+  // Without accessibilityLanguage, VoiceOver reads every text with the voice of the phone's language.
+  return <Text accessibilityLanguage={textLanguage} {...textProps} style={[textStyle, style]} />;
 }

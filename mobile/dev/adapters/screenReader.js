@@ -1,0 +1,2 @@
+/** A browser announces the "alert" and "status" roles by itself. */
+export function announceMessage() {}
