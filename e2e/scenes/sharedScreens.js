@@ -80,10 +80,4 @@ export default [
     route: "LessonDetail",
     getParams: findFirstRecord("lessonId", "/lessons?period=upcoming"),
   },
-  {
-    name: "supporter-task-detail",
-    login: SUPPORTER,
-    route: "TaskDetail",
-    getParams: findFirstRecord("taskId", "/tasks"),
-  },
 ];
