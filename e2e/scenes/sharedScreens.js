@@ -1,4 +1,6 @@
 // Screens that several roles share, as a worker (translated) and as a supporter (large scale) see them.
+import { createStaff, createTask, createWorker } from "../support/api";
+
 const WORKER = "worker@example.com";
 const SUPPORTER = "supporter@example.com";
 
@@ -20,7 +22,18 @@ export default [
   },
   { name: "worker-drawer", login: WORKER, prepare: openDrawer },
   { name: "worker-sign-out", login: WORKER, route: "Profile", prepare: openSignOutConfirmation },
-  { name: "worker-notifications", login: WORKER, route: "Notifications" },
+  {
+    name: "worker-notifications",
+    // The server renders notifications in the account's language, so this scene creates its own worker.
+    async prepare({ phone, language }) {
+      const staff = await createStaff();
+      const worker = await createWorker(staff, { language });
+      await createTask(staff, worker);
+      await phone.page.goto(`/?login=${encodeURIComponent(worker.email)}`);
+      await phone.waitUntilLoaded();
+      await phone.openRoute("Notifications");
+    },
+  },
   { name: "worker-announcements", login: WORKER, route: "Announcements" },
   {
     name: "worker-accompany-request",

@@ -17,8 +17,8 @@ import { PhoneLauncher } from "./PhoneLauncher";
  * @property {string} [login] The email of a seeded user.
  * @property {string} [route]
  * @property {(user: object) => Promise<object> | object} [getParams] `user` is also an API client.
- * @property {(context: {phone: object, user: object, t: Function}) => Promise<void>} [prepare] Steps on the
- *   loaded screen. They find controls through `t`, and leave the seeded data unchanged.
+ * @property {(context: {phone: object, user: object, language: string, t: Function}) => Promise<void>} [prepare]
+ *   Steps on the loaded screen. They find controls through `t`, and leave the seeded data unchanged.
  */
 
 /**
@@ -89,7 +89,8 @@ class ScenePlayer {
     await phone.getByRole("heading").first().waitFor();
     await waitUntilIdle(phone);
     if (scene.prepare) {
-      await scene.prepare({ phone, user, t: await createTranslator(variant.language ?? "en") });
+      const { language = "en" } = variant;
+      await scene.prepare({ phone, user, language, t: await createTranslator(language) });
       await waitUntilIdle(phone);
     }
     return phone;

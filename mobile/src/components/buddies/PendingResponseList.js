@@ -11,9 +11,8 @@ import {
   sortByDate,
 } from "../../utils/buddies";
 import { formatDateTime } from "../../utils/formatDates";
-import Row from "../ui/Row";
+import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
-import Typography from "../ui/Typography";
 import PendingResponseCard from "./PendingResponseCard";
 
 export default function PendingResponseList({ pairs, requests }) {
@@ -45,14 +44,10 @@ export default function PendingResponseList({ pairs, requests }) {
   if (pendingCount === 0) return <StateMessage icon="cafe" message={t("buddyOffice:home.nothingPending")} />;
   return (
     <>
-      <Row isSpread>
-        <Typography role="heading" variant="section">
-          {t("buddyOffice:home.pending")}
-        </Typography>
-        <Typography variant="label" color="primary">
-          {t("buddyOffice:home.pendingCount", { pendingCount })}
-        </Typography>
-      </Row>
+      <SectionHeading
+        title={t("buddyOffice:home.pending")}
+        caption={t("buddyOffice:home.pendingCount", { pendingCount })}
+      />
       {proposals.map((pair) => (
         <PendingResponseCard
           key={pair.id}

@@ -18,7 +18,7 @@ export default function ResponseButtons({ onAccept, onDecline }) {
   }
 
   return (
-    <ButtonRow>
+    <ButtonRow isStackReversed>
       <Button variant="outline" label={t("buddyOffice:decline.action")} onPress={confirmDecline} />
       <Button variant="success" icon="checkmark-circle" label={t("buddyOffice:accept")} onPress={onAccept} />
     </ButtonRow>

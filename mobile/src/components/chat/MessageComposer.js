@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { chooseFiles } from "../../hooks/useFiles";
 import { useDraftState } from "../../hooks/useOutgoingMessages";
 import Chip from "../ui/Chip";
+import FilterBar from "../ui/FilterBar";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
@@ -39,7 +40,7 @@ export default function MessageComposer({ threadId, onSend }) {
   return (
     <>
       {body === "" && (
-        <Row gap="sm" isWrapping>
+        <FilterBar>
           <Chip
             role="button"
             icon="language"
@@ -47,7 +48,7 @@ export default function MessageComposer({ threadId, onSend }) {
             onPress={() => setIsPhraseSheetVisible(true)}
           />
           <Chip role="button" icon="camera" label={t("domain:messageKinds.photo")} onPress={sendPhotos} />
-        </Row>
+        </FilterBar>
       )}
       {isTooLong && (
         <Notice

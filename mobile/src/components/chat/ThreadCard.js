@@ -26,8 +26,8 @@ export default function ThreadCard({ thread }) {
           <IconTile icon="people" size={46} isRound />
         )}
         <View style={styles.expanded}>
-          <Row gap="sm">
-            <Typography variant="badge" color="primary" numberOfLines={1} style={styles.expanded}>
+          <Row gap="sm" isSpread style={styles.caption}>
+            <Typography variant="badge" color="primary">
               {getThreadCaption(thread)}
             </Typography>
             {lastMessage && (
@@ -55,4 +55,4 @@ export default function ThreadCard({ thread }) {
   );
 }
 
-const styles = StyleSheet.create({ expanded: { flex: 1 } });
+const styles = StyleSheet.create({ expanded: { flex: 1 }, caption: { rowGap: 0 } });

@@ -4,10 +4,11 @@ import { showLanguageMenu } from "../../hooks/useAccount";
 import { LANGUAGE_ENDONYMS } from "../../i18n/languages";
 import ListRow from "../ui/ListRow";
 
-export default function LanguageRow() {
+export default function LanguageRow(rowProps) {
   const { t, i18n } = useTranslation();
   return (
     <ListRow
+      {...rowProps}
       isCompact
       icon="language"
       title={t("common:language")}

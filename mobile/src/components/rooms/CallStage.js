@@ -56,7 +56,7 @@ export default function CallStage({ call, title, onLeave }) {
             role="heading"
             variant="section"
             color="onPrimary"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
             {title}

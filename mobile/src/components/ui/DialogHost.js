@@ -37,6 +37,7 @@ export default function DialogHost() {
           <ListRow
             key={index}
             isCompact
+            accessibilityState={{ selected: item.isSelected }}
             icon={item.icon}
             tone={item.tone}
             title={item.label}

@@ -4,7 +4,7 @@ import { spacing } from "../../constants/theme";
 import Chip from "./Chip";
 
 /** A scrolling row of exclusive filters. `children` are further chips after them. */
-export default function FilterBar({ options, value, onChange, children }) {
+export default function FilterBar({ options = [], value, onChange, children }) {
   return (
     <ScrollView
       horizontal

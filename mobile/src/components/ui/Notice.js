@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flexGrow: 1, flexBasis: 140, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: 140, minWidth: 0, paddingVertical: spacing.md },
 });

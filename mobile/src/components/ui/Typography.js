@@ -6,7 +6,18 @@ import { useScale } from "../../hooks/useSession";
 
 const DEFAULT_LINE_HEIGHT_RATIO = 1.35;
 // Burmese and Devanagari stack marks above and below the line.
-const LINE_HEIGHT_RATIOS = { my: 1.9, ne: 1.6 };
+const TALL_SCRIPTS = [
+  { language: "my", pattern: /[\u1000-\u109f]/, lineHeightRatio: 1.9 },
+  { language: "ne", pattern: /[\u0900-\u097f]/, lineHeightRatio: 1.6 },
+];
+
+/** The script of `text` takes precedence over `language`: staff read workers' messages in a Japanese interface. */
+function getLineHeightRatio(text, language) {
+  const script =
+    (typeof text === "string" && TALL_SCRIPTS.find(({ pattern }) => pattern.test(text))) ||
+    TALL_SCRIPTS.find((candidate) => candidate.language === language);
+  return script?.lineHeightRatio ?? DEFAULT_LINE_HEIGHT_RATIO;
+}
 
 /**
  * `variant` is a key of `typography`. `color` is a key of `colors` or a tone's colour.
@@ -20,7 +31,7 @@ export default function Typography({ variant = "body", color, isCentered, langua
   const textStyle = {
     fontSize,
     fontWeight: typography[variant].fontWeight,
-    lineHeight: Math.round(fontSize * (LINE_HEIGHT_RATIOS[textLanguage] ?? DEFAULT_LINE_HEIGHT_RATIO)),
+    lineHeight: Math.round(fontSize * getLineHeightRatio(textProps.children, textLanguage)),
     color: colors[colorName] ?? colorName,
     textAlign: isCentered ? "center" : "left",
     flexShrink: 1,
