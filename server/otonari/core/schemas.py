@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from pydantic import (
     AfterValidator,
+    AliasGenerator,
     AwareDatetime,
     BaseModel,
     BeforeValidator,
@@ -14,10 +15,13 @@ from pydantic import (
     EmailStr,
     Field,
     StringConstraints,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
 from otonari.core.i18n import translate
+from otonari.core.orm import Base
+from otonari.core.record_values import read_record_values
 
 # The default of a PATCH field that may be omitted but not set to null.
 UNSET: Any = None
@@ -73,7 +77,15 @@ class Schema(BaseModel):
 
 
 class ResponseSchema(Schema):
-    model_config = ConfigDict(from_attributes=True)
+    # A camelCase validation alias would cost a failed attribute lookup for every field of every record.
+    model_config = ConfigDict(
+        from_attributes=True, alias_generator=AliasGenerator(serialization_alias=to_camel)
+    )
+
+    @model_validator(mode="before")
+    @classmethod
+    def convert_record(cls, value: Any) -> Any:
+        return read_record_values(value, cls) if isinstance(value, Base) else value
 
 
 class RequestSchema(Schema):
