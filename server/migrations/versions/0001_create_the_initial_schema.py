@@ -106,6 +106,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(
+        "ix_users_not_signed_in",
+        "users",
+        ["org_id"],
+        unique=False,
+        postgresql_where=sa.text("first_signed_in_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_users_org_id_role_search_name_id"),
         "users",
         ["org_id", "role", "search_name", "id"],
@@ -235,7 +242,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_events_created_by_date_id"), "events", ["created_by", "date", "id"], unique=False
     )
-    op.create_index(op.f("ix_events_date_id"), "events", ["date", "id"], unique=False)
+    op.create_index(op.f("ix_events_org_id_date_id"), "events", ["org_id", "date", "id"], unique=False)
     op.create_table(
         "idempotency_keys",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -297,6 +304,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
         sa.UniqueConstraint("user_id", name=op.f("uq_invites_user_id")),
     )
+    op.create_index(op.f("ix_invites_created_at_id"), "invites", ["created_at", "id"], unique=False)
     op.create_table(
         "lessons",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -494,6 +502,13 @@ def upgrade() -> None:
         ["assigned_staff_id", "due_sort_date", "id"],
         unique=False,
     )
+    op.create_index(
+        "ix_workers_caseloads",
+        "workers",
+        ["org_id", "assigned_staff_id", "employer_name"],
+        unique=False,
+        postgresql_where=sa.text("employment_status <> 'departed'"),
+    )
     op.create_index(op.f("ix_workers_due_sort_date_id"), "workers", ["due_sort_date", "id"], unique=False)
     op.create_index(
         op.f("ix_workers_org_id_due_sort_date_id"), "workers", ["org_id", "due_sort_date", "id"], unique=False
@@ -509,6 +524,14 @@ def upgrade() -> None:
         "workers",
         ["org_id", "employment_status", "due_sort_date", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_workers_pending_reports",
+        "workers",
+        ["org_id", "due_sort_date", "id"],
+        unique=False,
+        postgresql_where=sa.text("pending_report_count > 0"),
+        postgresql_include=["pending_report_count"],
     )
     op.create_table(
         "accompany_requests",
@@ -640,6 +663,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_buddy_pairs_org_id_supporter_id"),
+        "buddy_pairs",
+        ["org_id", "supporter_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
         op.f("ix_buddy_pairs_supporter_id_status_org_id"),
         "buddy_pairs",
         ["supporter_id", "status", "org_id"],
@@ -763,6 +793,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["organisations.id"], name=op.f("fk_deadlines_org_id")),
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_deadlines_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deadlines")),
+    )
+    op.create_index(
+        "ix_deadlines_actionable",
+        "deadlines",
+        ["org_id", "opens_on"],
+        unique=False,
+        postgresql_where=sa.text("closed_on IS NULL"),
     )
     op.create_index(
         "ix_deadlines_next_reminder",
@@ -1254,6 +1291,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("worker_interview_id", name=op.f("uq_meetings_worker_interview_id")),
     )
     op.create_index(
+        "ix_meetings_missing_interview",
+        "meetings",
+        ["worker_id"],
+        unique=False,
+        postgresql_where=sa.text("worker_interview_id IS NULL OR supervisor_interview_id IS NULL"),
+    )
+    op.create_index(
         op.f("ix_meetings_org_id_held_at_id"), "meetings", ["org_id", "held_at", "id"], unique=False
     )
     op.create_index(
@@ -1456,6 +1500,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_meetings_worker_id_held_at_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_supervisor_interview_id"), table_name="meetings")
     op.drop_index(op.f("ix_meetings_org_id_held_at_id"), table_name="meetings")
+    op.drop_index(
+        "ix_meetings_missing_interview",
+        table_name="meetings",
+        postgresql_where=sa.text("worker_interview_id IS NULL OR supervisor_interview_id IS NULL"),
+    )
     op.drop_table("meetings")
     op.drop_index(
         op.f("ix_consultation_replies_consultation_id_created_at_id"), table_name="consultation_replies"
@@ -1503,6 +1552,9 @@ def downgrade() -> None:
     op.drop_index(
         "ix_deadlines_next_reminder", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")
     )
+    op.drop_index(
+        "ix_deadlines_actionable", table_name="deadlines", postgresql_where=sa.text("closed_on IS NULL")
+    )
     op.drop_table("deadlines")
     op.drop_index(op.f("ix_consultations_worker_id_received_at_id"), table_name="consultations")
     op.drop_index(op.f("ix_consultations_org_id_status_received_at_id"), table_name="consultations")
@@ -1513,6 +1565,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_buddy_pairs_worker_id_created_at_id"), table_name="buddy_pairs")
     op.drop_index(op.f("ix_buddy_pairs_supporter_id_status_org_id"), table_name="buddy_pairs")
+    op.drop_index(
+        op.f("ix_buddy_pairs_org_id_supporter_id"),
+        table_name="buddy_pairs",
+        postgresql_where=sa.text("status = 'active'"),
+    )
     op.drop_index(op.f("ix_buddy_pairs_org_id_status_created_at_id"), table_name="buddy_pairs")
     op.drop_table("buddy_pairs")
     op.drop_index(op.f("ix_announcement_recipients_worker_id"), table_name="announcement_recipients")
@@ -1532,10 +1589,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_accompany_requests_org_id_date_id"), table_name="accompany_requests")
     op.drop_index(op.f("ix_accompany_requests_event_id"), table_name="accompany_requests")
     op.drop_table("accompany_requests")
+    op.drop_index(
+        "ix_workers_pending_reports",
+        table_name="workers",
+        postgresql_where=sa.text("pending_report_count > 0"),
+        postgresql_include=["pending_report_count"],
+    )
     op.drop_index(op.f("ix_workers_org_id_employment_status_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_org_id_employer_name_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_org_id_due_sort_date_id"), table_name="workers")
     op.drop_index(op.f("ix_workers_due_sort_date_id"), table_name="workers")
+    op.drop_index(
+        "ix_workers_caseloads",
+        table_name="workers",
+        postgresql_where=sa.text("employment_status <> 'departed'"),
+    )
     op.drop_index(op.f("ix_workers_assigned_staff_id_due_sort_date_id"), table_name="workers")
     op.drop_table("workers")
     op.drop_index(op.f("ix_supporter_profiles_approval_status"), table_name="supporter_profiles")
@@ -1555,11 +1623,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_lessons_starts_at"), table_name="lessons")
     op.drop_index(op.f("ix_lessons_org_id_starts_at_id"), table_name="lessons")
     op.drop_table("lessons")
+    op.drop_index(op.f("ix_invites_created_at_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_interviews_org_id_kind_employer_name_held_on_id"), table_name="interviews")
     op.drop_table("interviews")
     op.drop_table("idempotency_keys")
-    op.drop_index(op.f("ix_events_date_id"), table_name="events")
+    op.drop_index(op.f("ix_events_org_id_date_id"), table_name="events")
     op.drop_index(op.f("ix_events_created_by_date_id"), table_name="events")
     op.drop_table("events")
     op.drop_index(op.f("ix_email_codes_code_hash"), table_name="email_codes")
@@ -1580,6 +1649,9 @@ def downgrade() -> None:
     op.drop_table("announcements")
     op.drop_index(op.f("ix_users_role_search_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_org_id_role_search_name_id"), table_name="users")
+    op.drop_index(
+        "ix_users_not_signed_in", table_name="users", postgresql_where=sa.text("first_signed_in_at IS NULL")
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_study_resources_org_id_kind_title_id"), table_name="study_resources")
     op.drop_table("study_resources")

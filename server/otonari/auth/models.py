@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from otonari.core.clock import get_now
@@ -37,6 +37,7 @@ class Invite(Record):
     """An unused invite code. Signing in deletes the row."""
 
     __tablename__ = "invites"
+    __table_args__ = (Index(None, "created_at", "id"),)
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)
     code_hash: Mapped[str] = mapped_column(unique=True)

@@ -43,6 +43,7 @@ class BuddyPair(SupporterRecord):
     __table_args__ = (
         Index("uq_buddy_pairs_active", "worker_id", unique=True, postgresql_where=text("status = 'active'")),
         Index(None, "org_id", "status", "created_at", "id"),
+        Index(None, "org_id", "supporter_id", postgresql_where=text("status = 'active'")),
         Index(None, "worker_id", "created_at", "id"),
         Index(None, "supporter_id", "status", "org_id"),
     )

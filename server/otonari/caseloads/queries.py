@@ -13,7 +13,7 @@ def select_excessive_caseloads(user: User) -> Select[*tuple[Any, ...]]:
     by_employer = (
         select(Worker.assigned_staff_id, func.count().label("worker_count"))
         .where(Worker.employment_status != EmploymentStatus.DEPARTED)
-        .group_by(Worker.assigned_staff_id, Worker.employer_name)
+        .group_by(Worker.org_id, Worker.assigned_staff_id, Worker.employer_name)
     )
     if user.role != Role.ADMIN:
         is_lead = select(Organisation).where(
@@ -22,16 +22,18 @@ def select_excessive_caseloads(user: User) -> Select[*tuple[Any, ...]]:
         by_employer = by_employer.where(Worker.org_id == user.org_id, is_lead.exists())
     groups = by_employer.subquery()
     worker_count, employer_count = func.sum(groups.c.worker_count), func.count()
-    return (
+    caseloads = (
         select(
-            User.id,
-            User.display_name,
-            User.org_name,
+            groups.c.assigned_staff_id,
             worker_count.label("worker_count"),
             employer_count.label("employer_count"),
         )
-        .join(groups, groups.c.assigned_staff_id == User.id)
-        .group_by(User.id)
+        .group_by(groups.c.assigned_staff_id)
         .having((worker_count > MAX_WORKERS_PER_OFFICER) | (employer_count > MAX_EMPLOYERS_PER_OFFICER))
-        .order_by(worker_count.desc(), User.id)
+        .subquery()
+    )
+    return (
+        select(User.id, User.display_name, User.org_name, caseloads)
+        .join(caseloads, caseloads.c.assigned_staff_id == User.id)
+        .order_by(caseloads.c.worker_count.desc(), User.id)
     )

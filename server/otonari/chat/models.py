@@ -1,8 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import TYPE_CHECKING
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, select, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from otonari.buddies.models import BuddyPair, PairStatus
@@ -93,7 +95,9 @@ class Thread(Record):
         expire_on_flush=False,
     )
 
-    members: Mapped[list["ThreadMember"]] = relationship(lazy="raise", viewonly=True)
+    if TYPE_CHECKING:
+        read_marks: Mapped[dict[str, int] | None]
+
     last_message: Mapped[Message | None] = relationship(
         primaryjoin="and_(foreign(Message.thread_id) == Thread.id, "
         "foreign(Message.sequence_number) == Thread.last_sequence_number)",
@@ -129,3 +133,14 @@ class ThreadMember(Base):
     last_read_sequence_number: Mapped[int]
 
     thread: Mapped[Thread] = relationship(lazy="raise", viewonly=True)
+
+
+# Each member's last_read_sequence_number, by user id as text. Loaded only by get_thread_loaders.
+Thread.read_marks = column_property(
+    select(func.jsonb_object_agg(ThreadMember.user_id, ThreadMember.last_read_sequence_number, type_=JSONB))
+    .where(ThreadMember.thread_id == Thread.id)
+    .correlate_except(ThreadMember)
+    .scalar_subquery(),
+    deferred=True,
+    raiseload=True,
+)

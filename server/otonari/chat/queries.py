@@ -1,8 +1,9 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, false, func, select, true
-from sqlalchemy.orm import aliased, contains_eager, joinedload, selectinload
+from sqlalchemy.orm import aliased, contains_eager, joinedload, undefer
 
 from otonari.buddies.models import BuddyPair
 from otonari.buddies.queries import (
@@ -38,13 +39,14 @@ def select_memberships(user: User) -> Select[ThreadMember]:
     return statement.where(ThreadMember.user_id == user.id, build_thread_condition(user))
 
 
-def build_thread_loaders() -> tuple[Any, ...]:
-    return joinedload(Thread.last_message), selectinload(Thread.members)
+@cache
+def get_thread_loaders() -> tuple[Any, ...]:
+    return joinedload(Thread.last_message), undefer(Thread.read_marks)
 
 
 def select_thread_list(user: User) -> Select[ThreadMember]:
     return select_memberships(user).options(
-        contains_eager(ThreadMember.thread).options(*build_thread_loaders())
+        contains_eager(ThreadMember.thread).options(*get_thread_loaders())
     )
 
 

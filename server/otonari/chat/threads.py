@@ -61,9 +61,9 @@ def get_visible_last_message(thread: Thread, user: User) -> Message | None:
 
 
 def build_thread_response(thread: Thread, user: User) -> ThreadResponse:
-    """Describe `thread`, loaded with queries.build_thread_loaders, as `user` sees it."""
+    """Describe `thread`, loaded with queries.get_thread_loaders, as `user` sees it."""
     peer = find_peer(thread, user)
-    read_marks = {member.user_id: member.last_read_sequence_number for member in thread.members}
+    read_marks = {UUID(user_id): read_mark for user_id, read_mark in (thread.read_marks or {}).items()}
     own_read_mark = read_marks.pop(user.id, thread.last_sequence_number)
     return ThreadResponse(
         id=thread.id,
@@ -78,5 +78,5 @@ def build_thread_response(thread: Thread, user: User) -> ThreadResponse:
 
 
 async def describe_thread(transaction: Transaction, user: User, thread_id: UUID) -> ThreadResponse:
-    statement = queries.select_visible_threads(user).options(*queries.build_thread_loaders())
+    statement = queries.select_visible_threads(user).options(*queries.get_thread_loaders())
     return build_thread_response(await get_record(transaction, statement, thread_id), user)

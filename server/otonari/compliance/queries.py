@@ -12,7 +12,7 @@ from otonari.legal import MEETING_WARNING_DAYS
 from otonari.organisations.models import Organisation
 from otonari.users.models import User
 from otonari.violation_reports.models import ReportStatus, ViolationReport
-from otonari.workers.models import Worker
+from otonari.workers.models import NO_DUE_SORT_DATE, Worker
 from otonari.workers.queries import build_filter_condition
 from otonari.workers.schemas import WorkerFilter
 
@@ -31,7 +31,7 @@ def build_compliance_condition(compliance_filter: ComplianceFilter) -> ColumnEle
     if compliance_filter != ComplianceFilter.ON_TRACK:
         return build_filter_condition(WorkerFilter(compliance_filter))
     last_warning_date = get_japan_today() + timedelta(days=MEETING_WARNING_DAYS)
-    return (Worker.due_sort_date > last_warning_date) & Worker.meeting_due_date.is_not(None)
+    return (Worker.due_sort_date > last_warning_date) & (Worker.due_sort_date < NO_DUE_SORT_DATE)
 
 
 def build_organisation_condition(
@@ -71,13 +71,18 @@ def select_compliance_totals(org_id: UUID | None) -> Select[*tuple[Any, ...]]:
     organisations_without_lead = select(func.count()).where(
         Organisation.support_lead_id.is_(None), build_organisation_condition(Organisation.id, org_id)
     )
-    columns = [
+    # Each subquery reads one index range, which is faster than filtering every row for each total.
+    is_in_scope = build_organisation_condition(Worker.org_id, org_id)
+    worker_count = select(func.count()).where(is_in_scope)
+    pending_reports = select(func.coalesce(func.sum(Worker.pending_report_count), 0)).where(
+        is_in_scope, build_filter_condition(WorkerFilter.TO_REPORT)
+    )
+    return select(
         *(
-            func.count().filter(build_compliance_condition(name)).label(name.value)
+            worker_count.where(build_compliance_condition(name)).label(name.value)
             for name in ComplianceFilter
         ),
-        func.coalesce(func.sum(Worker.pending_report_count), 0).label("pending_reports"),
+        pending_reports.label("pending_reports"),
         filed_reports.label("filed_reports"),
         organisations_without_lead.label("organisations_without_lead"),
-    ]
-    return select(*columns).where(build_organisation_condition(Worker.org_id, org_id))
+    )

@@ -31,6 +31,7 @@ class Deadline(Record):
         Index("uq_deadlines_open_source", "source_id", "kind", unique=True, postgresql_where=IS_OPEN_SQL),
         Index(None, "org_id", "due_on", "id"),
         Index("ix_deadlines_open", "org_id", "due_on", "id", postgresql_where=IS_OPEN_SQL),
+        Index("ix_deadlines_actionable", "org_id", "opens_on", postgresql_where=IS_OPEN_SQL),
         Index(None, "worker_id", "due_on", "id"),
         Index("ix_deadlines_next_reminder", "next_reminder_on", postgresql_where=IS_OPEN_SQL),
     )

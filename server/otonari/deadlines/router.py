@@ -39,7 +39,7 @@ async def list_deadlines(
 async def get_deadline_summary(user: StaffUser, transaction: RequestTransaction) -> DeadlineSummaryResponse:
     statement = queries.select_actionable_deadlines(user)
     return DeadlineSummaryResponse(
-        open_count=await transaction.scalar(statement.with_only_columns(func.count(Deadline.id))),
+        open_count=await transaction.scalar(statement.with_only_columns(func.count())),
         next_deadline=await transaction.scalar(statement.order_by(*SORT_COLUMNS).limit(1)),
     )
 

@@ -17,7 +17,7 @@ class EventKind(StrEnum):
 
 class Event(Record):
     __tablename__ = "events"
-    __table_args__ = (Index(None, "date", "id"), Index(None, "created_by", "date", "id"))
+    __table_args__ = (Index(None, "org_id", "date", "id"), Index(None, "created_by", "date", "id"))
 
     title: Mapped[str]
     date: Mapped[datetime]

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, false, literal, select
+from sqlalchemy import CompoundSelect, Select, any_, false, func, literal, select
 
 from otonari.accompany_requests.models import AccompanyRequest
 from otonari.accompany_requests.queries import select_open_requests
 from otonari.buddies.models import BuddyPair
-from otonari.buddies.queries import select_active_pairs
+from otonari.buddies.queries import select_active_pairs, select_paired_supporter_ids
 from otonari.core.clock import get_japan_day_end, get_japan_day_start
 from otonari.events.models import Event
 from otonari.events.schemas import EventListQuery
@@ -18,9 +18,9 @@ def select_visible_events(user: User) -> Select[Event]:
     A supporter sees their own, and those to which a worker has asked them to come.
     """
     if user.org_id:
-        is_by_buddy = (
-            select_active_pairs().filter_by(supporter_id=Event.created_by, org_id=user.org_id).exists()
-        )
+        # Unlike IN or EXISTS, an array lets each side of the OR use its own index.
+        buddy_ids = select_paired_supporter_ids(user.org_id).distinct().scalar_subquery()
+        is_by_buddy = Event.created_by == any_(func.array(buddy_ids))
         return select(Event).where((Event.org_id == user.org_id) | is_by_buddy)
     if user.role == Role.SUPPORTER and user.approved:
         requests = select_open_requests().filter_by(supporter_id=user.id)

@@ -10,6 +10,8 @@ from otonari.core.dependencies import RequestTransaction
 from otonari.core.runtime import Callback, Transaction
 from otonari.idempotency.models import IdempotencyKey
 
+INSERT_KEY = insert(IdempotencyKey).on_conflict_do_nothing().returning(IdempotencyKey.key)
+
 
 @dataclass
 class IdempotencyGuard:
@@ -21,13 +23,9 @@ class IdempotencyGuard:
         """Run `write` unless the request is a replay. Return the `record_id` of the first request."""
         if self.key is not None:
             # A concurrent request with the same key blocks on this insert until the first one ends.
-            inserted_key = await self.transaction.scalar(
-                insert(IdempotencyKey)
-                .values(user_id=self.user_id, key=self.key, record_id=record_id)
-                .on_conflict_do_nothing()
-                .returning(IdempotencyKey.key)
-            )
-            if inserted_key is None:
+            connection = await self.transaction.connection()
+            values = {"user_id": self.user_id, "key": self.key, "record_id": record_id}
+            if await connection.scalar(INSERT_KEY, values) is None:
                 return (await self.transaction.get_one(IdempotencyKey, (self.user_id, self.key))).record_id
         await write()
         return record_id

@@ -2,8 +2,9 @@ from datetime import date
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, ValidationInfo, field_validator
+from pydantic import AfterValidator, Field, ValidationInfo, field_validator, with_config
 from pydantic_core import PydanticKnownError
+from typing_extensions import TypedDict
 
 from otonari.core.i18n import Language
 from otonari.core.pagination import PageQuery
@@ -59,7 +60,9 @@ class ReusableInterviewQuery(PageQuery):
     worker_id: UUID
 
 
-class ItemAnswerResponse(ResponseSchema):
+# Not a model, because a page of meetings holds thousands of answers.
+@with_config(ResponseSchema.model_config)
+class ItemAnswerResponse(TypedDict):
     has_problem: bool
     details: str
 

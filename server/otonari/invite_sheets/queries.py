@@ -18,6 +18,7 @@ def select_invitable_workers(staff: User) -> Select[Worker]:
         .join(Worker.user)
         .outerjoin(Invite, Invite.user_id == Worker.id)
         .where(
+            User.org_id == staff.org_id,
             User.is_active,
             User.first_signed_in_at.is_(None),
             Worker.employment_status != EmploymentStatus.DEPARTED,

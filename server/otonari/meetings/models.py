@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, select
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
 from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column, relationship
 
 from otonari.cases.models import CaseRecord
@@ -25,6 +25,11 @@ class Meeting(CaseRecord):
         CheckConstraint("issues_found OR NOT report_needed", name="report_implies_issues"),
         Index(None, "org_id", "held_at", "id"),
         Index(None, "worker_id", "held_at", "id"),
+        Index(
+            "ix_meetings_missing_interview",
+            "worker_id",
+            postgresql_where=text("worker_interview_id IS NULL OR supervisor_interview_id IS NULL"),
+        ),
     )
 
     held_at: Mapped[datetime]

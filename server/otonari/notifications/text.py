@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import lru_cache
 from itertools import chain
 from typing import Any
 
@@ -52,6 +53,7 @@ def encode_text_value(value: Any) -> Any:
             return encode_json_object({"text": value})
 
 
+@lru_cache(maxsize=1024)
 def format_day(day: date, language: str) -> str:
     return format_skeleton("MMMEd", day, locale=DATE_LOCALES.get(language, language))
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, select
+from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
 from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, mapped_column, validates
 
 from otonari.core.orm import Record
@@ -24,6 +24,7 @@ class User(Record):
         CheckConstraint("(org_id IS NOT NULL) = (role IN ('worker', 'staff'))", name="organisation_by_role"),
         Index(None, "org_id", "role", "search_name", "id"),
         Index(None, "role", "search_name", "id"),
+        Index("ix_users_not_signed_in", "org_id", postgresql_where=text("first_signed_in_at IS NULL")),
     )
 
     role: Mapped[Role]

@@ -2,13 +2,15 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, select
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from otonari.core.clock import get_japan_today, to_japan_date
 from otonari.core.orm import Base
 from otonari.tasks.models import IS_BOOKED_MEETING, SupportTask
 from otonari.users.models import User, map_display_name
+
+NO_DUE_SORT_DATE = date(9999, 1, 1)
 
 
 class EmploymentStatus(StrEnum):
@@ -37,6 +39,21 @@ class Worker(Base):
         Index(None, "org_id", "employer_name", "due_sort_date", "id"),
         Index(None, "org_id", "employment_status", "due_sort_date", "id"),
         Index(None, "assigned_staff_id", "due_sort_date", "id"),
+        Index(
+            "ix_workers_pending_reports",
+            "org_id",
+            "due_sort_date",
+            "id",
+            postgresql_where=text("pending_report_count > 0"),
+            postgresql_include=["pending_report_count"],
+        ),
+        Index(
+            "ix_workers_caseloads",
+            "org_id",
+            "assigned_staff_id",
+            "employer_name",
+            postgresql_where=text("employment_status <> 'departed'"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
@@ -62,7 +79,7 @@ class Worker(Base):
     pending_report_count: Mapped[int] = mapped_column(default=0)
     # A non-null pagination key that sorts workers without a due date last.
     due_sort_date: Mapped[date] = mapped_column(
-        Computed("COALESCE(meeting_due_date, '9999-01-01'::date)", persisted=True)
+        Computed(f"COALESCE(meeting_due_date, '{NO_DUE_SORT_DATE}'::date)", persisted=True)
     )
 
     user: Mapped[User] = relationship(foreign_keys=id, lazy="joined", innerjoin=True)

@@ -110,7 +110,9 @@ class WorkerResponse(ResponseSchema):
     display_name: DisplayName = Field(validation_alias=AliasPath("user", "display_name"))
     language: str = Field(validation_alias=AliasPath("user", "language"))
     email: str | None = Field(validation_alias=AliasPath("user", "email"))
-    unconfirmed_email: str | None = Field(validation_alias=AliasPath("user", "unconfirmed_email"))
+    unconfirmed_email: str | None = Field(
+        validation_alias=AliasPath("user", "unconfirmed_email"), exclude_if=lambda email: email is None
+    )
     phone: str | None = Field(validation_alias=AliasPath("user", "phone"))
     is_active: bool = Field(validation_alias=AliasPath("user", "is_active"))
     first_signed_in_at: datetime | None = Field(validation_alias=AliasPath("user", "first_signed_in_at"))
