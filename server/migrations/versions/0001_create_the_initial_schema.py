@@ -907,6 +907,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["worker_id"], ["workers.id"], name=op.f("fk_housing_records_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_housing_records")),
     )
+    op.create_index(op.f("ix_housing_records_worker_id"), "housing_records", ["worker_id"], unique=False)
     op.create_table(
         "job_change_cases",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1540,6 +1541,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_job_change_cases_worker_id_created_at_id"), table_name="job_change_cases")
     op.drop_index(op.f("ix_job_change_cases_org_id_created_at_id"), table_name="job_change_cases")
     op.drop_table("job_change_cases")
+    op.drop_index(op.f("ix_housing_records_worker_id"), table_name="housing_records")
     op.drop_table("housing_records")
     op.drop_table("duty_overrides")
     op.drop_index(

@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager
 import socketio
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
+from otonari.core.redis_manager import RecoveringRedisManager
 from otonari.gateways import Gateways
 from otonari.settings import Settings
 
@@ -49,7 +50,7 @@ class Runtime:
             transports=["websocket"],
             # Android sends an Origin header. The handshake carries a token, never a cookie.
             cors_allowed_origins="*",
-            client_manager=socketio.AsyncRedisManager(settings.redis_url) if settings.redis_url else None,
+            client_manager=RecoveringRedisManager(settings.redis_url) if settings.redis_url else None,
         )
         self.background_tasks: set[asyncio.Task[None]] = set()
 

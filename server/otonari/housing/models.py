@@ -1,7 +1,7 @@
 from datetime import date
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint
+from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped
 
 from otonari.cases.models import CaseRecord
@@ -20,6 +20,7 @@ class HousingRecord(CaseRecord):
     __table_args__ = (
         CheckConstraint("id = worker_id", name="one_per_worker"),
         CheckConstraint("occupant_count >= 1", name="has_occupants"),
+        Index(None, "worker_id"),
     )
 
     type: Mapped[HousingType | None]

@@ -25,19 +25,21 @@ MAX_LISTED_NOTIFICATIONS = 20
 logger = logging.getLogger(__name__)
 
 
-def select_emailable_ids() -> Select[UUID]:
+def build_emailable_condition() -> ColumnElement[bool]:
+    """Correlated, so that it stays linear when the planner's statistics predate a burst of notifications."""
     return (
-        select(Notification.id)
-        .join(User, User.id == Notification.user_id)
+        select(User.id)
         .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
         .where(
-            Notification.is_email_pending,
+            User.id == Notification.user_id,
             Notification.created_at >= func.greatest(get_now() - EMAIL_RETRY_PERIOD, User.access_reset_at),
             User.is_active,
             User.email.is_not(None),
             NotificationSettings.email_enabled.is_not(False),
             ~IS_MUTED,
         )
+        .correlate(Notification)
+        .exists()
     )
 
 
@@ -92,11 +94,8 @@ async def send_digest(runtime: Runtime, user_id: UUID) -> None:
 
 async def send_notification_emails(transaction: Transaction) -> None:
     """Each step commits separately, so that no row stays locked while the SMTP server responds."""
-    pending_ids = select(Notification.id).where(Notification.is_email_pending)
     async with open_transaction(transaction.runtime) as cleanup_transaction:
-        await clear_email_pending(
-            cleanup_transaction, Notification.id.in_(pending_ids.except_(select_emailable_ids()))
-        )
+        await clear_email_pending(cleanup_transaction, ~build_emailable_condition())
     for user_id in await transaction.scalars(select_due_user_ids()):
         try:
             await send_digest(transaction.runtime, user_id)

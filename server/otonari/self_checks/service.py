@@ -16,7 +16,7 @@ from otonari.notifications.service import NotificationContent, notify
 from otonari.realtime.service import emit_resource_changed
 from otonari.self_checks.models import SelfCheck
 from otonari.self_checks.queries import select_visible_self_checks
-from otonari.self_checks.schemas import SelfCheckCreate, SelfCheckResponse, SelfCheckUpdate
+from otonari.self_checks.schemas import SelfCheckCreate, SelfCheckUpdate
 from otonari.users.models import User
 from otonari.workers.queries import select_visible_workers
 
@@ -61,7 +61,7 @@ async def update_self_check(
     self_check = await lock_record(transaction, select_visible_self_checks(user), self_check_id)
     if self_check.meeting_id:
         raise ConflictError("self_check_closed")
-    check_edit_conflict(SelfCheckResponse.model_validate(self_check), body)
+    check_edit_conflict(SelfCheckUpdate.model_validate(self_check, from_attributes=True), body)
     previous_reader_ids = await list_reader_ids(transaction, self_check)
     changed_fields = apply_changes(self_check, body.get_changes())
     if "sole_reader_id" in changed_fields:
