@@ -39,9 +39,13 @@ class Cluster:
 
 
 @pytest.fixture
-def start_cluster(production_environment, database_url):
+def start_cluster(production_environment, runtime):
     with run_redis_process() as redis, ExitStack() as stack:
-        environment = production_environment | {"DATABASE_URL": database_url, "REDIS_URL": redis.url}
+        environment = production_environment | {
+            "DATABASE_URL": runtime.settings.database_url,
+            "SECRET_KEY": runtime.settings.secret_key,
+            "REDIS_URL": redis.url,
+        }
 
         def start_processes():
             processes = [run_server_process(["otonari.main:app"], environment) for _ in range(PROCESS_COUNT)]
