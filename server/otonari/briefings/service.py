@@ -9,6 +9,8 @@ from otonari.core.errors import ConflictError, ForbiddenError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.notifications.models import NotificationCategory
+from otonari.notifications.service import NotificationContent, notify
 from otonari.tasks.models import TaskStatus
 from otonari.tasks.queries import select_visible_tasks
 from otonari.users.models import Role, User
@@ -39,6 +41,15 @@ async def create_briefing(transaction: Transaction, staff: User, body: BriefingC
     check_briefing_fields(briefing)
     transaction.add(briefing)
     publish_briefing_change(transaction, staff, briefing, "briefing_created")
+    content = NotificationContent(
+        "briefing_created",
+        NotificationCategory.TASKS,
+        route="TaskDetail",
+        params={"taskId": task.id},
+        actor_id=staff.id,
+        worker_id=task.worker_id,
+    )
+    await notify(transaction, [task.worker_id], content)
     return briefing
 
 

@@ -5,6 +5,7 @@ from otonari.core.i18n import load_catalog
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
 from tests.support.interviews import SITTING, create_briefing, prepare_briefing_body
+from tests.support.notifications import list_notifications
 
 
 def test_catalog_has_the_topics_in_form_order():
@@ -73,3 +74,11 @@ async def test_unsigned_briefing_accepts_another_sitting(staff, worker):
     )
 
     assert updated["sittings"] == sittings
+
+
+async def test_new_briefing_notifies_the_worker(staff, worker):
+    briefing = await create_briefing(staff, worker.id)
+
+    [notification] = await list_notifications(worker, "briefing_created")
+
+    assert notification["params"] == {"taskId": briefing["taskId"]}
