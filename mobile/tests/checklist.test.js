@@ -4,12 +4,13 @@ const PAST_TIME = "2020-01-01T10:00:00+09:00";
 const FUTURE_TIME = "2090-01-01T10:00:00+09:00";
 const WORKER = { employmentStatus: "employed", meetingDueDate: "2090-01-01" };
 
-function getDutyStatus(category, { worker, tasks = [], overrides = [] }) {
+function getDutyStatus(category, { worker, tasks = [], overrides = [], jobChangeCases }) {
   const addCategory = (record) => ({ category, ...record });
   const checklist = buildChecklist(
     { ...WORKER, ...worker },
     tasks.map(addCategory),
     overrides.map(addCategory),
+    jobChangeCases,
   );
   return checklist.find((duty) => duty.category === category).status;
 }
@@ -39,6 +40,16 @@ test("a duty completed earlier is done", () => {
 
 test("job change is not needed until a case opens", () => {
   expect(getDutyStatus("job_change", {})).toBe("not_needed");
+});
+
+test("job change is done once its case has closed", () => {
+  expect(getDutyStatus("job_change", { jobChangeCases: [{ status: "placed" }] })).toBe("done");
+});
+
+test("a duty done before its scheduled time has the date of completion", () => {
+  const task = { category: "guidance", status: "done", scheduledAt: FUTURE_TIME, closedAt: PAST_TIME };
+
+  expect(buildChecklist(WORKER, [task], [])[0].date).toBe(PAST_TIME);
 });
 
 test("a meeting past its due date is overdue although it is booked", () => {

@@ -4,6 +4,7 @@ import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { buildChecklist } from "../utils/checklist";
 import { combineQueries } from "./useCachedQuery";
+import { useJobChangeCases } from "./useJobChangeCases";
 import { useRecordList } from "./useRecordList";
 import { useWorkerTasks } from "./useTasks";
 import { useWorker } from "./useWorkers";
@@ -16,7 +17,11 @@ export function defineDutyOverrideList(workerId) {
 
 export function useChecklist(workerId) {
   const overridesQuery = useRecordList(defineDutyOverrideList(workerId));
-  return combineQueries([useWorker(workerId), useWorkerTasks(workerId), overridesQuery], buildChecklist);
+  // The checklist does not wait for the cases, which affect one badge only.
+  const jobChangeCases = useJobChangeCases(workerId).data;
+  return combineQueries([useWorker(workerId), useWorkerTasks(workerId), overridesQuery], (...records) =>
+    buildChecklist(...records, jobChangeCases),
+  );
 }
 
 function describeOverride(worker, { category }) {

@@ -1,3 +1,4 @@
+import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 
 import i18n from "../i18n";
@@ -26,7 +27,12 @@ export function getTaskDisplayStatus(task) {
   return isTaskOpen(task) && countDaysUntil(task.scheduledAt) < 0 ? "overdue" : task.status;
 }
 
-export const sortTasksByTime = (tasks) => sortBy(tasks, (task) => toTimestamp(task.scheduledAt));
+/** `scheduledAt`, or `closedAt` for a task that was done before its scheduled time. */
+export function getEffectiveTime({ status, scheduledAt, closedAt }) {
+  return status === "done" && closedAt ? minBy([scheduledAt, closedAt], toTimestamp) : scheduledAt;
+}
+
+export const sortTasksByTime = (tasks) => sortBy(tasks, (task) => toTimestamp(getEffectiveTime(task)));
 
 /** Open tasks, earliest first, then closed tasks, latest first. */
 export function sortTasksByRelevance(tasks) {

@@ -74,3 +74,10 @@ class SupportTask(CaseRecord):
 
     assignee_name: Mapped[str | None] = map_display_name(assignee_id)
     closed_by_name: Mapped[str | None] = map_display_name(closed_by_id)
+
+    @property
+    def effective_at(self) -> datetime:
+        """`scheduled_at`, or `closed_at` for a task that was done before its scheduled time."""
+        if self.status == TaskStatus.DONE and self.closed_at:
+            return min(self.scheduled_at, self.closed_at)
+        return self.scheduled_at

@@ -150,6 +150,16 @@ async def test_ledger_period_ends_at_midnight_in_japan(staff, worker, scheduled_
     assert (task["title"] in await fetch_ledger(staff, worker.id, dateTo="2030-03-31")) == is_listed
 
 
+async def test_ledger_omits_the_scheduled_date_of_a_task_done_early(staff, worker):
+    task = await create_task(staff, worker.id, scheduledAt="2030-03-15T01:00:00Z")
+    await staff.patch_json(f"/tasks/{task['id']}", {"status": "done"})
+
+    ledger = await fetch_ledger(staff, worker.id, dateTo="2030-03-31")
+
+    assert task["title"] in ledger
+    assert "2030年3月15日" not in ledger
+
+
 async def test_ledger_lists_an_interview_problem(staff, worker):
     await create_meeting(staff, worker.id, workerInterview=build_interview_body("working_hours"))
 

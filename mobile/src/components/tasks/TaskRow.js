@@ -2,7 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 
 import { DUTY_ICONS } from "../../constants/duties";
 import { formatDate, formatDateTime } from "../../utils/formatDates";
-import { getTaskDisplayStatus, getTaskPlace, getTaskTitle, isTaskOpen } from "../../utils/tasks";
+import {
+  getEffectiveTime,
+  getTaskDisplayStatus,
+  getTaskPlace,
+  getTaskTitle,
+  isTaskOpen,
+} from "../../utils/tasks";
 import { joinDetails } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import ListRow from "../ui/ListRow";
@@ -22,7 +28,7 @@ export default function TaskRow({ task, detail = getTaskPlace(task), hidesStatus
       tone={task.category}
       title={getTaskTitle(task)}
       subtitle={joinDetails(
-        isTaskOpen(task) ? formatDateTime(task.scheduledAt) : formatDate(task.scheduledAt),
+        isTaskOpen(task) ? formatDateTime(task.scheduledAt) : formatDate(getEffectiveTime(task)),
         detail,
       )}
       trailing={hidesStatus && !task.syncStatus ? undefined : statusTag}

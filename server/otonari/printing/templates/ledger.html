@@ -29,7 +29,7 @@
 
   <h2>1　支援の実施状況</h2>
   {% call(task) render_table(tasks, ["実施日", "支援の内容", "状況・担当者"]) %}
-  <td>{{ task.scheduled_at | date }}</td>
+  <td>{{ task.effective_at | date }}</td>
   <td>
     <b>{{ task.title or t("taskTemplates." ~ task.category ~ "." ~ task.template_key ~ ".title") }}</b>
     <span class="secondary">{{ [t("dutyNames." ~ task.category), task.place] | select | join("・") }}</span>
