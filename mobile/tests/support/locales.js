@@ -12,11 +12,10 @@ function listFiles(directory, pattern) {
     .map((name) => path.join(absoluteDirectory, name));
 }
 
-export function readSource(directory) {
-  return listFiles(directory, /\.(js|py|html)$/)
-    .map((file) => readFileSync(file, "utf8"))
-    .join("\n");
-}
+export const readSourceFiles = (directory) =>
+  listFiles(directory, /\.(js|py|html)$/).map((file) => readFileSync(file, "utf8"));
+
+export const readSource = (directory) => readSourceFiles(directory).join("\n");
 
 function flattenMessages(messages, prefix) {
   return Object.entries(messages).flatMap(([key, value]) =>

@@ -60,7 +60,9 @@ async def review_supporter(
     if status == ApprovalStatus.REVOKED:
         await run_account_hooks("release_user", transaction, admin, supporter)
     if status == ApprovalStatus.APPROVED:
-        content = NotificationContent("supporter_approved", NotificationCategory.REQUESTS, route="Profile")
+        content = NotificationContent(
+            "supporter_approved", NotificationCategory.REQUESTS, route="SupporterHome"
+        )
         await notify(transaction, [profile.id], content)
     record_audit_event(transaction, admin, f"supporter_{status}", profile.id)
     emit_user_changed(transaction, supporter)
