@@ -1,5 +1,12 @@
 import { VIDEO_CATEGORIES } from "../constants/duties";
+import { addDaysToDate, getJapanToday } from "./dates";
 import { getTaskNotes, getTaskTitle, getTemplateText } from "./tasks";
+
+/** Tomorrow, or the arrival date if it is later. Guidance precedes the arrival, so it is always tomorrow. */
+export function getDefaultTaskDate(category, worker) {
+  const tomorrow = addDaysToDate(getJapanToday(), 1);
+  return category !== "guidance" && worker?.arrivalDate > tomorrow ? worker.arrivalDate : tomorrow;
+}
 
 /** The form values of a task, or the defaults of a `{category, templateKey}` template. */
 export function buildTaskFormValues(task) {

@@ -11,10 +11,13 @@ import MeetingBookings from "./MeetingBookings";
 import MeetingCard from "./MeetingCard";
 import MeetingStateTag from "./MeetingStateTag";
 
-export default function MeetingsTab({ worker: { id: workerId } }) {
+export default function MeetingsTab({ worker: { id: workerId, supportEndedOn } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useWorkerMeetings(workerId);
+  const openBookingForm = () =>
+    navigation.navigate("TaskCreate", { workerId, category: "meeting", templateKey: "regular" });
+  const notBookedMessage = t(supportEndedOn ? "workersOffice:statuses.departed" : "meetings:notBooked");
 
   function renderMeetings(meetings) {
     if (meetings.length === 0)
@@ -41,13 +44,11 @@ export default function MeetingsTab({ worker: { id: workerId } }) {
       <SectionHeading
         title={t("meetings:next")}
         actionLabel={t("meetings:book")}
-        onAction={() =>
-          navigation.navigate("TaskCreate", { workerId, category: "meeting", templateKey: "regular" })
-        }
+        onAction={supportEndedOn ? undefined : openBookingForm}
       />
       <MeetingBookings
         workerId={workerId}
-        empty={<Notice tone="neutral" icon="calendar-outline" message={t("meetings:notBooked")} />}
+        empty={<Notice tone="neutral" icon="calendar-outline" message={notBookedMessage} />}
       />
       <SelfCheckSummary workerId={workerId} />
       <SectionHeading

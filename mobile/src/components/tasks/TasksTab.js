@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useChecklist } from "../../hooks/useDuties";
-import { sortTasksByRelevance } from "../../utils/tasks";
+import { isTaskOpen, sortTasksByRelevance } from "../../utils/tasks";
 import QueryContent from "../ui/QueryContent";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
@@ -10,6 +10,9 @@ import StateMessage from "../ui/StateMessage";
 import DutyOverrideRow from "./DutyOverrideRow";
 import TaskRow from "./TaskRow";
 import UnstartedDutyRow from "./UnstartedDutyRow";
+
+// More unstarted duties than this would push the open tasks off the screen.
+const MAX_DUTIES_ABOVE_OPEN_TASKS = 3;
 
 export default function TasksTab({ worker }) {
   const { t } = useTranslation();
@@ -22,18 +25,20 @@ export default function TasksTab({ worker }) {
     const unstartedDuties = checklist.filter(
       (duty) => duty.status === "not_started" && worker.employmentStatus !== "departed",
     );
+    const showsTasksFirst = tasks.some(isTaskOpen) && unstartedDuties.length > MAX_DUTIES_ABOVE_OPEN_TASKS;
+    const unstartedSection = unstartedDuties.length > 0 && (
+      <>
+        <SectionHeading title={t("duties:toArrange")} />
+        <RowGroup>
+          {unstartedDuties.map(({ category }) => (
+            <UnstartedDutyRow key={category} worker={worker} category={category} />
+          ))}
+        </RowGroup>
+      </>
+    );
     return (
       <>
-        {unstartedDuties.length > 0 && (
-          <>
-            <SectionHeading title={t("duties:toArrange")} />
-            <RowGroup>
-              {unstartedDuties.map(({ category }) => (
-                <UnstartedDutyRow key={category} worker={worker} category={category} />
-              ))}
-            </RowGroup>
-          </>
-        )}
+        {!showsTasksFirst && unstartedSection}
         <SectionHeading
           title={t("tasks:title")}
           actionLabel={t("tasks:new")}
@@ -48,6 +53,7 @@ export default function TasksTab({ worker }) {
         ) : (
           <StateMessage icon="list" message={t("tasks:empty")} />
         )}
+        {showsTasksFirst && unstartedSection}
         {overrides.length > 0 && (
           <>
             <SectionHeading title={t("duties:override.heading")} />

@@ -1,9 +1,11 @@
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import ChoiceField from "../../components/form/ChoiceField";
 import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import QueryGate from "../../components/layout/QueryGate";
+import DepartureTransportNotice from "../../components/tasks/DepartureTransportNotice";
 import Notice from "../../components/ui/Notice";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { endSupport } from "../../hooks/useWorkerLifecycle";
@@ -22,6 +24,7 @@ function EndSupportForm({ worker, reason }) {
     }),
     onSave: (values, formContext) => endSupport(worker, values, formContext),
   });
+  const selectedReason = useWatch({ control: form.control, name: "supportEndReason" });
   return (
     <FormScreen
       form={form}
@@ -37,6 +40,7 @@ function EndSupportForm({ worker, reason }) {
         label={t("common:reason")}
         options={REASONS.map((value) => ({ value, label: t(`lifecycleOffice:end.reasons.${value}`) }))}
       />
+      {selectedReason === "went_home" && <DepartureTransportNotice workerId={worker.id} />}
       <DateField name="supportEndedOn" label={t("lifecycleOffice:end.date")} />
     </FormScreen>
   );

@@ -79,10 +79,12 @@ export default function MeetingDetailScreen({ route, navigation }) {
               label={t("meetings:fields.issuesFound")}
               value={t(meeting.issuesFound ? "common:yes" : "common:no")}
             />
-            <DetailRow
-              label={t("meetings:fields.reportNeeded")}
-              value={t(meeting.reportNeeded ? "common:yes" : "common:no")}
-            />
+            {!meeting.reportId && (
+              <DetailRow
+                label={t("meetings:fields.reportNeeded")}
+                value={t(meeting.reportNeeded ? "common:yes" : "common:no")}
+              />
+            )}
             {meeting.correctionReason && (
               <DetailRow
                 label={t(isVoided ? "common:reason" : "meetings:fields.correctionReason")}

@@ -8,14 +8,19 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { useCurrentUser } from "../../hooks/useSession";
 import { createTasks } from "../../hooks/useTasks";
 import { useWorker } from "../../hooks/useWorkers";
-import { addDaysToDate, buildJapanDateTime, getJapanToday } from "../../utils/dates";
+import { buildJapanDateTime } from "../../utils/dates";
 import { getErrorMessage, UserFacingError } from "../../utils/errors";
-import { buildTaskFormValues, buildTaskRequestValues, listRequiredTaskFields } from "../../utils/taskForm";
+import {
+  buildTaskFormValues,
+  buildTaskRequestValues,
+  getDefaultTaskDate,
+  listRequiredTaskFields,
+} from "../../utils/taskForm";
 
 function TaskCreateForm({ worker, template, date }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const scheduledAt = buildJapanDateTime(date ?? addDaysToDate(getJapanToday(), 1), "10:00");
+  const scheduledAt = buildJapanDateTime(date ?? getDefaultTaskDate(template.category, worker), "10:00");
   const form = useRecordForm({
     schemaName: "TaskCreate",
     defaultValues: {

@@ -21,12 +21,18 @@ import { useCurrentUser } from "../../hooks/useSession";
 import { formatFullDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 
+const SHORTCUTS = {
+  japanese: { routeName: "Lessons", labelKey: "lessons:title", icon: "school" },
+  exchange: { routeName: "Events", labelKey: "events:title", icon: "balloon" },
+};
+
 /** One duty of the checklist: what the worker is owed, its tasks and its records. */
 export default function DutyScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { category } = route.params;
   const workerId = useCurrentUser().id;
   const query = useChecklist(workerId);
+  const shortcut = SHORTCUTS[category];
 
   function renderDuty(checklist) {
     const { status, tasks, override } = checklist.find((duty) => duty.category === category);
@@ -56,12 +62,12 @@ export default function DutyScreen({ route, navigation }) {
         )}
         {category === "housing" && <WorkerHousing workerId={workerId} />}
         {category === "job_change" && <WorkerJobChange workerId={workerId} />}
-        {category === "japanese" && (
+        {shortcut && (
           <Button
             variant="tonal"
-            icon="school"
-            label={t("lessons:title")}
-            onPress={() => navigation.navigate("Lessons")}
+            icon={shortcut.icon}
+            label={t(shortcut.labelKey)}
+            onPress={() => navigation.navigate(shortcut.routeName)}
           />
         )}
         {override?.kind === "completed_earlier" && (

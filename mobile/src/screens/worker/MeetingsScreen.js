@@ -24,7 +24,7 @@ export default function MeetingsScreen() {
   const query = useWorkerMeetings(user.id);
   const notBookedMessage = dueDate
     ? t("meetings:willBeArranged", { date: formatDate(dueDate) })
-    : t("meetings:notBooked");
+    : t(worker?.supportEndedOn ? "home:supportEnded" : "meetings:notBooked");
 
   const header = (
     <>

@@ -2,12 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import UnreadMessagesCard from "../../components/chat/UnreadMessagesCard";
 import SelfCheckCard from "../../components/interviews/SelfCheckCard";
+import JobChangeShortcut from "../../components/jobChange/JobChangeShortcut";
 import GreetingPanel from "../../components/layout/GreetingPanel";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import NextMeetingCallout from "../../components/meetings/NextMeetingCallout";
 import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import TaskRow from "../../components/tasks/TaskRow";
+import HeroCallout from "../../components/ui/HeroCallout";
 import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
 import SectionHeading from "../../components/ui/SectionHeading";
@@ -16,6 +18,7 @@ import StateMessage from "../../components/ui/StateMessage";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useWorkerTasks } from "../../hooks/useTasks";
 import { useWorker } from "../../hooks/useWorkers";
+import { formatFullDate } from "../../utils/formatDates";
 import { listUpcomingTasks } from "../../utils/tasks";
 
 const UPCOMING_TASK_COUNT = 3;
@@ -53,13 +56,21 @@ export default function WorkerHomeScreen({ navigation }) {
     <Screen>
       <ScrollBody isRefreshable>
         <GreetingPanel caption={worker?.employerName ?? user.orgName}>
-          {worker && tasksQuery.data && (
+          {worker?.supportEndedOn && (
+            <HeroCallout
+              icon="flag"
+              label={t("home:supportEnded")}
+              value={formatFullDate(worker.supportEndedOn)}
+            />
+          )}
+          {worker && !worker.supportEndedOn && tasksQuery.data && (
             <NextMeetingCallout
               dueDate={worker.meetingDueDate}
               booking={upcomingTasks.find((task) => task.category === "meeting")}
             />
           )}
         </GreetingPanel>
+        {worker?.employmentStatus === "job_change" && <JobChangeShortcut />}
         {worker && <SelfCheckCard worker={worker} />}
         <SectionHeading
           title={t("home:comingUp")}
