@@ -10,6 +10,7 @@ from otonari.core.errors import ForbiddenError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
+from otonari.deadlines.address_registration import close_address_deadline
 from otonari.realtime.service import emit_after_commit, emit_resource_changed
 from otonari.tasks.models import (
     OPEN_TASK_STATUSES,
@@ -103,6 +104,8 @@ async def update_task(transaction: Transaction, user: User, task_id: UUID, body:
         publish_task_change(transaction, user, task, "task_updated", fields=changed_fields)
     if previous_assignee_id and "assignee_id" in changed_fields:
         emit_resource_changed(transaction, [previous_assignee_id], "tasks")
+    if task.status != previous_status:
+        await close_address_deadline(transaction, user, task)
     await notify_task_update(transaction, user, task, previous_status, changed_fields)
 
 
