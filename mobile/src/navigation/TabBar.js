@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   raisedButton: {
     width: 60,
     height: 60,
-    marginTop: -35,
+    marginTop: -36,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 3,

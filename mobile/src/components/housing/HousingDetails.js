@@ -6,11 +6,10 @@ import ListRow from "../ui/ListRow";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
 
-const formatNumber = (value) => value.toLocaleString("en");
-
 /** The recorded home, with a warning for each housing standard that it misses. */
 export default function HousingDetails({ housing }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const formatNumber = (value) => value.toLocaleString(i18n.language, { numberingSystem: "latn" });
   const formatArea = (value) => `${formatNumber(value)} m²`;
   const formatYen = (value) => t("housing:yen", { amount: formatNumber(value) });
   const optionalRows = [

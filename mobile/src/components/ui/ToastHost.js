@@ -3,7 +3,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import ToastContainer from "react-native-toast-notifications";
 
-import { colors, radii, shadows, spacing } from "../../constants/theme";
+import { colors, radii, spacing } from "../../constants/theme";
 import { isLatestToast, toastRef } from "../../store/toast";
 import Icon from "./Icon";
 import Typography from "./Typography";
@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.control,
     backgroundColor: colors.text,
-    boxShadow: shadows.hero,
     pointerEvents: "none",
   },
 });
