@@ -26,9 +26,12 @@ export default function StateMessage({ icon, tone, title, message, actionLabel, 
           {message}
         </Typography>
       )}
-      {onAction && <Button label={actionLabel} onPress={onAction} />}
+      {onAction && <Button label={actionLabel} onPress={onAction} style={styles.action} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: "center", padding: spacing.section } });
+const styles = StyleSheet.create({
+  card: { alignItems: "center", padding: spacing.section },
+  action: { minWidth: 140 },
+});
