@@ -44,12 +44,10 @@ const subscribeToQueries = (listener) =>
 
 function getOldestUpdateTime() {
   // The account and badge queries are always active, whatever the screen shows.
-  const queries = queryClient
-    .getQueryCache()
-    .findAll({
-      type: "active",
-      predicate: ({ queryKey }) => queryKey[0] !== "me" && queryKey[1] !== "badge",
-    });
+  const queries = queryClient.getQueryCache().findAll({
+    type: "active",
+    predicate: ({ queryKey }) => queryKey[0] !== "me" && queryKey[1] !== "badge",
+  });
   const updateTimes = queries.map((query) => query.state.dataUpdatedAt).filter(Boolean);
   return updateTimes.length > 0 ? Math.min(...updateTimes) : null;
 }
