@@ -4,7 +4,7 @@ const { readdirSync, readFileSync } = require("node:fs");
 const path = require("node:path");
 
 const MOBILE_DIRECTORY = path.resolve(__dirname, "../mobile");
-const DEV_SOURCE_PATTERN = /(^|\/)(mobile|server)\/dev\/|^\/?dev\/|react-native-web/;
+const DEV_SOURCE_PATTERN = /(^|\/)(mobile|server)\/dev\/|^\/?dev\/|\/react-native-web\//;
 // Hermes ships no Linux compiler for Arm.
 const bytecodeFlag = process.platform === "linux" && process.arch === "arm64" ? "--no-bytecode" : "";
 
