@@ -11,6 +11,7 @@ from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import QueryableAttribute
 
 from otonari.core.errors import InvalidValueError
+from otonari.core.projection import select_schema_columns
 from otonari.core.runtime import Transaction
 from otonari.core.schemas import ResponseSchema, Schema, StorableText
 
@@ -51,6 +52,27 @@ def encode_cursor(record: object, sort_columns: Sequence[QueryableAttribute[Any]
     return urlsafe_b64encode(to_json([getattr(record, column.key) for column in sort_columns])).decode()
 
 
+def find_next_cursor(
+    records: Sequence[object], query: PageQuery, sort_columns: Sequence[QueryableAttribute[Any]]
+) -> str | None:
+    return encode_cursor(records[query.limit - 1], sort_columns) if len(records) > query.limit else None
+
+
+def select_page(
+    statement: Select[Any],
+    query: PageQuery,
+    sort_columns: Sequence[QueryableAttribute[Any]],
+    *,
+    descending: bool = False,
+) -> Select[Any]:
+    """Select the page and one more record, whose presence shows that a next page exists."""
+    if query.cursor:
+        sort_key, cursor_values = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
+        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
+    ordering = [column.desc() if descending else column for column in sort_columns]
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
 async def fetch_page(
     transaction: Transaction,
     statement: Select[Any],
@@ -62,14 +84,31 @@ async def fetch_page(
     build_item: Callable[[Any], ItemT] | None = None,
 ) -> Page[ItemT]:
     """`sort_columns` must be non-null attributes of the selected model, unique in combination."""
-    if query.cursor:
-        sort_key, cursor_values = tuple_(*sort_columns), decode_cursor(query.cursor, sort_columns)
-        statement = statement.where(sort_key < cursor_values if descending else sort_key > cursor_values)
-    ordering = [column.desc() if descending else column for column in sort_columns]
-    records = (await transaction.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
-    has_next_page = len(records) > query.limit
+    records = (
+        await transaction.scalars(select_page(statement, query, sort_columns, descending=descending))
+    ).all()
     page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
     return page_schema(
         items=list(map(build_item or item_schema.model_validate, records[: query.limit])),
-        next_cursor=encode_cursor(records[query.limit - 1], sort_columns) if has_next_page else None,
+        next_cursor=find_next_cursor(records, query, sort_columns),
+    )
+
+
+async def fetch_column_page(
+    transaction: Transaction,
+    statement: Select[Any],
+    query: PageQuery,
+    item_schema: type[ItemT],
+    sort_columns: Sequence[QueryableAttribute[Any]],
+) -> Page[ItemT]:
+    """Like fetch_page, without loading ORM records. `item_schema` must suit select_schema_columns."""
+    statement = select_schema_columns(statement, item_schema).add_columns(
+        *(column for column in sort_columns if column.key not in item_schema.model_fields)
+    )
+    result = await transaction.execute(select_page(statement, query, sort_columns))
+    names, rows = tuple(result.keys()), result.all()
+    page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
+    return page_schema(
+        items=[dict(zip(names, row, strict=True)) for row in rows[: query.limit]],
+        next_cursor=find_next_cursor(rows, query, sort_columns),
     )

@@ -2,7 +2,18 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, func, select, text
+from sqlalchemy import (
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    bindparam,
+    func,
+    select,
+    text,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from otonari.core.clock import get_japan_today, to_japan_date
@@ -101,6 +112,12 @@ class Worker(Base):
     def meeting_interval_start_date(self) -> date | None:
         return self.last_meeting_date or self.arrival_date
 
-    @property
+    @hybrid_property
     def is_overdue(self) -> bool:
         return self.meeting_due_date is not None and self.meeting_due_date < get_japan_today()
+
+    @is_overdue.inplace.expression
+    @classmethod
+    def _build_overdue_expression(cls) -> ColumnElement[bool]:
+        # The expression may be cached, so it reads the date when it executes.
+        return cls.due_sort_date < bindparam("today", callable_=get_japan_today)

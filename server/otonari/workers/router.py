@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from otonari.auth.dependencies import StaffOrWorkerUser, StaffUser
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
-from otonari.core.pagination import Page, fetch_page
+from otonari.core.pagination import Page, fetch_column_page
 from otonari.idempotency.dependencies import Idempotency
 from otonari.workers import assignments, lifecycle, queries, service
 from otonari.workers.models import Worker
@@ -31,7 +31,9 @@ async def list_workers(
 ) -> Page[WorkerResponse]:
     """List workers by meeting due date, earliest first."""
     statement = queries.select_matching_workers(user, query)
-    return await fetch_page(transaction, statement, query, WorkerResponse, [Worker.due_sort_date, Worker.id])
+    return await fetch_column_page(
+        transaction, statement, query, WorkerResponse, [Worker.due_sort_date, Worker.id]
+    )
 
 
 @router.get("/counts")
