@@ -84,3 +84,13 @@ async def test_employers_list_the_names_in_use_in_the_own_organisation(factory, 
     await create_worker_record(await factory.create_staff(), employerName="Setouchi Metal")
 
     assert await staff.get_json("/workers/employers") == {"employerNames": ["Iyo Care Home", "Test Foods"]}
+
+
+@pytest.mark.usefixtures("_dashboard")
+@pytest.mark.parametrize("utc_hour", [14, 15], ids=["on the due date", "after midnight in Japan"])
+async def test_listed_workers_equal_their_details(staff, utc_hour):
+    with time_machine.travel(datetime(2024, 6, 30, utc_hour, 30, tzinfo=UTC)):
+        listed_workers = await staff.get_items("/workers")
+        details = [await staff.get_json(f"/workers/{worker['id']}") for worker in listed_workers]
+
+    assert listed_workers == details
