@@ -1,5 +1,6 @@
 import { createTask, getRelativeDate } from "./support/api";
 import { expect, test } from "./support/fixtures";
+import { drawSignature } from "./support/steps";
 
 function createOrientation(staff, worker) {
   const scheduledAt = `${getRelativeDate(-1)}T09:00:00+09:00`;
@@ -11,15 +12,6 @@ async function fillBriefingForm(phone, task, endTime) {
   await phone.tap("Create the record");
   await phone.fillField("End", endTime);
   await phone.tap("All topics were explained");
-}
-
-async function drawSignature({ page }) {
-  const pad = page.getByTestId("signature-pad");
-  await pad.hover({ position: { x: 40, y: 40 } });
-  await page.mouse.down();
-  await pad.hover({ position: { x: 120, y: 100 } });
-  await pad.hover({ position: { x: 200, y: 40 } });
-  await page.mouse.up();
 }
 
 test("the worker's signature on their own phone locks the orientation record", async ({

@@ -33,3 +33,12 @@ export async function openCase(phone, displayName) {
   await phone.getByRole("tab", "Meetings").waitFor();
   await phone.waitUntilLoaded();
 }
+
+export async function drawSignature({ page }) {
+  const pad = page.getByTestId("signature-pad");
+  await pad.hover({ position: { x: 40, y: 40 } });
+  await page.mouse.down();
+  await pad.hover({ position: { x: 120, y: 100 } });
+  await pad.hover({ position: { x: 200, y: 40 } });
+  await page.mouse.up();
+}
