@@ -1,4 +1,7 @@
-import { lightFormat, parseISO, subMonths, subYears } from "date-fns";
+import { lightFormat } from "date-fns/lightFormat";
+import { parseISO } from "date-fns/parseISO";
+import { subMonths } from "date-fns/subMonths";
+import { subYears } from "date-fns/subYears";
 
 // The fiscal year starts on 1 April.
 const FISCAL_YEAR_OFFSET_MONTHS = 3;
