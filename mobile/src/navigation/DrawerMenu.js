@@ -12,16 +12,23 @@ import Row from "../components/ui/Row";
 import RowGroup from "../components/ui/RowGroup";
 import TitleBlock from "../components/ui/TitleBlock";
 import { colors, spacing } from "../constants/theme";
+import { useHasElapsed } from "../hooks/useHasElapsed";
 import { useCurrentUser } from "../hooks/useSession";
 import { joinDetails } from "../utils/text";
 import { openRoute } from "./openRoute";
 import { getRoleRoutes } from "./roleRoutes";
+
+// The closed drawer renders after the first screen, in time for a swipe.
+const RENDER_DELAY_MS = 1500;
 
 export default function DrawerMenu({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const isClosed = useDrawerStatus() === "closed";
+  const isRenderDue = useHasElapsed(RENDER_DELAY_MS);
+  if (isClosed && !isRenderDue) return null;
+
   const { tabRoutes, drawerRoutes } = getRoleRoutes(user.role);
 
   function renderRoute({ name, icon, labelKey }) {
@@ -29,7 +36,16 @@ export default function DrawerMenu({ navigation }) {
       navigation.closeDrawer();
       openRoute(name);
     };
-    return <ListRow key={name} isCompact icon={icon} title={t(labelKey)} onPress={openDestination} />;
+    return (
+      <ListRow
+        key={name}
+        isCompact
+        icon={icon}
+        title={t(labelKey)}
+        trailing={null}
+        onPress={openDestination}
+      />
+    );
   }
 
   return (
@@ -51,7 +67,7 @@ export default function DrawerMenu({ navigation }) {
         <RowGroup>{tabRoutes.map(renderRoute)}</RowGroup>
         <RowGroup>
           {drawerRoutes.map(renderRoute)}
-          <LanguageRow />
+          <LanguageRow trailing={null} />
         </RowGroup>
         <SignOutButton />
       </ScrollView>

@@ -60,4 +60,4 @@ export default function RoleNavigator({ user }) {
   );
 }
 
-const styles = StyleSheet.create({ drawer: { width: 288 } });
+const styles = StyleSheet.create({ drawer: { width: "88%" } });
