@@ -9,12 +9,17 @@ import { ApiError } from "../utils/errors";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const RECONNECT_DELAY_MS = 5000;
+const HANDSHAKE_WAIT_TIMEOUT_MS = 1500;
 
 export const isSocketConnected$ = observable(false);
 
 // Subscriptions outlive a socket, so a screen can subscribe before the socket opens.
 const subscriptions = new Set();
 let currentSocket = null;
+let firstHandshake = Promise.resolve();
+
+/** Resolves once the socket's first connection attempt has ended, or after HANDSHAKE_WAIT_TIMEOUT_MS. */
+export const waitForFirstHandshake = () => firstHandshake;
 
 /** `event` is a server event or "connect". Returns the unsubscribe function. */
 export function subscribeToSocketEvent(event, listener) {
@@ -39,11 +44,15 @@ export function openSocket() {
     auth: (callback) => callback({ token: session$.token.peek() }),
   });
   let reconnectTimer;
+  let endHandshakeWait;
+  firstHandshake = new Promise((resolve) => (endHandshakeWait = resolve));
+  const handshakeTimer = setTimeout(endHandshakeWait, HANDSHAKE_WAIT_TIMEOUT_MS);
 
   socket.onAny(dispatchEvent);
   socket.on("connect", () => {
     isSocketConnected$.set(true);
     dispatchEvent("connect");
+    endHandshakeWait();
   });
   // socket.io-client reconnects by itself, except after a rejected handshake or a server disconnect.
   socket.on("disconnect", (reason) => {
@@ -51,6 +60,7 @@ export function openSocket() {
     if (reason === "io server disconnect") socket.connect();
   });
   socket.on("connect_error", (error) => {
+    endHandshakeWait();
     if (error.message === "unauthorized") session$.isTokenRejected.set(true);
     else if (!socket.active) reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
   });
@@ -58,6 +68,8 @@ export function openSocket() {
 
   return () => {
     clearTimeout(reconnectTimer);
+    clearTimeout(handshakeTimer);
+    endHandshakeWait();
     socket.disconnect();
   };
 }

@@ -18,13 +18,19 @@ export function useEndedPairCleanup(role) {
     const resources = PAIR_RESOURCES_BY_ROLE[role];
     if (!resources) return undefined;
     let previousPairIds = [];
-    return queryClient.getQueryCache().subscribe(({ query }) => {
+
+    function inspectQuery(query) {
       const [resource, kind] = query.queryKey;
       if (resource !== "buddy-pairs" || kind !== "list" || !query.state.data) return;
       const pairIds = listActivePairs(flattenPages(query.state.data)).map((pair) => pair.id);
       const hasEndedPair = difference(previousPairIds, pairIds).length > 0;
       previousPairIds = pairIds;
       if (hasEndedPair) eraseResources(...resources).catch(reportError);
-    });
+    }
+
+    const queryCache = queryClient.getQueryCache();
+    // The pair list may have been restored before the first render.
+    queryCache.getAll().forEach(inspectQuery);
+    return queryCache.subscribe(({ query }) => inspectQuery(query));
   }, [role]);
 }

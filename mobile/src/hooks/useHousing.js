@@ -2,7 +2,7 @@ import { fetchHousing } from "../api/housing";
 import { buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
-import { queryClient } from "../store/queryClient";
+import { prefetchQuery } from "../store/prefetch";
 import { useRecord } from "./useRecord";
 
 const resource = "housing";
@@ -11,7 +11,7 @@ export const useHousing = (workerId) =>
   useRecord({ resource, recordId: workerId, fetchRecord: fetchHousing });
 
 export function prefetchHousing(workerId) {
-  return queryClient.fetchQuery({
+  return prefetchQuery({
     queryKey: [resource, "detail", workerId],
     queryFn: () => fetchHousing(workerId),
   });

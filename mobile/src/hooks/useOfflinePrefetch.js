@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { prefetchIfOutdated } from "../store/prefetch";
 import { addDaysToDate, getJapanToday } from "../utils/dates";
 import { reportError } from "../utils/errors";
 import { defineAccompanyRequestList } from "./useAccompanyRequests";
@@ -14,10 +15,12 @@ import { defineUpcomingEventList } from "./useEvents";
 import { defineHotlineList } from "./useHotlines";
 import { prefetchHousing } from "./useHousing";
 import { defineJobChangeCaseList } from "./useJobChangeCases";
+import { defineLessonList } from "./useLessons";
 import { defineMeetingList } from "./useMeetings";
 import { prefetchRecordList } from "./useRecordList";
 import { defineReusableInterviewList } from "./useReusableInterviews";
 import { defineSelfCheckList } from "./useSelfChecks";
+import { defineStudyResourceList } from "./useStudyResources";
 import { defineScheduledTaskList, defineTaskList } from "./useTasks";
 import { defineThreadList } from "./useThreads";
 import { defineAnnouncementList } from "./useAnnouncements";
@@ -30,6 +33,8 @@ import { defineWorkerList, prefetchWorker } from "./useWorkers";
 // The delay gives the first screen's requests priority.
 const PREFETCH_DELAY_MS = 2000;
 const PREFETCH_WINDOW_DAYS = 14;
+// A case takes 12 requests, and staff may have 100 upcoming cases.
+const STAFF_CASE_MAX_AGE_MS = 60 * 60 * 1000;
 
 const CASE_LIST_DEFINERS = [
   defineTaskList,
@@ -63,6 +68,8 @@ async function prefetchWorkerRecords(workerId) {
       defineAccompanyRequestList(workerId),
       defineVisitLogList(workerId),
       defineUpcomingEventList(),
+      defineLessonList("upcoming"),
+      defineStudyResourceList(),
     ]),
   ]);
   const unresolvedConsultations = consultations.filter(({ status }) => status !== "resolved");
@@ -77,6 +84,7 @@ function prefetchSupporterRecords() {
     defineVisitLogList(),
     defineTaskList(),
     defineUpcomingEventList(),
+    defineLessonList("upcoming"),
   ]);
 }
 
@@ -93,7 +101,9 @@ async function prefetchUpcomingCases(signal) {
     ...dueWorkers.map(({ id }) => id),
   ])) {
     if (signal.aborted) return;
-    await Promise.all([prefetchCase(workerId), prefetchRecordList(defineReusableInterviewList(workerId))]);
+    await prefetchIfOutdated(`case-${workerId}`, STAFF_CASE_MAX_AGE_MS, () =>
+      Promise.all([prefetchCase(workerId), prefetchRecordList(defineReusableInterviewList(workerId))]),
+    );
   }
 }
 

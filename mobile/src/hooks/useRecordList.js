@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
-import { queryClient } from "../store/queryClient";
+import { prefetchQuery } from "../store/prefetch";
 import { flattenPages } from "../store/recordCache";
 import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
@@ -49,7 +49,7 @@ function buildQueryOptions({ resource, fetchPage, params = {}, loadsAllPages, ma
 
 /** Fetches a list into the offline cache and returns its records. */
 export async function prefetchRecordList(definition) {
-  return flattenPages(await queryClient.fetchInfiniteQuery(buildQueryOptions(definition)));
+  return flattenPages(await prefetchQuery(buildQueryOptions(definition)));
 }
 
 /**

@@ -1,5 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useEffect, useLayoutEffect } from "react";
 
 import { fetchAccount } from "../api/account";
 import { refreshToken } from "../api/auth";
@@ -7,6 +7,7 @@ import { openSocket } from "../api/socket";
 import { resetAccountState, updateSessionToken, updateSessionUser } from "../store/account";
 import { flushOutbox } from "../store/outboxSender";
 import { invalidateResources, queryClient } from "../store/queryClient";
+import { recordStartupQueries } from "../store/startupQueries";
 import { reportError } from "../utils/errors";
 import { useIsSessionExpired } from "./useAuth";
 import { useIsOnline } from "./useConnection";
@@ -40,7 +41,8 @@ export function useSessionSync(user) {
     if (isOnline) flushOutbox();
   }, [isOnline]);
 
-  useEffect(() => openSocket(), []);
+  // A layout effect precedes the first screen's refetches, which wait for the handshake.
+  useLayoutEffect(() => openSocket(), []);
   useSocketEvent("connect", () => {
     // Events were missed while the socket was closed.
     queryClient.invalidateQueries(undefined, { cancelRefetch: false });
@@ -53,4 +55,9 @@ export function useSessionSync(user) {
   useOfflinePrefetch(user);
   useNotificationSync();
   useThreadListSync(user.id);
+
+  // This effect runs after those that subscribe the first screen's queries and the ones above.
+  useEffect(() => {
+    recordStartupQueries().catch(reportError);
+  }, []);
 }

@@ -6,7 +6,7 @@ import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import { fetchEmployers, fetchWorker, fetchWorkerCounts, fetchWorkers } from "../api/workers";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
-import { queryClient } from "../store/queryClient";
+import { prefetchQuery } from "../store/prefetch";
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
@@ -32,7 +32,7 @@ export function useWorkers(filters) {
 export const useWorker = (workerId) => useRecord({ resource, recordId: workerId, fetchRecord: fetchWorker });
 
 export function prefetchWorker(workerId) {
-  return queryClient.fetchQuery({
+  return prefetchQuery({
     queryKey: [resource, "detail", workerId],
     queryFn: () => fetchWorker(workerId),
   });

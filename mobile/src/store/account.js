@@ -2,6 +2,7 @@
 import { getAdapters } from "../adapters/registry";
 import { abortDownloads } from "../api/files";
 import { INTERFACE_LANGUAGES } from "../i18n/languages";
+import { reportError } from "../utils/errors";
 import { clearDeviceNotifications } from "./deviceNotifications";
 import { closeDialog } from "./dialog";
 import { loadDrafts, unloadDrafts } from "./drafts";
@@ -10,6 +11,7 @@ import { resetOutboxRetries } from "./outboxSender";
 import { queryClient } from "./queryClient";
 import { getSessionUserId, session$ } from "./session";
 import { loadSettings, setDeviceLanguage } from "./settings";
+import { restoreStartupQueries } from "./startupQueries";
 import {
   buildDeviceKey,
   buildUserKey,
@@ -34,7 +36,9 @@ export async function restoreSession() {
   const [user] = await Promise.all([readJson(USER_KEY), loadSettings()]);
   // The iOS keychain survives a reinstall, so a token without a stored user is ignored.
   const token = user && (await getAdapters().tokenStore.readToken());
-  if (token) await activateSession(user, token);
+  if (!token) return;
+  await activateSession(user, token);
+  await restoreStartupQueries().catch(reportError);
 }
 
 /** @param {import("../api/schema").components["schemas"]["SignInResponse"]} response */
