@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useIsDueDatePending } from "../../hooks/useOutbox";
 import { getCountryName } from "../../utils/countries";
+import { getJapanToday } from "../../utils/dates";
 import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { getLastMeetingDate, getMeetingUrgency } from "../../utils/meetingDue";
 import { joinDetails } from "../../utils/text";
@@ -32,8 +35,10 @@ function StatusTag({ worker }) {
   return <MeetingDueTag dueDate={worker.meetingDueDate} />;
 }
 
-export default function WorkerCard({ worker, onPress }) {
+// The dashboard renders again for every refetch and for each character typed in its search field.
+const MemoizedWorkerCard = memo(function MemoizedWorkerCard({ worker }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isDueDatePending = useIsDueDatePending(worker.id);
   const dueDateKey =
     getMeetingUrgency(worker.meetingDueDate) === "overdue" ? "workersOffice:wasDue" : "workersOffice:due";
@@ -46,7 +51,7 @@ export default function WorkerCard({ worker, onPress }) {
   const dateLines = worker.supportEndedOn ? [formatFullDate(worker.supportEndedOn)] : meetingLines;
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate("WorkerCase", { workerId: worker.id })}>
       <Row>
         <Avatar name={worker.displayName} userId={worker.id} />
         <TitleBlock
@@ -74,6 +79,11 @@ export default function WorkerCard({ worker, onPress }) {
       </Row>
     </Card>
   );
+});
+
+/** Opens the worker's case. The key renews the urgency and the dates when the day changes. */
+export default function WorkerCard({ worker }) {
+  return <MemoizedWorkerCard key={getJapanToday()} worker={worker} />;
 }
 
 const styles = StyleSheet.create({

@@ -67,12 +67,7 @@ export default function ScheduleScreen({ navigation }) {
           <TaskRow task={record} detail={record.workerName} />
         </RowGroup>
       );
-    return (
-      <WorkerCard
-        worker={record}
-        onPress={() => navigation.navigate("WorkerCase", { workerId: record.id })}
-      />
-    );
+    return <WorkerCard worker={record} />;
   }
 
   return (

@@ -82,12 +82,7 @@ export default function WorkersScreen({ navigation }) {
         query={query}
         header={header}
         empty={empty}
-        renderRecord={(worker) => (
-          <WorkerCard
-            worker={worker}
-            onPress={() => navigation.navigate("WorkerCase", { workerId: worker.id })}
-          />
-        )}
+        renderRecord={(worker) => <WorkerCard worker={worker} />}
       />
     </Screen>
   );
