@@ -9,10 +9,9 @@ from sqlalchemy.orm import aliased
 
 from otonari.audit.models import AuditEvent
 from otonari.core.clock import get_japan_day_end
+from otonari.core.periods import PeriodQuery, build_period_condition
 from otonari.deadlines.dates import calculate_fiscal_year_end
 from otonari.duty_overrides.models import DutyOverride, DutyOverrideKind
-from otonari.exports.record_sheets import build_period_condition
-from otonari.exports.schemas import ExportPeriod
 from otonari.exports.values import format_enum, format_name
 from otonari.exports.workbook import Columns, Sheet
 from otonari.exports.worker_sheets import build_roster_columns, select_workers_with_residence
@@ -57,7 +56,7 @@ def select_assigned_staff_name(day: date) -> ColumnElement[Any]:
     return case((User.created_at <= day_end, name))
 
 
-def select_duty_status(category: DutyCategory, period: ExportPeriod) -> ColumnElement[Any]:
+def select_duty_status(category: DutyCategory, period: PeriodQuery) -> ColumnElement[Any]:
     """A key under exportValues.dutyStatus."""
     done_tasks = select(SupportTask.id).where(
         SupportTask.worker_id == Worker.id,
@@ -83,7 +82,7 @@ def select_duty_status(category: DutyCategory, period: ExportPeriod) -> ColumnEl
     )
 
 
-def select_annual_rows(staff: User, period: ExportPeriod) -> Select[*tuple[Any, ...]]:
+def select_annual_rows(staff: User, period: PeriodQuery) -> Select[*tuple[Any, ...]]:
     meeting_count = select(func.count()).where(
         Meeting.worker_id == Worker.id,
         Meeting.status != MeetingStatus.VOIDED,
@@ -110,7 +109,7 @@ def read_duty_status(category: DutyCategory, row: Any) -> str | None:
 
 def define_annual_sheet(settings: Settings, staff: User, fiscal_year: int) -> Sheet:
     first_day = date(fiscal_year, FISCAL_YEAR_START_MONTH, 1)
-    period = ExportPeriod(date_from=first_day, date_to=calculate_fiscal_year_end(first_day))
+    period = PeriodQuery(date_from=first_day, date_to=calculate_fiscal_year_end(first_day))
     roster_columns = build_roster_columns(settings)
     columns: Columns = {
         "case_number": lambda row: row.Worker.case_number,

@@ -2,17 +2,16 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import QueryableAttribute
 
 from otonari.consultations.models import Consultation
 from otonari.consultations.queries import select_visible_consultations
 from otonari.consultations.statements import describe_matter
-from otonari.core.clock import get_japan_day_end, get_japan_day_start
 from otonari.core.i18n import translate
+from otonari.core.periods import PeriodQuery, build_period_condition
 from otonari.deadlines.models import Deadline
 from otonari.deadlines.queries import select_visible_deadlines
-from otonari.exports.schemas import ExportPeriod
 from otonari.exports.values import format_enum, format_name
 from otonari.exports.workbook import Columns, Sheet
 from otonari.interviews.items import ITEMS
@@ -94,11 +93,6 @@ DEADLINE_COLUMNS: Columns = {
 }
 
 
-def build_period_condition(column: QueryableAttribute[Any], period: ExportPeriod) -> ColumnElement[bool]:
-    """`column` holds instants."""
-    return column.between(get_japan_day_start(period.date_from), get_japan_day_end(period.date_to))
-
-
 def define_sheet(
     name: str, statement: Select[*tuple[Any, ...]], sort_column: QueryableAttribute[Any], columns: Columns
 ) -> Sheet:
@@ -107,7 +101,7 @@ def define_sheet(
     return Sheet(name, statement.add_columns(case_number).order_by(sort_column, model.id), columns)
 
 
-def define_record_sheets(staff: User, period: ExportPeriod) -> list[Sheet]:
+def define_record_sheets(staff: User, period: PeriodQuery) -> list[Sheet]:
     tasks = select_visible_tasks(staff).where(build_period_condition(SupportTask.scheduled_at, period))
     meetings = (
         select_visible_meetings(staff)

@@ -4,10 +4,10 @@ from fastapi import APIRouter, Query, Response
 
 from otonari.auth.dependencies import AdminUser, StaffUser
 from otonari.core.dependencies import RequestTransaction
-from otonari.core.errors import InvalidValueError
+from otonari.core.periods import PeriodQuery
 from otonari.exports.annual_sheet import define_annual_sheet
 from otonari.exports.record_sheets import define_record_sheets
-from otonari.exports.schemas import AnnualExportQuery, ExportPeriod
+from otonari.exports.schemas import AnnualExportQuery
 from otonari.exports.service import WorkbookResponse, export_workbook
 from otonari.exports.worker_sheets import define_compliance_sheet, define_template_sheet, define_worker_sheets
 
@@ -22,11 +22,10 @@ router = APIRouter(
 
 @router.get("/records")
 async def export_records(
-    period: Annotated[ExportPeriod, Query()], user: StaffUser, transaction: RequestTransaction
+    period: Annotated[PeriodQuery, Query()], user: StaffUser, transaction: RequestTransaction
 ) -> WorkbookResponse:
     """All workers, and the tasks, meetings, consultations and deadlines of the period."""
-    if period.date_to < period.date_from:
-        raise InvalidValueError("export_period_reversed", field="date_to")
+    period.check_order()
     sheets = [*define_worker_sheets(transaction.runtime.settings, user), *define_record_sheets(user, period)]
     return await export_workbook(transaction, user, "records", sheets, **period.model_dump(by_alias=False))
 

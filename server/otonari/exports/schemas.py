@@ -1,11 +1,6 @@
 from pydantic import Field
 
-from otonari.core.schemas import MAX_YEAR, MIN_YEAR, Date, Schema
-
-
-class ExportPeriod(Schema):
-    date_from: Date
-    date_to: Date
+from otonari.core.schemas import MAX_YEAR, MIN_YEAR, Schema
 
 
 class AnnualExportQuery(Schema):

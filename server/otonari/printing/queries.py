@@ -9,21 +9,17 @@ from otonari.cases.queries import CaseRecordT, select_case_records
 from otonari.consultations.models import Consultation
 from otonari.consultations.queries import select_visible_consultations
 from otonari.core.clock import get_japan_day_end, get_japan_day_start
+from otonari.core.periods import PeriodQuery, build_period_condition
 from otonari.deadlines.models import Deadline
 from otonari.duty_overrides.models import DutyOverride
 from otonari.housing.models import HousingRecord
 from otonari.job_change_cases.models import JobChangeCase
 from otonari.lessons.models import Lesson, LessonEnrollment
 from otonari.meetings.models import Meeting
-from otonari.printing.schemas import PeriodQuery
 from otonari.tasks.models import SupportTask
 from otonari.users.models import User
 from otonari.violation_reports.models import ViolationReport
 from otonari.visit_logs.models import VisitLog
-
-
-def build_period_condition(time_column: QueryableAttribute[Any], period: PeriodQuery) -> ColumnElement[bool]:
-    return time_column.between(get_japan_day_start(period.date_from), get_japan_day_end(period.date_to))
 
 
 def select_period_consultations(staff: User, period: PeriodQuery) -> Select[Consultation]:

@@ -6,8 +6,8 @@ from fastapi.responses import HTMLResponse
 
 from otonari.auth.dependencies import StaffUser
 from otonari.core.dependencies import RequestTransaction
+from otonari.core.periods import PeriodQuery
 from otonari.printing import service
-from otonari.printing.schemas import PeriodQuery
 
 router = APIRouter(tags=["printing"], default_response_class=HTMLResponse)
 

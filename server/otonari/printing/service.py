@@ -10,13 +10,13 @@ from otonari.cases.queries import select_case_records
 from otonari.consultations.statements import describe_matter
 from otonari.core.errors import InvalidValueError
 from otonari.core.lookup import get_record
+from otonari.core.periods import PeriodQuery
 from otonari.core.runtime import Transaction
 from otonari.interviews.items import ITEM_NUMBERS, ITEMS_BY_GROUP
 from otonari.meetings.queries import select_visible_meetings
 from otonari.printing.identity import load_identities, load_identity
 from otonari.printing.queries import build_ledger_statements, select_period_consultations
 from otonari.printing.rendering import render_document
-from otonari.printing.schemas import PeriodQuery
 from otonari.users.models import User
 from otonari.violation_reports.models import ViolationReport
 
