@@ -2,7 +2,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from otonari.core.orm import Record
 from otonari.users.models import map_display_name
@@ -30,15 +30,3 @@ class Attachment(Record):
     is_staff_only: Mapped[bool] = mapped_column(default=False)
 
     uploaded_by_name: Mapped[str] = map_display_name(uploaded_by_id)
-
-
-def map_attachments(model_name: str, parent_type: str) -> Relationship[list[Attachment]]:
-    """Map a record's attachments, loaded by one statement per page. Not for a type with staff-only files."""
-    is_child = f"foreign(Attachment.parent_id) == {model_name}.id"
-    return relationship(
-        Attachment,
-        primaryjoin=f"and_({is_child}, Attachment.parent_type == '{parent_type}')",
-        order_by=Attachment.created_at,
-        lazy="selectin",
-        viewonly=True,
-    )

@@ -12,16 +12,15 @@ from otonari.core.runtime import Transaction
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
 from otonari.realtime.service import emit_resource_changed
-from otonari.users.models import Role, User
-
-ADMIN_IDS = select(User.id).where(User.role == Role.ADMIN)
+from otonari.users.models import User
+from otonari.users.queries import select_admin_ids
 
 
 def publish_complaint_change(
     transaction: Transaction, actor: User, complaint: BuddyComplaint, action: str
 ) -> None:
     record_audit_event(transaction, actor, action, complaint.id)
-    emit_resource_changed(transaction, ADMIN_IDS, "buddy-complaints")
+    emit_resource_changed(transaction, select_admin_ids(), "buddy-complaints")
 
 
 async def open_complaint(transaction: Transaction, actor: User, consultation: Consultation) -> None:
@@ -43,7 +42,7 @@ async def open_complaint(transaction: Transaction, actor: User, consultation: Co
         route="BuddyComplaint",
         params={"complaintId": complaint.id},
     )
-    await notify(transaction, ADMIN_IDS, content)
+    await notify(transaction, select_admin_ids(), content)
 
 
 async def review_complaint(

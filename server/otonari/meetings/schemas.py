@@ -16,6 +16,7 @@ from otonari.core.schemas import (
     ResponseSchema,
     UpdateSchema,
 )
+from otonari.core.validation import remove_duplicates
 from otonari.interviews.schemas import (
     InterviewInput,
     InterviewResponse,
@@ -25,10 +26,6 @@ from otonari.interviews.schemas import (
 from otonari.meetings.models import MeetingStatus
 
 Attendee = Literal["worker", "supervisor"]
-
-
-def remove_duplicates(attendees: list[Attendee]) -> list[Attendee]:
-    return list(dict.fromkeys(attendees))
 
 
 Attendees = Annotated[list[Attendee], Field(min_length=1), AfterValidator(remove_duplicates)]

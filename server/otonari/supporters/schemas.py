@@ -16,11 +16,8 @@ from otonari.core.schemas import (
     ShortText,
     UpdateSchema,
 )
+from otonari.core.validation import remove_duplicates
 from otonari.supporters.models import ApprovalStatus
-
-
-def remove_duplicates(values: list[str]) -> list[str]:
-    return list(dict.fromkeys(values))
 
 
 class SupporterListQuery(PageQuery):
