@@ -1,15 +1,6 @@
-import { findWorkerId } from "../support/api";
+import { ADMIN, findCase, findFirstRecord, STAFF, WORKER } from "../support/sceneParams";
 
-const ADMIN = "admin@example.com";
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
-
-const findFirst = (path, paramName, otherParams) => async (user) => {
-  const [record] = await user.getItems(path);
-  return { [paramName]: record.id, ...otherParams };
-};
-const findCase = (displayName) => async (staff) => ({ workerId: await findWorkerId(staff, displayName) });
-const findOrganisation = findFirst("/organisations?search=Sakura", "orgId");
+const findOrganisation = findFirstRecord("orgId", "/organisations?search=Sakura");
 
 export default [
   { name: "admin-compliance", login: ADMIN },
@@ -17,7 +8,7 @@ export default [
     name: "admin-compliance-detail",
     login: ADMIN,
     route: "ComplianceDetail",
-    getParams: findFirst("/compliance", "workerId"),
+    getParams: findFirstRecord("workerId", "/compliance"),
   },
   {
     name: "admin-organisation-filter",
@@ -32,13 +23,13 @@ export default [
     name: "admin-supporter-review",
     login: ADMIN,
     route: "SupporterReview",
-    getParams: findFirst("/supporters?search=Fumiko", "supporterId"),
+    getParams: findFirstRecord("supporterId", "/supporters?search=Fumiko"),
   },
   {
     name: "admin-supporter-decision",
     login: ADMIN,
     route: "SupporterDecision",
-    getParams: findFirst("/supporters?search=Fumiko", "supporterId", { decision: "approve" }),
+    getParams: findFirstRecord("supporterId", "/supporters?search=Fumiko", { decision: "approve" }),
   },
   { name: "admin-invites", login: ADMIN, route: "Invites" },
   { name: "admin-invite-form", login: ADMIN, route: "InviteForm" },
@@ -47,13 +38,13 @@ export default [
     name: "admin-user-detail",
     login: ADMIN,
     route: "UserDetail",
-    getParams: findFirst("/users?search=Naoko", "userId"),
+    getParams: findFirstRecord("userId", "/users?search=Naoko"),
   },
   {
     name: "admin-user-invite",
     login: ADMIN,
     route: "UserInvite",
-    getParams: findFirst("/users?search=Shiraishi", "userId"),
+    getParams: findFirstRecord("userId", "/users?search=Shiraishi"),
   },
   { name: "staff-case-arrival-due", login: STAFF, route: "WorkerCase", getParams: findCase("Nabin") },
   { name: "staff-case-departed", login: STAFF, route: "WorkerCase", getParams: findCase("Phan Van Tung") },

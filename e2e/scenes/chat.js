@@ -1,6 +1,4 @@
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
-const SUPPORTER = "supporter@example.com";
+import { STAFF, SUPPORTER, WORKER } from "../support/sceneParams";
 
 const findThread = (isMatch) => async (user) => ({
   threadId: (await user.getItems("/threads")).find(isMatch).id,

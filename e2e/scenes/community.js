@@ -1,19 +1,9 @@
-import { findWorkerId } from "../support/api";
-
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
-const SUPPORTER = "supporter@example.com";
-const ADMIN = "admin@example.com";
-
-const findFirstRecord = (paramName, path) => async (user) => ({
-  [paramName]: (await user.getItems(path))[0].id,
-});
+import { ADMIN, findCase, findFirstRecord, STAFF, SUPPORTER, WORKER } from "../support/sceneParams";
 
 const findEvent = findFirstRecord("eventId", "/events?kind=festival");
 const findRequest = findFirstRecord("requestId", "/accompany-requests");
 const findOpenConsultation = findFirstRecord("consultationId", "/consultations?status=open");
 const findOwnConsultation = findFirstRecord("consultationId", "/consultations");
-const findWorker = (displayName) => async (staff) => ({ workerId: await findWorkerId(staff, displayName) });
 
 export default [
   { name: "worker-help", login: WORKER, route: "Help" },
@@ -62,8 +52,8 @@ export default [
     route: "Community",
     getParams: () => ({ section: "buddies" }),
   },
-  { name: "staff-buddy-pairing", login: STAFF, route: "BuddyPairing", getParams: findWorker("Sukardi") },
-  { name: "staff-buddy-candidates", login: STAFF, route: "BuddyCandidates", getParams: findWorker("Agus") },
+  { name: "staff-buddy-pairing", login: STAFF, route: "BuddyPairing", getParams: findCase("Sukardi") },
+  { name: "staff-buddy-candidates", login: STAFF, route: "BuddyCandidates", getParams: findCase("Agus") },
   { name: "admin-buddy-complaints", login: ADMIN, route: "BuddyComplaints" },
   {
     name: "admin-buddy-complaint",

@@ -1,12 +1,5 @@
 import { findWorkerId } from "../support/api";
-
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
-
-const findCase = (displayName, otherParams) => async (staff) => ({
-  workerId: await findWorkerId(staff, displayName),
-  ...otherParams,
-});
+import { findCase, STAFF, WORKER } from "../support/sceneParams";
 
 const findLatestMeeting = (displayName) => async (staff) => {
   const workerId = await findWorkerId(staff, displayName);

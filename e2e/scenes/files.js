@@ -1,12 +1,10 @@
 import { findWorkerId } from "../support/api";
+import { findCase, STAFF, WORKER } from "../support/sceneParams";
 
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
 const JOB_SEEKER = "minh@example.com";
 
 function defineCaseScene(name, route, displayName, otherParams) {
-  const getParams = async (staff) => ({ workerId: await findWorkerId(staff, displayName), ...otherParams });
-  return { name, login: STAFF, route, getParams };
+  return { name, login: STAFF, route, getParams: findCase(displayName, otherParams) };
 }
 
 const findJobChangeCase = (otherParams) => async (user) => {

@@ -1,9 +1,5 @@
 import { findWorkerId } from "../support/api";
-
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
-
-const findCase = (displayName) => async (staff) => ({ workerId: await findWorkerId(staff, displayName) });
+import { findCase, STAFF, WORKER } from "../support/sceneParams";
 
 async function getLatestMeetingId(user, workerId) {
   return (await user.getItems(`/meetings?workerId=${workerId}`))[0].id;

@@ -1,8 +1,6 @@
 import { createStaff, createWorker } from "../support/api";
 import { createVideoTask } from "../support/calls";
-
-const STAFF = "staff@example.com";
-const WORKER = "worker@example.com";
+import { STAFF, WORKER } from "../support/sceneParams";
 
 const findLesson = (period, title) => async (user) => {
   const lessons = await user.getItems(`/lessons?period=${period}`);

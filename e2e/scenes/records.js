@@ -1,16 +1,7 @@
 import { findWorkerId, getRelativeDate } from "../support/api";
+import { findCase, findFirstRecord, STAFF } from "../support/sceneParams";
 
-const STAFF = "staff@example.com";
-
-const findCase = (displayName, otherParams) => async (staff) => ({
-  workerId: await findWorkerId(staff, displayName),
-  ...otherParams,
-});
-
-const findDeadline = (isClosed) => async (staff) => {
-  const [deadline] = await staff.getItems(`/deadlines?isClosed=${isClosed}`);
-  return { deadlineId: deadline.id };
-};
+const findDeadline = (isClosed) => findFirstRecord("deadlineId", `/deadlines?isClosed=${isClosed}`);
 
 async function findLedger(staff) {
   const workerId = await findWorkerId(staff, "Sukardi");

@@ -1,7 +1,7 @@
 import { createStaff, createWorkerRecord, getRelativeDate } from "../support/api";
 import { chooseRosterFile } from "../support/rosters";
+import { STAFF } from "../support/sceneParams";
 
-const STAFF = "staff@example.com";
 const ROSTER_LINES = [
   "特定技能外国人 名簿",
   "社員番号,氏名,国籍,入国日,前回面談日,口座番号",
