@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useField } from "../../hooks/useField";
@@ -9,15 +8,12 @@ import { useSupporters } from "../../hooks/useSupporters";
 import { useStaffMembers } from "../../hooks/useUsers";
 import { matchesSearch } from "../../utils/search";
 import { joinDetails } from "../../utils/text";
-import Field from "../form/Field";
-import PickerTrigger from "../form/PickerTrigger";
+import SheetPickerField from "../form/SheetPickerField";
 import Avatar from "../ui/Avatar";
-import InputBox from "../ui/InputBox";
 import ListRow from "../ui/ListRow";
-import QueryStatus from "../ui/QueryStatus";
+import OptionList from "../ui/OptionList";
 import SearchInput from "../ui/SearchInput";
 import Sheet from "../ui/Sheet";
-import StateMessage from "../ui/StateMessage";
 
 function TeacherOptions({ onSelect }) {
   const { t } = useTranslation();
@@ -29,17 +25,11 @@ function TeacherOptions({ onSelect }) {
   return (
     <>
       <SearchInput label={t("lessonsOffice:searchTeachers")} value={searchText} onChange={setSearchText} />
-      <FlatList
-        data={[...(matchingStaff ?? []), ...(supportersQuery.data ?? [])]}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={supportersQuery.hasNextPage ? supportersQuery.fetchNextPage : undefined}
-        ListFooterComponent={<QueryStatus query={concatenateLists([staffQuery, supportersQuery])} />}
-        ListEmptyComponent={
-          supportersQuery.data && (
-            <StateMessage icon="search" tone="neutral" message={t("lessonsOffice:noTeachers")} />
-          )
-        }
-        renderItem={({ item: teacher }) => (
+      <OptionList
+        query={concatenateLists([staffQuery, supportersQuery])}
+        options={[...(matchingStaff ?? []), ...(supportersQuery.data ?? [])]}
+        emptyTitle={t("lessonsOffice:noTeachers")}
+        renderOption={(teacher) => (
           <ListRow
             isCompact
             leading={<Avatar name={teacher.displayName} userId={teacher.id} size={36} />}
@@ -58,25 +48,25 @@ export default function TeacherField() {
   const { t } = useTranslation();
   const idField = useField("teacherId");
   const nameField = useField("teacherName");
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const label = t("lessons:teacher");
 
-  function selectTeacher({ id, displayName }) {
+  function selectTeacher({ id, displayName }, closeSheet) {
     idField.onChange(id);
     nameField.onChange(displayName);
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   return (
-    <Field label={label} error={idField.error} focusRef={idField.focusRef}>
-      <InputBox isInvalid={Boolean(idField.error)}>
-        <PickerTrigger label={label} text={nameField.value} onPress={() => setIsSheetVisible(true)} />
-      </InputBox>
-      {isSheetVisible && (
-        <Sheet isVisible isFullHeight title={label} onClose={() => setIsSheetVisible(false)}>
-          <TeacherOptions onSelect={selectTeacher} />
+    <SheetPickerField
+      label={label}
+      text={nameField.value}
+      error={idField.error}
+      focusRef={idField.focusRef}
+      renderSheet={(closeSheet) => (
+        <Sheet isVisible isFullHeight title={label} onClose={closeSheet}>
+          <TeacherOptions onSelect={(teacher) => selectTeacher(teacher, closeSheet)} />
         </Sheet>
       )}
-    </Field>
+    />
   );
 }

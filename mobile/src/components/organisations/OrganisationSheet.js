@@ -1,14 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
 
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useOrganisations } from "../../hooks/useOrganisations";
 import ListRow from "../ui/ListRow";
-import QueryStatus from "../ui/QueryStatus";
+import OptionList from "../ui/OptionList";
 import SearchInput from "../ui/SearchInput";
 import Sheet from "../ui/Sheet";
-import StateMessage from "../ui/StateMessage";
 
 /** Chooses one organisation. With `hasAllOption`, `onSelect` may receive null. */
 export default function OrganisationSheet({ hasAllOption, onSelect, onClose }) {
@@ -37,14 +35,11 @@ export default function OrganisationSheet({ hasAllOption, onSelect, onClose }) {
   return (
     <Sheet isVisible isFullHeight title={t("adminOffice:organisation")} onClose={onClose}>
       <SearchInput label={t("adminOffice:search")} value={searchText} onChange={setSearchText} />
-      <FlatList
-        data={query.data ?? []}
-        keyboardShouldPersistTaps="handled"
-        onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
-        ListHeaderComponent={hasAllOption ? renderOption(null) : null}
-        ListFooterComponent={<QueryStatus query={query} />}
-        ListEmptyComponent={query.data && <StateMessage icon="search" tone="neutral" title={emptyTitle} />}
-        renderItem={({ item }) => renderOption(item)}
+      <OptionList
+        query={query}
+        header={hasAllOption ? renderOption(null) : null}
+        emptyTitle={emptyTitle}
+        renderOption={renderOption}
       />
     </Sheet>
   );

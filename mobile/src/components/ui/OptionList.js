@@ -1,0 +1,19 @@
+import { FlatList } from "react-native";
+
+import QueryStatus from "./QueryStatus";
+import StateMessage from "./StateMessage";
+
+/** The search results in a picker sheet. The end of the list fetches the next page of `query`. */
+export default function OptionList({ query, options = query.data, header, emptyTitle, renderOption }) {
+  return (
+    <FlatList
+      data={options ?? []}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      ListHeaderComponent={header}
+      ListFooterComponent={<QueryStatus query={query} />}
+      ListEmptyComponent={query.data && <StateMessage icon="search" tone="neutral" title={emptyTitle} />}
+      renderItem={({ item }) => renderOption(item)}
+    />
+  );
+}
