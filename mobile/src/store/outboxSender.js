@@ -14,10 +14,9 @@ const MAX_SERVER_ERROR_COUNT = 5;
 const INITIAL_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export const isRetryableError = (error) =>
-  error instanceof ApiError && RETRYABLE_STATUSES.includes(error.status);
+const isRetryableError = (error) => error instanceof ApiError && RETRYABLE_STATUSES.includes(error.status);
 
-export const getRetryDelayMs = (attemptCount) =>
+const getRetryDelayMs = (attemptCount) =>
   Math.min(INITIAL_RETRY_DELAY_MS * 2 ** attemptCount, MAX_RETRY_DELAY_MS);
 
 const listOwnSendableEntries = () =>

@@ -4,14 +4,12 @@ import { PURPOSE_ICONS } from "../constants/community";
 import i18n from "../i18n";
 import { getCountryName } from "./countries";
 import { countDaysUntil, toTimestamp } from "./dates";
+import { formatLanguageList, getLanguageLabel } from "./languageList";
 import { joinDetails } from "./text";
 
 export const listActivePairs = (pairs = []) => pairs.filter((pair) => pair.status === "active");
 
-const getLanguageLabel = (language) => i18n.t(`common:languages.${language}`);
-
-export const describeSupporter = (area, languages) =>
-  joinDetails(area, ...(languages ?? []).map(getLanguageLabel));
+export const describeSupporter = (area, languages) => joinDetails(area, formatLanguageList(languages ?? []));
 
 export const describePairedWorker = (pair) =>
   joinDetails(getCountryName(pair.workerNationality), getLanguageLabel(pair.workerLanguage));

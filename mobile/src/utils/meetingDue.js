@@ -1,7 +1,7 @@
 import i18n from "../i18n";
 import { countDaysUntil, toJapanDate } from "./dates";
 
-export const MEETING_WARNING_DAYS = 14;
+const MEETING_WARNING_DAYS = 14;
 
 /** @returns {"none" | "overdue" | "due_soon" | "on_track"} */
 export function getMeetingUrgency(dueDate) {
