@@ -14,8 +14,8 @@ from otonari.cases.queries import select_case_member_ids
 from otonari.core.discovery import import_modules
 from otonari.core.errors import InvalidValueError
 from otonari.core.runtime import Transaction
-from otonari.realtime.service import UserIds
 from otonari.users.models import Role, User
+from otonari.users.queries import UserIds
 
 ParentSelector = Callable[[User], Select[Any]]
 

@@ -4,8 +4,8 @@ from otonari.buddies.models import BuddyPair
 from otonari.core.runtime import Transaction
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
-from otonari.realtime.service import UserIds
 from otonari.users.models import Role, User
+from otonari.users.queries import UserIds
 from otonari.workers.models import Worker
 
 # For each notification kind, the roles that receive it and the screen that it opens for them.

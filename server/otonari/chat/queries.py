@@ -14,8 +14,8 @@ from otonari.buddies.queries import (
 from otonari.cases.queries import select_case_member_ids
 from otonari.chat.models import HAS_UNREAD_MESSAGES, Message, Thread, ThreadKind, ThreadMember
 from otonari.notifications.queries import MAX_UNREAD_COUNT
-from otonari.realtime.service import UserIds
 from otonari.users.models import Role, User
+from otonari.users.queries import UserIds
 
 
 def build_thread_condition(user: User) -> ColumnElement[bool]:

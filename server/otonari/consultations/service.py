@@ -25,8 +25,9 @@ from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.core.validation import check_not_in_future
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
-from otonari.realtime.service import UserIds, emit_resource_changed
+from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import Role, User
+from otonari.users.queries import UserIds
 from otonari.workers.queries import select_visible_workers
 
 CONSULTATION_RESOURCES = ("consultations", "consultation-replies")

@@ -15,8 +15,9 @@ from otonari.notifications.queries import select_unread_notification_ids
 from otonari.notifications.schemas import NotificationSettingsUpdate
 from otonari.notifications.statements import build_insert, get_list_insert
 from otonari.notifications.text import encode_json_object, encode_text_value
-from otonari.realtime.service import UserIds, emit_resource_changed
+from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
+from otonari.users.queries import UserIds
 
 
 @dataclass(frozen=True)

@@ -3,14 +3,12 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import CompoundSelect, Select, bindparam, select
+from sqlalchemy import Select, bindparam, select
 
 from otonari.auth.models import AuthSession
 from otonari.core.clock import get_now
 from otonari.core.runtime import Runtime, Transaction
-
-UserIds = Collection[UUID] | Select[UUID] | CompoundSelect[UUID]
-
+from otonari.users.queries import UserIds
 
 # Statements on the path of every chat message are built once: building costs more than executing.
 VALID_SESSION_IDS = select(AuthSession.id).where(AuthSession.expires_at > bindparam("now", callable_=get_now))

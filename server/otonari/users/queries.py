@@ -1,10 +1,13 @@
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, CompoundSelect, Select, select
 
 from otonari.users.models import Role, User
 from otonari.users.schemas import UserListQuery
 from otonari.users.search import normalize_search_text
+
+UserIds = Collection[UUID] | Select[UUID] | CompoundSelect[UUID]
 
 DIRECTORY_ROLES = (Role.STAFF, Role.SUPPORTER, Role.ADMIN)
 
