@@ -62,7 +62,7 @@ def select_duty_status(category: DutyCategory, period: PeriodQuery) -> ColumnEle
         SupportTask.worker_id == Worker.id,
         SupportTask.category == category,
         SupportTask.status == TaskStatus.DONE,
-        SupportTask.scheduled_at <= get_japan_day_end(period.date_to),
+        SupportTask.effective_at <= get_japan_day_end(period.date_to),
     )
     overrides = select(DutyOverride.id).where(
         DutyOverride.worker_id == Worker.id, DutyOverride.category == category
@@ -70,7 +70,7 @@ def select_duty_status(category: DutyCategory, period: PeriodQuery) -> ColumnEle
     completions = overrides.where(
         DutyOverride.kind == DutyOverrideKind.COMPLETED_EARLIER, DutyOverride.completed_on <= period.date_to
     )
-    has_task_in_year = done_tasks.where(build_period_condition(SupportTask.scheduled_at, period)).exists()
+    has_task_in_year = done_tasks.where(build_period_condition(SupportTask.effective_at, period)).exists()
     return case(
         (
             has_task_in_year | completions.where(DutyOverride.completed_on >= period.date_from).exists(),

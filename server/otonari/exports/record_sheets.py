@@ -43,7 +43,7 @@ CASE_COLUMNS: Columns = {
 }
 TASK_COLUMNS: Columns = {
     **CASE_COLUMNS,
-    "date_time": lambda row: row.SupportTask.scheduled_at,
+    "date_time": lambda row: row.SupportTask.effective_at,
     "duty": lambda row: translate(f"exportColumns.duties.{row.SupportTask.category}"),
     "title": lambda row: get_task_title(row.SupportTask),
     "place": lambda row: row.SupportTask.place,
@@ -102,7 +102,7 @@ def define_sheet(
 
 
 def define_record_sheets(staff: User, period: PeriodQuery) -> list[Sheet]:
-    tasks = select_visible_tasks(staff).where(build_period_condition(SupportTask.scheduled_at, period))
+    tasks = select_visible_tasks(staff).where(build_period_condition(SupportTask.effective_at, period))
     meetings = (
         select_visible_meetings(staff)
         .where(build_period_condition(Meeting.held_at, period))
@@ -116,7 +116,7 @@ def define_record_sheets(staff: User, period: PeriodQuery) -> list[Sheet]:
         Deadline.due_on.between(period.date_from, period.date_to)
     )
     return [
-        define_sheet("tasks", tasks, SupportTask.scheduled_at, TASK_COLUMNS),
+        define_sheet("tasks", tasks, SupportTask.effective_at, TASK_COLUMNS),
         define_sheet("meetings", meetings, Meeting.held_at, MEETING_COLUMNS),
         define_sheet("consultations", consultations, Consultation.received_at, CONSULTATION_COLUMNS),
         define_sheet("deadlines", deadlines, Deadline.due_on, DEADLINE_COLUMNS),

@@ -42,7 +42,7 @@ def build_ledger_statements(staff: User, worker_id: UUID, period: PeriodQuery) -
         return select_records(model, build_period_condition(time_column, period)).order_by(time_column)
 
     return {
-        "tasks": select_in_period(SupportTask, SupportTask.scheduled_at),
+        "tasks": select_in_period(SupportTask, SupportTask.effective_at),
         "briefings": select_records(Briefing),
         "duty_overrides": select_records(DutyOverride).order_by(DutyOverride.created_at),
         "meetings": select_in_period(Meeting, Meeting.held_at),

@@ -2,8 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, DateTime, ForeignKey, Index, case, func, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from otonari.cases.models import CaseRecord
 from otonari.users.models import map_display_name
@@ -59,7 +59,7 @@ class SupportTask(CaseRecord):
     # Null means the template's text, which each reader sees in their own language.
     title: Mapped[str | None]
     notes: Mapped[str | None]
-    scheduled_at: Mapped[datetime]
+    scheduled_at: Mapped[datetime] = mapped_column()
     place: Mapped[str | None]
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     guidance_format: Mapped[GuidanceFormat | None]
@@ -70,14 +70,11 @@ class SupportTask(CaseRecord):
     outcome: Mapped[str | None]
     # Who marked the task done or cancelled, and when.
     closed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
-    closed_at: Mapped[datetime | None]
+    closed_at: Mapped[datetime | None] = mapped_column()
 
     assignee_name: Mapped[str | None] = map_display_name(assignee_id)
     closed_by_name: Mapped[str | None] = map_display_name(closed_by_id)
-
-    @property
-    def effective_at(self) -> datetime:
-        """`scheduled_at`, or `closed_at` for a task that was done before its scheduled time."""
-        if self.status == TaskStatus.DONE and self.closed_at:
-            return min(self.scheduled_at, self.closed_at)
-        return self.scheduled_at
+    # scheduled_at, or closed_at for a task that was done before its scheduled time. LEAST ignores NULL.
+    effective_at: Mapped[datetime] = column_property(
+        func.least(scheduled_at, case((status == TaskStatus.DONE, closed_at)), type_=DateTime(timezone=True))
+    )

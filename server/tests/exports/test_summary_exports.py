@@ -46,6 +46,17 @@ async def test_annual_sheet_shows_when_each_duty_was_done(staff):
     assert [row[heading] for heading in headings] == ["Done", "Done in an earlier year", "No record"]
 
 
+async def test_annual_sheet_counts_a_task_done_early_in_the_year_of_its_completion(staff):
+    worker = await create_worker_record(staff, arrivalDate="2023-06-01")
+    task = await create_task(staff, worker["id"], scheduledAt=f"{format_relative_date(400)}T10:00:00+09:00")
+    await staff.patch_json(f"/tasks/{task['id']}", {"status": "done"})
+    current_year = calculate_fiscal_year_end(get_japan_today()).year - 1
+
+    [row] = await export_annual_rows(staff, current_year)
+
+    assert row["Public procedures"] == "Done"
+
+
 async def test_annual_sheet_omits_a_worker_who_arrived_after_the_year(staff):
     await create_worker_record(staff, arrivalDate="2025-04-01")
 
