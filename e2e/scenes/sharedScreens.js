@@ -1,12 +1,6 @@
 // Screens that several roles share, as a worker (translated) and as a supporter (large scale) see them.
 import { createStaff, createTask, createWorker } from "../support/api";
-
-const WORKER = "worker@example.com";
-const SUPPORTER = "supporter@example.com";
-
-const findFirstRecord = (paramName, path) => async (user) => ({
-  [paramName]: (await user.getItems(path))[0].id,
-});
+import { findFirstRecord, SUPPORTER, WORKER } from "../support/sceneParams";
 
 const openDrawer = ({ phone, t }) => phone.tap(t("common:menu"));
 
