@@ -55,7 +55,7 @@ test("a changed email is confirmed by a code and appears in the downloaded data"
   await phone.tap("Send my code");
   await phone.getField("6-digit code").waitFor();
   await phone.fillField("6-digit code", await readEmailCode(email));
-  await phone.tap("Confirm");
+  await phone.tap("Save");
   await expect(phone.getText(email)).toBeVisible();
   const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap("Download my data")]);
 
