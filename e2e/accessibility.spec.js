@@ -1,7 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
 
 import { expect } from "./support/fixtures";
-import { SCENES, test } from "./support/scenes";
+import { test } from "./support/scenePlayer";
+import { SCENES } from "./support/scenes";
 
 const FAILING_IMPACTS = ["serious", "critical"];
 

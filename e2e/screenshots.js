@@ -1,6 +1,7 @@
 // Writes screenshots/<variant>/<scene>.png. Select with --grep, as in: npm run screenshots -- -g "filled staff-"
 import { API_URL } from "./support/environment";
-import { SCENES, selectScenes, test } from "./support/scenes";
+import { test } from "./support/scenePlayer";
+import { SCENES, selectScenes } from "./support/scenes";
 
 const SMALL_VIEWPORT = { width: 320, height: 640 };
 const MAX_SCREENSHOT_HEIGHT = 4000;

@@ -1,7 +1,8 @@
 import { anonymous, createTask, createWorker } from "./support/api";
 import { findEnglishText, listDisplayedText } from "./support/englishText";
 import { expect } from "./support/fixtures";
-import { createTranslator, selectScenes, test } from "./support/scenes";
+import { createTranslator, test } from "./support/scenePlayer";
+import { selectScenes } from "./support/scenes";
 
 const LANGUAGES = { Vietnamese: "vi", Burmese: "my" };
 
