@@ -26,7 +26,10 @@ logger = logging.getLogger(__name__)
 
 
 def build_emailable_condition() -> ColumnElement[bool]:
-    """Correlated, so that it stays linear when the planner's statistics predate a burst of notifications."""
+    """A scalar subquery is one index lookup per row.
+
+    PostgreSQL plans EXISTS as a join, which is quadratic if its statistics predate a burst of notifications.
+    """
     return (
         select(User.id)
         .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
@@ -39,7 +42,8 @@ def build_emailable_condition() -> ColumnElement[bool]:
             ~IS_MUTED,
         )
         .correlate(Notification)
-        .exists()
+        .scalar_subquery()
+        .is_not(None)
     )
 
 
