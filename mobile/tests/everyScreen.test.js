@@ -19,6 +19,8 @@ const { signInAs } = require("../../e2e/support/api");
 const { SCENES: BROWSER_SCENES } = require("../../e2e/support/scenes");
 
 jest.mock("@playwright/test", () => ({}));
+// Its delayed requests would continue into the next scene.
+jest.mock("../src/hooks/useOfflinePrefetch", () => ({ useOfflinePrefetch: jest.fn() }));
 
 async function findVideoRoom(worker) {
   const task = (await worker.getItems("/tasks")).findLast(({ videoRoomId }) => videoRoomId);
@@ -45,13 +47,14 @@ beforeAll(async () => {
   stopDevServer = await startDevServer(API_URL);
 });
 
+beforeEach(() => forwardRequests(API_URL));
+
 afterAll(() => stopDevServer());
 
 async function openScene({ login, route, getParams }) {
   const user = login && (await signInAs(login));
   const params = await getParams?.(user);
   if (user) await completeSignIn({ token: user.token, user: await user.get("/me") }, "en");
-  forwardRequests(API_URL);
   render(<PhoneApp />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   if (route) await act(async () => openRoute(route, params));
