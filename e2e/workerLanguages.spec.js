@@ -5,6 +5,8 @@ import { createTranslator, test } from "./support/scenePlayer";
 import { selectScenes } from "./support/scenes";
 
 const LANGUAGES = { Vietnamese: "vi", Burmese: "my" };
+const WORKER_SCENES = selectScenes("auth", "worker");
+const LANGUAGE_MENU_SCENE = WORKER_SCENES.find(({ name }) => name === "auth-language-menu");
 
 async function readLatestEmail({ email }) {
   const [latestEmail] = await anonymous.get(`/dev/emails?to=${encodeURIComponent(email)}`);
@@ -95,7 +97,13 @@ for (const [languageName, language] of Object.entries(LANGUAGES)) {
       await expectNoEnglish(phone);
     });
 
-    for (const scene of selectScenes("auth", "worker")) {
+    test("the language menu has no English except the languages' own names", async ({ showScene }) => {
+      const texts = await listDisplayedText(await showScene(LANGUAGE_MENU_SCENE, variant));
+
+      expect(findEnglishText(texts, language)).toEqual(["English", "Filipino"]);
+    });
+
+    for (const scene of WORKER_SCENES.filter((scene) => scene !== LANGUAGE_MENU_SCENE)) {
       test(`${scene.name} has no English`, async ({ showScene }) => {
         await expectNoEnglish(await showScene(scene, variant));
       });
