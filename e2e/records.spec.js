@@ -28,7 +28,7 @@ test("a plan change gets a deadline that is closed from the dashboard", async ({
 
   await phone.tap("Deadlines");
   await phone.tap(/^Notify Immigration/);
-  await phone.tap("Close deadline");
+  await phone.tap("Mark done");
 
   await expect(phone.getText("Nothing to file")).toBeVisible();
   expect(await staff.getItems("/deadlines")).toMatchObject([{ closedOn: getRelativeDate(0) }]);

@@ -30,3 +30,16 @@ test("choosing a single worker closes the sheet and shows the name in the field"
   expect(screen.queryByRole("checkbox", { name: /Sukardi/ })).not.toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Worker · Sukardi" })).toBeOnTheScreen();
 });
+
+test("pressing the selected worker again empties a single-worker field", async () => {
+  await signInAs("staff");
+  await renderApp("PlanChangeForm");
+  mockServer.onGet("/workers").reply(200, buildPage([{ id: "worker-1", displayName: "Sukardi" }]));
+  await pressButton("Worker");
+  await userEvent.press(await screen.findByRole("checkbox", { name: /Sukardi/ }));
+
+  await pressButton("Worker · Sukardi");
+  await userEvent.press(await screen.findByRole("checkbox", { name: /Sukardi/ }));
+
+  expect(screen.getByRole("button", { name: "Worker" })).toHaveTextContent(/Choose/);
+});

@@ -18,12 +18,14 @@ export function calculateTotalMinutes(sittings) {
   );
 }
 
-/** "8 h 30 min" */
+/** "8 h 30 min" or "8 h" */
 export function formatTotalDuration(sittings) {
   const totalMinutes = calculateTotalMinutes(sittings);
-  return i18n.t("briefingsOffice:duration", {
-    hours: Math.floor(totalMinutes / 60),
-    minutes: totalMinutes % 60,
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return i18n.t(minutes === 0 ? "briefingsOffice:durationInHours" : "briefingsOffice:duration", {
+    hours,
+    minutes,
   });
 }
 

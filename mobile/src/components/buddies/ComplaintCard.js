@@ -3,28 +3,23 @@ import { useTranslation } from "react-i18next";
 import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 import ConsultationMatter from "../consultations/ConsultationMatter";
-import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
-import Icon from "../ui/Icon";
-import Row from "../ui/Row";
+import PersonHeader from "../ui/PersonHeader";
 import Tag from "../ui/Tag";
-import TitleBlock from "../ui/TitleBlock";
 
 export default function ComplaintCard({ complaint, onPress }) {
   const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
-      <Row>
-        <Avatar name={complaint.supporterName} userId={complaint.supporterId} />
-        <TitleBlock
-          title={complaint.supporterName}
-          subtitle={joinDetails(
-            t("helpOffice:complaints.from", { name: complaint.workerName }),
-            formatDate(complaint.createdAt),
-          )}
-        />
-        {onPress && <Icon name="chevron-forward" size={18} />}
-      </Row>
+      <PersonHeader
+        hasChevron={Boolean(onPress)}
+        name={complaint.supporterName}
+        userId={complaint.supporterId}
+        subtitle={joinDetails(
+          t("helpOffice:complaints.from", { name: complaint.workerName }),
+          formatDate(complaint.createdAt),
+        )}
+      />
       <ConsultationMatter
         topic="buddy"
         statementKeys={complaint.statementKeys}

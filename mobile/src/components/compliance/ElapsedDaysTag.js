@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { URGENCY_STYLES } from "../../constants/urgency";
 import { countDaysUntil } from "../../utils/dates";
 import { getMeetingUrgency } from "../../utils/meetingDue";
 import Tag from "../ui/Tag";
-import { URGENCY_STYLES } from "../workers/MeetingDueTag";
 
 // Three calendar months are 89 to 92 days. An overdue row turns red once it is past the longest.
 const MAX_INTERVAL_DAYS = 92;

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useCaseloadWarnings } from "../../hooks/useDeadlines";
 import Notice from "../ui/Notice";
 
-/** Warns the support lead or an admin. Renders nothing for other staff, or if no officer is over a limit. */
+/** Warns the support lead or an admin. Renders nothing for other staff, or if no caseload exceeds a limit. */
 export default function CaseloadNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -37,7 +37,7 @@ export default function DeadlineDetails({ deadline }) {
           <ListRow
             leading={<Avatar name={workerName} userId={workerId} />}
             title={workerName}
-            subtitle={t("deadlinesOffice:openCase")}
+            subtitle={t("workersOffice:openCase")}
             onPress={() => navigation.navigate("WorkerCase", { workerId })}
           />
         )}

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { URGENCY_STYLES } from "../../constants/urgency";
 import { countDaysUntil } from "../../utils/dates";
 import { formatDate } from "../../utils/formatDates";
 import { formatDueCountdown } from "../../utils/meetingDue";
 import SyncTag from "../outbox/SyncTag";
 import Tag from "../ui/Tag";
-import { URGENCY_STYLES } from "../workers/MeetingDueTag";
 
 function FilingStatusTag({ deadline: { closedOn, opensOn, dueOn } }) {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { joinDetails } from "../../utils/text";
 import ChoiceField from "../form/ChoiceField";
 import DateField from "../form/DateField";
 import TextField from "../form/TextField";
+import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import LanguageFields from "./LanguageFields";
@@ -46,6 +47,7 @@ export default function InterviewDetailsFields({ kind }) {
             details.interpreterName || t("interviewsOffice:noInterpreter"),
             t(`domain:interviewFormats.${details.format}`),
           )}
+          trailing={<Icon name={isExpanded ? "chevron-up" : "chevron-down"} size={18} />}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </RowGroup>

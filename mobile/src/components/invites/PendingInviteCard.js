@@ -7,13 +7,12 @@ import { getNow } from "../../utils/clock";
 import { toTimestamp } from "../../utils/dates";
 import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
-import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
+import PersonHeader from "../ui/PersonHeader";
 import Row from "../ui/Row";
 import Tag from "../ui/Tag";
-import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
 
 export default function PendingInviteCard({ invite }) {
@@ -36,13 +35,10 @@ export default function PendingInviteCard({ invite }) {
 
   return (
     <Card>
-      <Row isWrapping>
-        <Avatar name={invite.displayName} />
-        <TitleBlock
-          title={invite.displayName}
-          subtitle={joinDetails(t(`common:roles.${invite.role}`), invite.orgName)}
-        />
-      </Row>
+      <PersonHeader
+        name={invite.displayName}
+        subtitle={joinDetails(t(`common:roles.${invite.role}`), invite.orgName)}
+      />
       <Row isSpread>
         {isExpired ? (
           <Tag tone="danger" icon="alert-circle" label={t("adminOffice:invites.expired", { date })} />

@@ -1,9 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useField } from "../../hooks/useField";
 import { concatenateLists } from "../../hooks/useRecordList";
+import { useSearch } from "../../hooks/useSearch";
 import { useSupporters } from "../../hooks/useSupporters";
 import { useStaffMembers } from "../../hooks/useUsers";
 import { matchesSearch } from "../../utils/search";
@@ -17,14 +16,13 @@ import Sheet from "../ui/Sheet";
 
 function TeacherOptions({ onSelect }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const staffQuery = useStaffMembers();
   const matchingStaff = staffQuery.data?.filter(({ displayName }) => matchesSearch(displayName, search));
   const supportersQuery = useSupporters({ search });
   return (
     <>
-      <SearchInput label={t("lessonsOffice:searchTeachers")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("lessonsOffice:searchTeachers")} {...searchInputProps} />
       <OptionList
         query={concatenateLists([staffQuery, supportersQuery])}
         options={[...(matchingStaff ?? []), ...(supportersQuery.data ?? [])]}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { DUTY_ICONS } from "../../constants/duties";
 import { useWorkerMeetings } from "../../hooks/useMeetings";
 import SelfCheckSummary from "../interviews/SelfCheckSummary";
 import Notice from "../ui/Notice";
@@ -23,7 +24,7 @@ export default function MeetingsTab({ worker: { id: workerId, supportEndedOn } }
     if (meetings.length === 0)
       return (
         <StateMessage
-          icon="chatbubbles"
+          icon={DUTY_ICONS.meeting}
           title={t("workersOffice:noMeetingYet")}
           message={t("meetings:staffEmpty")}
         />

@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useOrganisations } from "../../hooks/useOrganisations";
+import { useSearch } from "../../hooks/useSearch";
 import ListRow from "../ui/ListRow";
 import OptionList from "../ui/OptionList";
 import SearchInput from "../ui/SearchInput";
@@ -11,8 +10,7 @@ import Sheet from "../ui/Sheet";
 /** Chooses one organisation. With `hasAllOption`, `onSelect` may receive null. */
 export default function OrganisationSheet({ hasAllOption, onSelect, onClose }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useOrganisations({ search });
 
   function renderOption(organisation) {
@@ -34,7 +32,7 @@ export default function OrganisationSheet({ hasAllOption, onSelect, onClose }) {
   const emptyTitle = t(search ? "adminOffice:noResults" : "adminOffice:organisations.emptyMessage");
   return (
     <Sheet isVisible isFullHeight title={t("adminOffice:organisation")} onClose={onClose}>
-      <SearchInput label={t("adminOffice:search")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("adminOffice:search")} {...searchInputProps} />
       <OptionList
         query={query}
         header={hasAllOption ? renderOption(null) : null}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { DUTY_CATEGORIES } from "../../constants/duties";
+import { DUTY_CATEGORIES, DUTY_ICONS } from "../../constants/duties";
 import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 import ListRow from "../ui/ListRow";
@@ -16,7 +16,7 @@ const GAP_DEFINITIONS = {
     getRoute: (_workerId, deadlineId) => ["Deadline", { deadlineId }],
   },
   meeting_overdue: {
-    icon: "chatbubbles",
+    icon: DUTY_ICONS.meeting,
     tone: "danger",
     getRoute: (workerId) => ["MeetingForm", { workerId }],
   },

@@ -8,12 +8,12 @@ import Typography from "../ui/Typography";
 export default function ReadinessPanel() {
   const { t } = useTranslation();
   const { readyCount, workerCount } = useReadinessSummary().data ?? {};
-  if (!workerCount) return null;
+  if (workerCount === 0) return null;
   return (
     <HeroPanel>
       <Typography color="onPrimaryMuted">{t("recordsOffice:readiness.complete")}</Typography>
       <Typography variant="display" color="onPrimary">
-        {t("recordsOffice:readiness.readyCount", { readyCount, workerCount })}
+        {workerCount ? t("recordsOffice:readiness.readyCount", { readyCount, workerCount }) : "–"}
       </Typography>
       <SegmentedBar
         segments={[

@@ -10,18 +10,18 @@ import IconTile from "../ui/IconTile";
 import SectionHeading from "../ui/SectionHeading";
 import Typography from "../ui/Typography";
 
-// By the first word of the action.
-const ICONS = {
+// Keyed by the prefix of an event's `action`.
+const ICONS_BY_ACTION_PREFIX = {
   accompany: "walk",
   attachment: "attach",
   briefing: "create",
   consultation: "hand-left",
   deadline: "hourglass",
   housing: "home",
-  interview: "chatbubbles",
+  interview: DUTY_ICONS.meeting,
   job: "briefcase",
   lesson: "school",
-  meeting: "chatbubbles",
+  meeting: DUTY_ICONS.meeting,
   organisation: "business",
   pair: "heart",
   report: "flag",
@@ -32,7 +32,7 @@ const ICONS = {
 
 function getEventIcon({ action, details }) {
   if (action.endsWith("_printed")) return "print";
-  return DUTY_ICONS[details.category] ?? ICONS[action.split("_")[0]] ?? "document-text";
+  return DUTY_ICONS[details.category] ?? ICONS_BY_ACTION_PREFIX[action.split("_")[0]] ?? "document-text";
 }
 
 function describeDetails({ action, details }, t) {
@@ -55,7 +55,7 @@ export default function TimelineEntry({ event, startsDay, endsDay }) {
     <View style={styles.entry}>
       {startsDay && <SectionHeading title={formatDay(event.createdAt)} />}
       <View style={styles.row}>
-        <View style={styles.rail}>
+        <View style={styles.iconColumn}>
           <IconTile icon={getEventIcon(event)} tone={event.details.category} size={36} isRound />
           {!endsDay && <View style={styles.connector} />}
         </View>
@@ -77,7 +77,7 @@ export default function TimelineEntry({ event, startsDay, endsDay }) {
 const styles = StyleSheet.create({
   entry: { gap: spacing.lg },
   row: { flexDirection: "row", gap: spacing.md },
-  rail: { alignItems: "center" },
+  iconColumn: { alignItems: "center" },
   // The negative margin spans the list's gap between two entries.
   connector: { flex: 1, width: 2, marginBottom: -spacing.md, backgroundColor: colors.border },
   text: { flex: 1, gap: 2, paddingBottom: spacing.xs },

@@ -5,13 +5,13 @@ import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 
 const SHEET_ICONS = {
-  workers: "people-outline",
-  tasks: "checkbox-outline",
-  meetings: "calendar-outline",
-  consultations: "chatbubbles-outline",
-  deadlines: "alarm-outline",
-  annual: "document-text-outline",
-  compliance: "shield-checkmark-outline",
+  workers: "people",
+  tasks: "checkbox",
+  meetings: "calendar",
+  consultations: "hand-left",
+  deadlines: "hourglass",
+  annual: "document-text",
+  compliance: "shield-checkmark",
 };
 
 export default function ExportContents({ sheetNames }) {

@@ -17,12 +17,13 @@ export default function RosterColumnList({ columns, isBusy, onChange }) {
     const selectField = (field) => onChange(assignColumnField(columns, column.index, field));
     const fieldItems = Object.entries(ROSTER_FIELD_ICONS).map(([field, icon]) => ({
       label: t(`rostersOffice:fields.${field}`),
+      isSelected: field === column.field,
       icon: field === column.field ? "checkmark" : icon,
       onPress: () => selectField(field),
     }));
     const ignoreItem = {
       label: t("rostersOffice:ignore"),
-      icon: "eye-off-outline",
+      icon: "eye-off",
       tone: "neutral",
       onPress: () => selectField(null),
     };
@@ -34,7 +35,7 @@ export default function RosterColumnList({ columns, isBusy, onChange }) {
       key={column.index}
       isCompact
       disabled={isBusy}
-      icon={ROSTER_FIELD_ICONS[column.field] ?? "eye-off-outline"}
+      icon={ROSTER_FIELD_ICONS[column.field] ?? "eye-off"}
       tone={column.field ? "info" : "neutral"}
       title={getTitle(column)}
       subtitle={joinDetails(

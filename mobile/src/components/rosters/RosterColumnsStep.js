@@ -20,7 +20,8 @@ export default function RosterColumnsStep({ rosterImport, stepSelector, onContin
       title: t("rostersOffice:changeSheet"),
       items: sheetNames.map((label, index) => ({
         label,
-        icon: index === sheetIndex ? "checkmark" : "layers-outline",
+        isSelected: index === sheetIndex,
+        icon: index === sheetIndex ? "checkmark" : "layers",
         onPress: () => changeOptions({ sheetIndex: index, columnFields: null, dateOrder: null }),
       })),
     });

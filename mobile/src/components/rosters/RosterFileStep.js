@@ -12,9 +12,9 @@ import RowGroup from "../ui/RowGroup";
 import Typography from "../ui/Typography";
 
 const TIP_ICONS = {
-  columns: "grid-outline",
-  lastMeeting: "calendar-outline",
-  privacy: "lock-closed-outline",
+  columns: "grid",
+  lastMeeting: "calendar",
+  privacy: "lock-closed",
 };
 
 export default function RosterFileStep({ rosterImport: { errorMessage, chooseFile } }) {

@@ -13,7 +13,7 @@ import Tag from "../ui/Tag";
 import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
 
-const STATUS_APPEARANCES = {
+const STATUS_STYLES = {
   new: { tone: "success", icon: "add-circle" },
   existing: { tone: "neutral", icon: "checkmark-done" },
   unsure: { tone: "warning", icon: "help-circle" },
@@ -76,7 +76,7 @@ export default function RosterRowCard({ row, isConfirmed, onToggleConfirmed }) {
             worker && t(`common:languages.${worker.language}`),
           )}
         />
-        <Tag {...STATUS_APPEARANCES[status]} label={t(`rostersOffice:statuses.${status}`)} />
+        <Tag {...STATUS_STYLES[status]} label={t(`rostersOffice:statuses.${status}`)} />
       </Row>
       {worker && status !== "existing" && <RosterRowValues row={row} />}
       {row.errors.map((error) => (

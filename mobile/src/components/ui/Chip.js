@@ -9,7 +9,7 @@ import Typography from "./Typography";
 const HIT_SLOP = 4;
 
 /** `role` is "radio", "checkbox" or "button". */
-export default function Chip({ label, icon, isSelected = false, role = "radio", onPress }) {
+export default function Chip({ label, icon, trailingIcon, isSelected = false, role = "radio", onPress }) {
   const color = isSelected ? "onPrimary" : "textSecondary";
   const minHeight = useScale().touchTarget - 2 * HIT_SLOP;
   return (
@@ -25,6 +25,7 @@ export default function Chip({ label, icon, isSelected = false, role = "radio", 
       <Typography variant="label" color={color}>
         {label}
       </Typography>
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
     </Touchable>
   );
 }

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme";
 import Chip from "./Chip";
 
-/** A scrolling row of exclusive filters. `children` are further chips after them. */
-export default function FilterBar({ options = [], value, onChange, children }) {
+/** A scrolling row of exclusive filters. `leading` and `children` are further chips before and after them. */
+export default function FilterBar({ options = [], value, onChange, leading, children }) {
   return (
     <ScrollView
       horizontal
@@ -13,6 +13,7 @@ export default function FilterBar({ options = [], value, onChange, children }) {
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
+      {leading}
       {options.map((option) => (
         <Chip
           key={option.value}

@@ -26,9 +26,9 @@ export default function CaseMenuButton({ worker }) {
   }
 
   const items = [
-    buildItem("Thread", "chatbubbles", t("chatOffice:openCaseThread"), { caseWorkerId: worker.id }),
+    buildItem("Thread", "people", t("chatOffice:openCaseThread"), { caseWorkerId: worker.id }),
     worker.isActive &&
-      buildItem("Thread", "chatbubble", t("chatOffice:openDirectThread"), { userId: worker.id }),
+      buildItem("Thread", "lock-closed", t("chatOffice:openDirectThread"), { userId: worker.id }),
     buildItem("BuddyPairing", "heart", t("buddy:title")),
     buildItem("WorkerDetails", "id-card", t("workersOffice:details")),
     buildItem("WorkerForm", "create", t("workersOffice:form.editTitle")),

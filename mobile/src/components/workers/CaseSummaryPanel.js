@@ -8,6 +8,7 @@ import { getCountryName } from "../../utils/countries";
 import { formatDate, formatFullDate } from "../../utils/formatDates";
 import { formatDueCountdown, getMeetingUrgency } from "../../utils/meetingDue";
 import { joinDetails } from "../../utils/text";
+import { needsArrivalConfirmation } from "../../utils/workerLifecycle";
 import SyncTag from "../outbox/SyncTag";
 import Avatar from "../ui/Avatar";
 import Button from "../ui/Button";
@@ -76,7 +77,7 @@ export default function CaseSummaryPanel({ worker }) {
     if (!employmentStatus) return t("workersOffice:newWorker");
     if (arrivalDate && employmentStatus === "employed")
       return t("workersOffice:employedSince", { date: formatFullDate(arrivalDate) });
-    if (arrivalDate && employmentStatus === "pre_entry")
+    if (arrivalDate && employmentStatus === "pre_entry" && !needsArrivalConfirmation(worker))
       return t("workersOffice:arrivesOn", { date: formatFullDate(arrivalDate) });
     return t(`workersOffice:statuses.${employmentStatus}`);
   }

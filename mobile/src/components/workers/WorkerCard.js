@@ -12,12 +12,10 @@ import { getLastMeetingDate, getMeetingUrgency } from "../../utils/meetingDue";
 import { joinDetails } from "../../utils/text";
 import { needsArrivalConfirmation } from "../../utils/workerLifecycle";
 import SyncTag from "../outbox/SyncTag";
-import Avatar from "../ui/Avatar";
 import Card from "../ui/Card";
-import Icon from "../ui/Icon";
+import PersonHeader from "../ui/PersonHeader";
 import Row from "../ui/Row";
 import Tag from "../ui/Tag";
-import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
 import MeetingDueTag from "./MeetingDueTag";
 
@@ -52,14 +50,12 @@ const MemoizedWorkerCard = memo(function MemoizedWorkerCard({ worker }) {
 
   return (
     <Card onPress={() => navigation.navigate("WorkerCase", { workerId: worker.id })}>
-      <Row>
-        <Avatar name={worker.displayName} userId={worker.id} />
-        <TitleBlock
-          title={worker.displayName}
-          subtitle={joinDetails(getCountryName(worker.nationality), worker.caseNumber)}
-        />
-        <Icon name="chevron-forward" size={18} />
-      </Row>
+      <PersonHeader
+        hasChevron
+        name={worker.displayName}
+        userId={worker.id}
+        subtitle={joinDetails(getCountryName(worker.nationality), worker.caseNumber)}
+      />
       <Row isSpread>
         <View style={styles.tags}>
           <SyncTag record={worker}>

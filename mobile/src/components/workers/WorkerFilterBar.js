@@ -6,7 +6,6 @@ import { useStaffMembers } from "../../hooks/useUsers";
 import { useEmployers } from "../../hooks/useWorkers";
 import Chip from "../ui/Chip";
 import FilterBar from "../ui/FilterBar";
-import Row from "../ui/Row";
 
 const STATUS_FILTERS = ["all", "overdue", "due_soon", "pre_entry", "to_report", "departed"];
 
@@ -25,40 +24,38 @@ export default function WorkerFilterBar({ filters, onChange }) {
       title: t("workersOffice:fields.employerName"),
       items: [undefined, ...employerNames].map((employerName) => ({
         label: employerName ?? t("lifecycleOffice:allEmployers"),
+        isSelected: employerName === filters.employerName,
         icon: employerName === filters.employerName ? "radio-button-on" : "radio-button-off",
         onPress: () => onChange({ employerName }),
       })),
     });
 
+  const ownFilterChip = (
+    <Chip
+      role="checkbox"
+      icon={isOwnOnly ? "checkmark" : "person-outline"}
+      label={t("lifecycleOffice:myWorkers")}
+      isSelected={isOwnOnly}
+      onPress={() => onChange({ assignedStaffId: isOwnOnly ? undefined : user.id })}
+    />
+  );
+
   return (
-    <>
-      <FilterBar
-        options={STATUS_FILTERS.map((value) => ({ value, label: t(`workersOffice:filters.${value}`) }))}
-        value={filters.filter}
-        onChange={(filter) => onChange({ filter })}
-      />
-      {(showsOwnFilter || showsEmployerFilter) && (
-        <Row gap="sm" isWrapping>
-          {showsOwnFilter && (
-            <Chip
-              role="checkbox"
-              icon={isOwnOnly ? "checkmark" : "person-outline"}
-              label={t("lifecycleOffice:myWorkers")}
-              isSelected={isOwnOnly}
-              onPress={() => onChange({ assignedStaffId: isOwnOnly ? undefined : user.id })}
-            />
-          )}
-          {showsEmployerFilter && (
-            <Chip
-              role="button"
-              icon="chevron-down"
-              label={filters.employerName ?? t("workersOffice:fields.employerName")}
-              isSelected={Boolean(filters.employerName)}
-              onPress={showEmployerMenu}
-            />
-          )}
-        </Row>
+    <FilterBar
+      leading={showsOwnFilter && ownFilterChip}
+      options={STATUS_FILTERS.map((value) => ({ value, label: t(`workersOffice:filters.${value}`) }))}
+      value={filters.filter}
+      onChange={(filter) => onChange({ filter })}
+    >
+      {showsEmployerFilter && (
+        <Chip
+          role="button"
+          trailingIcon="chevron-down"
+          label={filters.employerName ?? t("workersOffice:fields.employerName")}
+          isSelected={Boolean(filters.employerName)}
+          onPress={showEmployerMenu}
+        />
       )}
-    </>
+    </FilterBar>
   );
 }

@@ -1,9 +1,8 @@
 import xorBy from "lodash/xorBy";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useField } from "../../hooks/useField";
+import { useSearch } from "../../hooks/useSearch";
 import { useWorkers } from "../../hooks/useWorkers";
 import { joinDetails } from "../../utils/text";
 import SheetPickerField from "../form/SheetPickerField";
@@ -15,11 +14,11 @@ import Sheet from "../ui/Sheet";
 
 function WorkerOptions({ selectedWorkers, onToggle }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
-  const query = useWorkers({ search: useDebouncedValue(searchText.trim()) });
+  const [search, searchInputProps] = useSearch();
+  const query = useWorkers({ search });
   return (
     <>
-      <SearchInput label={t("workersOffice:search")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("workersOffice:search")} {...searchInputProps} />
       <OptionList
         query={query}
         emptyTitle={t("workersOffice:noResults")}
@@ -42,7 +41,8 @@ export default function WorkerPickerField({ name, label, hint, isSingle }) {
   const { value, onChange, focusRef, error } = useField(name);
 
   function toggleWorker(worker, closeSheet) {
-    onChange(isSingle ? [worker] : xorBy(value, [worker], "id"));
+    const workers = xorBy(value, [worker], "id");
+    onChange(isSingle ? workers.slice(-1) : workers);
     if (isSingle) closeSheet();
   }
 

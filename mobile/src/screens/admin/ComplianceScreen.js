@@ -39,16 +39,10 @@ export default function ComplianceScreen({ navigation }) {
       >
         <Chip
           role="button"
-          icon="chevron-down"
+          trailingIcon="chevron-down"
           label={organisation?.name ?? t("adminOffice:organisation")}
           isSelected={Boolean(organisation)}
           onPress={() => setIsSheetVisible(true)}
-        />
-        <Chip
-          role="button"
-          icon="download-outline"
-          label={t("exportsOffice:title")}
-          onPress={() => navigation.navigate("ComplianceExport")}
         />
       </FilterBar>
     </>

@@ -14,14 +14,13 @@ import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
 import Tag from "../../components/ui/Tag";
 import { useMissingLeadCount } from "../../hooks/useCompliance";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useOrganisations } from "../../hooks/useOrganisations";
+import { useSearch } from "../../hooks/useSearch";
 
 export default function OrganisationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState("");
   const [withoutLead, setWithoutLead] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useOrganisations({ search, withoutLead });
   const withoutLeadCount = useMissingLeadCount();
   const openForm = () => navigation.navigate("OrganisationForm");
@@ -49,12 +48,7 @@ export default function OrganisationsScreen({ navigation }) {
   const header = (
     <>
       <Row gap="sm">
-        <SearchInput
-          label={t("adminOffice:search")}
-          value={searchText}
-          onChange={setSearchText}
-          style={styles.search}
-        />
+        <SearchInput label={t("adminOffice:search")} {...searchInputProps} style={styles.search} />
         <Button icon="add" label={t("common:add")} onPress={openForm} />
       </Row>
       {(withoutLeadCount > 0 || withoutLead) && (
@@ -69,9 +63,20 @@ export default function OrganisationsScreen({ navigation }) {
       )}
     </>
   );
+  function clearFilters() {
+    searchInputProps.onChange("");
+    setWithoutLead(false);
+  }
+
   const empty =
     search || withoutLead ? (
-      <StateMessage icon="search" tone="neutral" title={t("adminOffice:noResults")} />
+      <StateMessage
+        icon="search"
+        tone="neutral"
+        title={t("adminOffice:noResults")}
+        actionLabel={t("common:seeAll")}
+        onAction={clearFilters}
+      />
     ) : (
       <StateMessage
         icon="business"

@@ -7,7 +7,7 @@ import FilterBar from "../../components/ui/FilterBar";
 import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
 import UserRow from "../../components/users/UserRow";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearch } from "../../hooks/useSearch";
 import { useUsers } from "../../hooks/useUsers";
 
 const ROLES = ["staff", "supporter", "admin"];
@@ -15,13 +15,12 @@ const ROLES = ["staff", "supporter", "admin"];
 export default function UsersScreen({ navigation }) {
   const { t } = useTranslation();
   const [role, setRole] = useState("staff");
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useUsers({ role, search });
 
   const header = (
     <>
-      <SearchInput label={t("adminOffice:search")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("adminOffice:search")} {...searchInputProps} />
       <FilterBar
         options={ROLES.map((value) => ({ value, label: t(`common:roles.${value}`) }))}
         value={role}
@@ -30,7 +29,13 @@ export default function UsersScreen({ navigation }) {
     </>
   );
   const empty = search ? (
-    <StateMessage icon="search" tone="neutral" title={t("adminOffice:noResults")} />
+    <StateMessage
+      icon="search"
+      tone="neutral"
+      title={t("adminOffice:noResults")}
+      actionLabel={t("common:seeAll")}
+      onAction={() => searchInputProps.onChange("")}
+    />
   ) : (
     <StateMessage
       icon="people"

@@ -2,15 +2,14 @@ import { useTranslation } from "react-i18next";
 
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
-import Avatar from "../../components/ui/Avatar";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import Notice from "../../components/ui/Notice";
+import PersonHeader from "../../components/ui/PersonHeader";
 import Row from "../../components/ui/Row";
 import StateMessage from "../../components/ui/StateMessage";
 import Tag from "../../components/ui/Tag";
-import TitleBlock from "../../components/ui/TitleBlock";
-import { URGENCY_STYLES } from "../../components/workers/MeetingDueTag";
+import { URGENCY_STYLES } from "../../constants/urgency";
 import { useCaseloadWarnings } from "../../hooks/useDeadlines";
 import { useCurrentUser } from "../../hooks/useSession";
 
@@ -29,10 +28,7 @@ export default function CaseloadsScreen({ navigation }) {
 
   const renderCaseload = (caseload) => (
     <Card>
-      <Row>
-        <Avatar name={caseload.displayName} userId={caseload.id} />
-        <TitleBlock title={caseload.displayName} subtitle={caseload.orgName} />
-      </Row>
+      <PersonHeader name={caseload.displayName} userId={caseload.id} subtitle={caseload.orgName} />
       <Row gap="sm" isWrapping>
         <LimitTag
           labelKey="deadlinesOffice:caseloads.workers"

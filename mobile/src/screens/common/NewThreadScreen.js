@@ -10,8 +10,8 @@ import RowGroup from "../../components/ui/RowGroup";
 import SearchInput from "../../components/ui/SearchInput";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import StateMessage from "../../components/ui/StateMessage";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { showMenu } from "../../hooks/useFeedback";
+import { useSearch } from "../../hooks/useSearch";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useContacts } from "../../hooks/useThreads";
 
@@ -29,8 +29,7 @@ export default function NewThreadScreen({ navigation }) {
     label: t(labelKey),
   }));
   const [contactRole, setContactRole] = useState(tabs[0].value);
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useContacts(contactRole, search);
 
   const showThread = (params) => navigation.replace("Thread", params);
@@ -55,9 +54,7 @@ export default function NewThreadScreen({ navigation }) {
   const header = (
     <>
       <SegmentedControl options={tabs} value={contactRole} onChange={setContactRole} />
-      {user.role === "staff" && (
-        <SearchInput label={t("chatOffice:searchContacts")} value={searchText} onChange={setSearchText} />
-      )}
+      {user.role === "staff" && <SearchInput label={t("chatOffice:searchContacts")} {...searchInputProps} />}
       {user.role === "worker" && contactRole === "staff" && (
         <RowGroup>
           <ListRow

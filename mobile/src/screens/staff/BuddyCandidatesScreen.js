@@ -14,7 +14,7 @@ import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
 import WorkerPickerField from "../../components/workers/WorkerPickerField";
 import { proposeBuddyPair, useActivePair, useBuddyCandidates } from "../../hooks/useBuddyPairs";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearch } from "../../hooks/useSearch";
 import { useWorker } from "../../hooks/useWorkers";
 import { UserFacingError } from "../../utils/errors";
 
@@ -25,10 +25,9 @@ function CandidateList({ initialWorker }) {
   const workerId = useWatch({ control: form.control, name: "workers" })[0]?.id;
   const workerLanguage = useWorker(workerId).data?.language;
   const activePair = useActivePair(workerId);
-  const [searchText, setSearchText] = useState("");
   const [matchesLanguage, setMatchesLanguage] = useState(false);
   const [isUnpaired, setIsUnpaired] = useState(false);
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useBuddyCandidates({ search, isUnpaired, language: matchesLanguage && workerLanguage });
 
   async function proposeCandidate(candidate) {
@@ -46,7 +45,7 @@ function CandidateList({ initialWorker }) {
           message={t("buddyOffice:candidates.currentBuddy", { name: activePair.supporterName })}
         />
       )}
-      <SearchInput label={t("buddyOffice:candidates.search")} value={searchText} onChange={setSearchText} />
+      <SearchInput label={t("buddyOffice:candidates.search")} {...searchInputProps} />
       <Row gap="sm" isWrapping>
         <Chip
           role="checkbox"

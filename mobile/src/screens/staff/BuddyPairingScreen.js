@@ -10,13 +10,15 @@ import StateMessage from "../../components/ui/StateMessage";
 import { useBuddyPairs } from "../../hooks/useBuddyPairs";
 import { useWorker } from "../../hooks/useWorkers";
 
+const isCurrentPair = (pair) => pair.status !== "ended";
+
 export default function BuddyPairingScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { workerId } = route.params;
   const worker = useWorker(workerId).data;
 
   function renderHeader(pairs) {
-    const currentPairs = pairs.filter((pair) => pair.status !== "ended");
+    const currentPairs = pairs.filter(isCurrentPair);
     return (
       <>
         {currentPairs.length === 0 && (
@@ -34,8 +36,9 @@ export default function BuddyPairingScreen({ navigation, route }) {
     );
   }
 
-  const footer = (
+  const renderFooter = (pairs) => (
     <Button
+      variant={pairs.some(isCurrentPair) ? "tonal" : "primary"}
       icon="person-add"
       label={t("buddyOffice:candidates.title")}
       onPress={() => navigation.navigate("BuddyCandidates", { workerId })}
@@ -44,7 +47,7 @@ export default function BuddyPairingScreen({ navigation, route }) {
   return (
     <QueryGate query={useBuddyPairs(workerId)} title={t("buddy:title")}>
       {(pairs) => (
-        <Screen title={t("buddy:title")} eyebrow={worker?.displayName} footer={footer}>
+        <Screen title={t("buddy:title")} eyebrow={worker?.displayName} footer={renderFooter(pairs)}>
           <VisitLogList workerId={workerId} header={renderHeader(pairs)} />
         </Screen>
       )}

@@ -2,15 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import ChoiceField from "../../components/form/ChoiceField";
-import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import ConnectionGate from "../../components/layout/ConnectionGate";
+import PeriodFields from "../../components/records/PeriodFields";
 import ExportContents from "../../components/rosters/ExportContents";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import { exportWorkbook } from "../../hooks/useExports";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import { addDaysToDate, getJapanToday } from "../../utils/dates";
-import { buildPeriodPresets } from "../../utils/printPeriods";
+import { buildPeriodPresets, getFiscalYear, validatePeriod } from "../../utils/periods";
 
 const SHEET_NAMES_BY_KIND = {
   records: ["workers", "tasks", "meetings", "consultations", "deadlines"],
@@ -19,9 +19,6 @@ const SHEET_NAMES_BY_KIND = {
 const FISCAL_YEAR_OPTION_COUNT = 3;
 // For this long after a fiscal year ends, its notification is the one that staff are preparing.
 const ANNUAL_FILING_SEASON_DAYS = 183;
-
-/** A fiscal year is named after the year in which it starts. */
-const getFiscalYear = (date) => Number(buildPeriodPresets(date).currentYear.dateFrom.slice(0, 4));
 
 export default function ExportScreen() {
   const { t } = useTranslation();
@@ -33,9 +30,8 @@ export default function ExportScreen() {
       ...buildPeriodPresets(getJapanToday()).currentYear,
       fiscalYear: getFiscalYear(addDaysToDate(getJapanToday(), -ANNUAL_FILING_SEASON_DAYS)),
     },
-    validate: ({ dateFrom, dateTo }) => ({
-      dateTo: !isAnnual && dateTo < dateFrom && t("exportsOffice:endBeforeStart"),
-    }),
+    getRequiredFields: () => (isAnnual ? [] : ["dateFrom", "dateTo"]),
+    validate: isAnnual ? undefined : validatePeriod,
     onSubmit: ({ fiscalYear, ...period }) =>
       isAnnual ? exportWorkbook("annual-notification", { fiscalYear }) : exportWorkbook("records", period),
   });
@@ -64,10 +60,7 @@ export default function ExportScreen() {
         {isAnnual ? (
           <ChoiceField name="fiscalYear" label={t("exportsOffice:fiscalYear")} options={yearOptions} />
         ) : (
-          <>
-            <DateField name="dateFrom" label={t("exportsOffice:dateFrom")} />
-            <DateField name="dateTo" label={t("exportsOffice:dateTo")} />
-          </>
+          <PeriodFields />
         )}
         <ExportContents sheetNames={SHEET_NAMES_BY_KIND[kind]} />
       </FormScreen>

@@ -18,11 +18,12 @@ export default function RequestsScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [status, setStatus] = useState("open");
-  const escalatedRequests = useEscalatedRequests().data ?? [];
+  const query = useConsultationsByStatus(status);
+  const escalatedQuery = useEscalatedRequests();
 
   const header = (
     <>
-      <RequestSection title={t("helpOffice:escalated")} requests={escalatedRequests} showsWorker />
+      <RequestSection title={t("helpOffice:escalated")} requests={escalatedQuery.data ?? []} showsWorker />
       <SectionHeading
         title={t("helpOffice:consultations")}
         actionLabel={t("helpOffice:log")}
@@ -38,7 +39,7 @@ export default function RequestsScreen({ navigation }) {
   return (
     <Screen title={t("helpOffice:title")} eyebrow={user.orgName}>
       <ListBody
-        query={useConsultationsByStatus(status)}
+        query={{ ...query, error: query.error ?? escalatedQuery.error }}
         header={header}
         empty={<StateMessage icon="file-tray" message={t(`helpOffice:empty.${status}`)} />}
         renderRecord={(consultation) => <ConsultationCard consultation={consultation} />}

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import DeadlineRow from "../../components/deadlines/DeadlineRow";
-import { useDeadlines } from "../../hooks/useDeadlines";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import TaskRow from "../../components/tasks/TaskRow";
@@ -12,6 +11,7 @@ import SectionHeading from "../../components/ui/SectionHeading";
 import StateMessage from "../../components/ui/StateMessage";
 import WorkerCard from "../../components/workers/WorkerCard";
 import { colors } from "../../constants/theme";
+import { useDeadlines } from "../../hooks/useDeadlines";
 import { concatenateLists } from "../../hooks/useRecordList";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useSchedule, useTasksOnDate } from "../../hooks/useTasks";
@@ -20,11 +20,24 @@ import { getJapanToday } from "../../utils/dates";
 import { formatDay } from "../../utils/formatDates";
 import { sortTasksByTime } from "../../utils/tasks";
 
+/** `record` is a deadline, a task, or a worker whose meeting is due. */
+function ScheduleEntry({ record }) {
+  const isDeadline = "dueOn" in record;
+  const isTask = "category" in record;
+  if (!isDeadline && !isTask) return <WorkerCard worker={record} />;
+  return (
+    <RowGroup>
+      {isDeadline ? <DeadlineRow deadline={record} /> : <TaskRow task={record} detail={record.workerName} />}
+    </RowGroup>
+  );
+}
+
 export default function ScheduleScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [date, setDate] = useState(getJapanToday);
-  const days = useSchedule(`${date.slice(0, 7)}-01`).data?.days ?? [];
+  const monthQuery = useSchedule(`${date.slice(0, 7)}-01`);
+  const days = monthQuery.data?.days ?? [];
   const tasksQuery = useTasksOnDate(date);
   const dueWorkersQuery = useWorkers({ dueFrom: date, dueTo: date });
   const dayQuery = concatenateLists([
@@ -54,29 +67,13 @@ export default function ScheduleScreen({ navigation }) {
     </>
   );
 
-  function renderRecord(record) {
-    if (record.dueOn)
-      return (
-        <RowGroup>
-          <DeadlineRow deadline={record} />
-        </RowGroup>
-      );
-    if (record.category)
-      return (
-        <RowGroup>
-          <TaskRow task={record} detail={record.workerName} />
-        </RowGroup>
-      );
-    return <WorkerCard worker={record} />;
-  }
-
   return (
     <Screen title={t("scheduleOffice:title")} eyebrow={user.orgName}>
       <ListBody
-        query={dayQuery}
+        query={{ ...dayQuery, error: dayQuery.error ?? monthQuery.error }}
         header={header}
         empty={<StateMessage icon="calendar-clear" message={t("scheduleOffice:empty")} />}
-        renderRecord={renderRecord}
+        renderRecord={(record) => <ScheduleEntry record={record} />}
       />
     </Screen>
   );

@@ -13,21 +13,25 @@ export default function TaskTemplatesScreen({ route, navigation }) {
   const templates = DUTY_CATEGORIES.flatMap((category) =>
     listTemplateKeys(category).map((templateKey) => ({ category, templateKey })),
   );
+  function renderTemplate(template) {
+    const title = getTemplateText(template, "title");
+    const dutyName = t(`duties:staffNames.${template.category}`);
+    return (
+      <ListRow
+        key={`${template.category}.${template.templateKey}`}
+        icon={DUTY_ICONS[template.category]}
+        tone={template.category}
+        title={title}
+        subtitle={dutyName !== title && dutyName}
+        onPress={() => navigation.replace("TaskCreate", { ...route.params, ...template })}
+      />
+    );
+  }
+
   return (
     <Screen title={t("tasks:chooseTemplate")} eyebrow={t("tasks:new")}>
       <ScrollBody>
-        <RowGroup>
-          {templates.map((template) => (
-            <ListRow
-              key={`${template.category}.${template.templateKey}`}
-              icon={DUTY_ICONS[template.category]}
-              tone={template.category}
-              title={getTemplateText(template, "title")}
-              subtitle={t(`duties:staffNames.${template.category}`)}
-              onPress={() => navigation.replace("TaskCreate", { ...route.params, ...template })}
-            />
-          ))}
-        </RowGroup>
+        <RowGroup>{templates.map(renderTemplate)}</RowGroup>
       </ScrollBody>
     </Screen>
   );

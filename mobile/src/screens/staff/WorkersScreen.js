@@ -15,7 +15,7 @@ import StateMessage from "../../components/ui/StateMessage";
 import WorkerCard from "../../components/workers/WorkerCard";
 import WorkerCountsPanel from "../../components/workers/WorkerCountsPanel";
 import WorkerFilterBar from "../../components/workers/WorkerFilterBar";
-import { useDebouncedValue } from "../../hooks/useDebouncedValue";
+import { useSearch } from "../../hooks/useSearch";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useWorkerCounts, useWorkers } from "../../hooks/useWorkers";
 
@@ -25,32 +25,34 @@ export default function WorkersScreen({ navigation }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const [searchText, setSearchText] = useState("");
-  const search = useDebouncedValue(searchText.trim());
+  const [search, searchInputProps] = useSearch();
   const query = useWorkers({ ...filters, search });
   const counts = useWorkerCounts().data;
   const isFiltered = search || filters.filter !== "all" || filters.assignedStaffId || filters.employerName;
+  const isNewOrganisation = query.data?.length === 0 && counts?.all === 0 && !counts.departed && !isFiltered;
+
   const changeFilters = (changes) => setFilters({ ...filters, ...changes });
   const openWorkerForm = () => navigation.navigate("WorkerForm");
 
   function clearFilters() {
     setFilters(DEFAULT_FILTERS);
-    setSearchText("");
+    searchInputProps.onChange("");
   }
+
+  const notices = (
+    <>
+      <DeadlineNotice />
+      <CaseloadNotice />
+      <AddEmailNotice />
+    </>
+  );
 
   const header = (
     <>
       <WorkerCountsPanel counts={counts} onSelectFilter={(filter) => setFilters({ filter })} />
-      <DeadlineNotice />
-      <CaseloadNotice />
-      <AddEmailNotice />
+      {notices}
       <Row gap="sm">
-        <SearchInput
-          label={t("workersOffice:search")}
-          value={searchText}
-          onChange={setSearchText}
-          style={styles.search}
-        />
+        <SearchInput label={t("workersOffice:search")} {...searchInputProps} style={styles.search} />
         <Button icon="person-add" label={t("common:add")} onPress={openWorkerForm} />
       </Row>
       <WorkerFilterBar filters={filters} onChange={changeFilters} />
@@ -77,10 +79,10 @@ export default function WorkersScreen({ navigation }) {
   );
 
   return (
-    <Screen title={t("workersOffice:title")} eyebrow={user.orgName}>
+    <Screen title={t("workersOffice:title")} eyebrow={filters.employerName ?? user.orgName}>
       <ListBody
         query={query}
-        header={header}
+        header={isNewOrganisation ? notices : header}
         empty={empty}
         renderRecord={(worker) => <WorkerCard worker={worker} />}
       />

@@ -1,4 +1,4 @@
-import { buildPeriodPresets } from "../src/utils/printPeriods";
+import { buildPeriodPresets } from "../src/utils/periods";
 
 test.each([
   ["2027-03-31", { dateFrom: "2026-04-01", dateTo: "2027-03-31" }],
