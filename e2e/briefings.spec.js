@@ -30,6 +30,7 @@ test("the worker's signature on their own phone locks the orientation record", a
 
   const workerPhone = await openPhone(worker);
   await workerPhone.openRoute("TaskDetail", { taskId: task.id });
+  await expect(workerPhone.getByRole("button", "Read and sign")).toBeInViewport();
   await workerPhone.tap("Read and sign");
   await drawSignature(workerPhone);
   await workerPhone.tap("Sign");

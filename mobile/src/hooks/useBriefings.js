@@ -1,5 +1,7 @@
 import { fetchBriefings } from "../api/briefings";
 import { buildActionMutation, buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { TOPICS_BY_KIND } from "../constants/briefings";
+import { useCurrentUser } from "./useSession";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { combineQueries } from "./useCachedQuery";
@@ -12,11 +14,18 @@ export function defineBriefingList(workerId) {
 }
 
 /** The record of a guidance or orientation task. `data` is null if the task has none. */
-export function useTaskBriefing({ workerId, taskId }) {
+export function useTaskBriefing({ workerId, taskId }, queryOptions) {
   return combineQueries(
-    [useRecordList(defineBriefingList(workerId))],
+    [useRecordList(defineBriefingList(workerId), queryOptions)],
     (briefings) => briefings.find((briefing) => briefing.taskId === taskId) ?? null,
   );
+}
+
+/** Whether the signed-in user is the worker of `task` and has yet to sign its briefing. */
+export function useIsSignatureDue({ id: taskId, workerId, category }) {
+  const enabled = useCurrentUser().id === workerId && category in TOPICS_BY_KIND;
+  const briefing = useTaskBriefing({ workerId, taskId }, { enabled }).data;
+  return enabled && Boolean(briefing) && !briefing.signedOn;
 }
 
 /** Updates `briefing`, or creates one for `task` if it is null. */

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import MenuButton from "../layout/MenuButton";
 import { deleteAttachment, updateAttachment } from "../../hooks/useAttachments";
-import { requestConfirmation, showMenu, showSaveToast } from "../../hooks/useFeedback";
+import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
 import { useCurrentUser } from "../../hooks/useSession";
-import IconButton from "../ui/IconButton";
 
 export default function AttachmentMenuButton({ attachment, isQueued }) {
   const { t } = useTranslation();
@@ -41,6 +41,5 @@ export default function AttachmentMenuButton({ attachment, isQueued }) {
       },
     { label: t("files:delete.action"), icon: "trash", tone: "danger", onPress: confirmDeletion },
   ];
-  const title = t("common:moreActions");
-  return <IconButton icon="ellipsis-horizontal" label={title} onPress={() => showMenu({ title, items })} />;
+  return <MenuButton title={t("common:moreActions")} items={items} />;
 }

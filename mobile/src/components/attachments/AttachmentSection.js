@@ -2,9 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { enqueueUpload, useAttachments, useQueuedAttachments } from "../../hooks/useAttachments";
 import { chooseFiles } from "../../hooks/useFiles";
-import { isNetworkError } from "../../utils/errors";
 import Button from "../ui/Button";
-import Notice from "../ui/Notice";
 import QueryStatus from "../ui/QueryStatus";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
@@ -48,11 +46,7 @@ export default function AttachmentSection({
         actionLabel={t("files:add")}
         onAction={canEdit && !isEmpty ? addFiles : undefined}
       />
-      {!query.data && isNetworkError(query.error) ? (
-        <Notice tone="warning" icon="cloud-offline" message={t("common:errors.network")} />
-      ) : (
-        <QueryStatus query={query} skeletonRowCount={1} />
-      )}
+      <QueryStatus query={query} isInline skeletonRowCount={1} />
       {isEmpty && emptyMessage && (
         <StateMessage
           icon="folder-open"

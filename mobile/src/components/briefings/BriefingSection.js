@@ -11,7 +11,6 @@ import Button from "../ui/Button";
 import ButtonRow from "../ui/ButtonRow";
 import Notice from "../ui/Notice";
 import QueryContent from "../ui/QueryContent";
-import Row from "../ui/Row";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
 import BriefingContent from "./BriefingContent";
@@ -27,31 +26,25 @@ function BriefingRecord({ briefing, isStaff }) {
   const openScreen = (routeName) => navigation.navigate(routeName, { workerId, taskId });
   return (
     <>
-      {briefing.syncStatus === "pending" && (
-        <Row>
-          <SyncTag record={briefing} />
-        </Row>
-      )}
+      {briefing.syncStatus === "pending" && <SyncTag record={briefing} />}
       <FailedChanges recordId={id} />
       {isStaff && <DurationNotice kind={kind} sittings={sittings} />}
       {isStaff && uncoveredCount > 0 && (
         <Notice tone="warning" message={t("briefingsOffice:uncoveredTopics", { uncoveredCount })} />
       )}
-      {!signedOn && (
+      {isStaff && !signedOn && (
         <ButtonRow>
           <Button
             icon="pencil"
-            label={t(isStaff ? "briefingsOffice:signOnScreen" : "briefings:readAndSign")}
+            label={t("briefingsOffice:signOnScreen")}
             onPress={() => openScreen("BriefingSignature")}
           />
-          {isStaff && (
-            <Button
-              variant="tonal"
-              icon="camera"
-              label={t("briefingsOffice:paper.title")}
-              onPress={() => openScreen("BriefingPaperSignature")}
-            />
-          )}
+          <Button
+            variant="tonal"
+            icon="camera"
+            label={t("briefingsOffice:paper.title")}
+            onPress={() => openScreen("BriefingPaperSignature")}
+          />
         </ButtonRow>
       )}
       <BriefingContent briefing={briefing} />
@@ -85,7 +78,7 @@ function TaskBriefing({ task, isStaff }) {
         actionLabel={t("common:edit")}
         onAction={canEdit ? openForm : undefined}
       />
-      <QueryContent query={query} skeletonRowCount={1}>
+      <QueryContent query={query} isInline skeletonRowCount={1}>
         {(briefing) =>
           briefing ? (
             <BriefingRecord briefing={briefing} isStaff={isStaff} />

@@ -1,12 +1,11 @@
 import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import StateScreen from "../layout/StateScreen";
 import { useTaskBriefing } from "../../hooks/useBriefings";
 import { combineQueries } from "../../hooks/useCachedQuery";
 import { useWorker } from "../../hooks/useWorkers";
 import QueryGate from "../layout/QueryGate";
-import Screen from "../layout/Screen";
-import ScrollBody from "../layout/ScrollBody";
 import StateMessage from "../ui/StateMessage";
 
 /** Loads the route's briefing and its worker, then shows the screen that `children(briefing, worker)` returns. */
@@ -18,11 +17,9 @@ export default function SignatureGate({ title, children }) {
     worker,
   }));
   const emptyScreen = (
-    <Screen title={title}>
-      <ScrollBody>
-        <StateMessage icon="document-text" message={t("interviews:noRecord")} />
-      </ScrollBody>
-    </Screen>
+    <StateScreen title={title}>
+      <StateMessage icon="document-text" message={t("interviews:noRecord")} />
+    </StateScreen>
   );
   return (
     <QueryGate query={query} title={title}>

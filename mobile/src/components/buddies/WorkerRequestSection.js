@@ -11,7 +11,7 @@ export default function WorkerRequestSection({ workerId }) {
   const { t } = useTranslation();
   const isCurrent = (request) => isRequestOpen(request) || countDaysUntil(request.date) >= 0;
   return (
-    <QueryContent query={useAccompanyRequests(workerId)} skeletonRowCount={1}>
+    <QueryContent query={useAccompanyRequests(workerId)} isInline skeletonRowCount={1}>
       {(requests) => <RequestSection title={t("buddy:requests")} requests={requests.filter(isCurrent)} />}
     </QueryContent>
   );

@@ -30,7 +30,7 @@ function ReplyCard({ reply }) {
 
 export default function ReplyList({ consultationId }) {
   return (
-    <QueryContent query={useConsultationReplies(consultationId)} skeletonRowCount={1}>
+    <QueryContent query={useConsultationReplies(consultationId)} isInline skeletonRowCount={1}>
       {(replies) =>
         sortBy(replies, (reply) => toTimestamp(reply.createdAt)).map((reply) => (
           <ReplyCard key={reply.id} reply={reply} />

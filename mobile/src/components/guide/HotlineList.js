@@ -13,7 +13,7 @@ export default function HotlineList() {
   return (
     <>
       <SectionHeading title={t("emergency:hotlines.title")} />
-      <QueryContent query={query} skeletonRowCount={2}>
+      <QueryContent query={query} isInline skeletonRowCount={2}>
         {(hotlines) => hotlines.map((hotline) => <HotlineCard key={hotline.id} hotline={hotline} />)}
       </QueryContent>
     </>

@@ -15,7 +15,7 @@ export default function PersonalEmergencyDetails() {
   return (
     <>
       <SectionHeading title={t("emergency:myAddress")} />
-      <QueryContent query={useEmergencyCard()} skeletonRowCount={1}>
+      <QueryContent query={useEmergencyCard()} isInline skeletonRowCount={1}>
         {({ address, officer }) => (
           <>
             {address ? (

@@ -9,7 +9,7 @@ import HousingDetails from "./HousingDetails";
 export default function WorkerHousing({ workerId }) {
   const { t } = useTranslation();
   return (
-    <QueryContent query={useHousing(workerId)} skeletonRowCount={2}>
+    <QueryContent query={useHousing(workerId)} isInline skeletonRowCount={2}>
       {(housing) => (
         <>
           <SectionHeading title={t("housing:contracts.title")} />

@@ -4,7 +4,7 @@ import JobChangeCases from "./JobChangeCases";
 
 export default function WorkerJobChange({ workerId }) {
   return (
-    <QueryContent query={useJobChangeCases(workerId)} skeletonRowCount={1}>
+    <QueryContent query={useJobChangeCases(workerId)} isInline skeletonRowCount={1}>
       {(cases) => <JobChangeCases cases={cases} />}
     </QueryContent>
   );

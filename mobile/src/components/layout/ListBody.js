@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from "react-native";
 
+import Skeleton from "../ui/Skeleton";
 import { pageContentStyle } from "../../constants/layout";
 import { spacing } from "../../constants/theme";
 import { refetchVisibleQueries } from "../../hooks/useCachedQuery";
 import { useAsyncAction } from "../../hooks/useFeedback";
 import QueryStatus from "../ui/QueryStatus";
-import SkeletonRows from "../ui/SkeletonRows";
 
 /**
  * The virtualised content of a Screen, for a useRecordList `query`. It loads further pages on scroll and
@@ -21,11 +21,11 @@ export default function ListBody({ query, header, empty, renderRecord, onRefresh
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <QueryStatus query={query} />
+          <QueryStatus query={query} skeletonShape="cards" />
           {query.data?.length === 0 && empty}
         </View>
       }
-      ListFooterComponent={query.hasNextPage && !query.error ? <SkeletonRows rowCount={1} /> : null}
+      ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton shape="cards" rowCount={1} /> : null}
       onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       refreshing={isRefreshing}
       onRefresh={refresh}

@@ -38,11 +38,7 @@ export default function StudyResourceCard({ studyResource, action }) {
           {notes}
         </Typography>
       ) : null}
-      {studyResource.syncStatus && (
-        <Row>
-          <SyncTag record={studyResource} />
-        </Row>
-      )}
+      <SyncTag record={studyResource} />
       {url && (
         <Button
           role="link"

@@ -20,7 +20,7 @@ export default function MeetingBookings({ workerId, empty }) {
   }
 
   return (
-    <QueryContent query={useWorkerTasks(workerId)} skeletonRowCount={1}>
+    <QueryContent query={useWorkerTasks(workerId)} isInline skeletonRowCount={1}>
       {renderBookings}
     </QueryContent>
   );

@@ -52,11 +52,11 @@ export default function RecordsTab({ worker: { id: workerId } }) {
       </RowGroup>
       <ResidenceSection workerId={workerId} />
       <SectionHeading title={t("deadlinesOffice:title")} />
-      <QueryContent query={deadlinesQuery} skeletonRowCount={1}>
+      <QueryContent query={deadlinesQuery} isInline skeletonRowCount={1}>
         {renderDeadlines}
       </QueryContent>
       <SectionHeading title={t("recordsOffice:readiness.missing")} />
-      <QueryContent query={readinessQuery} skeletonRowCount={1}>
+      <QueryContent query={readinessQuery} isInline skeletonRowCount={1}>
         {renderGaps}
       </QueryContent>
     </>

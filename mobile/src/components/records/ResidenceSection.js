@@ -50,7 +50,7 @@ export default function ResidenceSection({ workerId }) {
         actionLabel={t("common:edit")}
         onAction={hasValues ? openForm : undefined}
       />
-      <QueryContent query={query} skeletonRowCount={2}>
+      <QueryContent query={query} isInline skeletonRowCount={2}>
         {(record) =>
           hasValues ? (
             <ResidenceDetails record={record} />

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../ui/SummaryCard";
 import { DUTY_ICONS } from "../../constants/duties";
 import { useCurrentUser } from "../../hooks/useSession";
 import { formatAppointment, formatDateTime } from "../../utils/formatDates";
@@ -12,13 +13,10 @@ import {
 } from "../../utils/tasks";
 import { joinDetails } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
-import Card from "../ui/Card";
 import DetailRow from "../ui/DetailRow";
-import IconTile from "../ui/IconTile";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
-import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
 import DutyStatusTag from "./DutyStatusTag";
 
@@ -28,23 +26,20 @@ export default function TaskSummary({ task }) {
   const notes = getTaskNotes(task);
   return (
     <>
-      <Card>
-        <Row>
-          <IconTile icon={DUTY_ICONS[task.category]} tone={task.category} size={56} />
-          <TitleBlock
-            titleVariant="section"
-            title={getTaskTitle(task)}
-            subtitle={
-              isWorker ? t(`duties:workerNames.${task.category}`) : t(`duties:staffNames.${task.category}`)
-            }
-          />
-        </Row>
+      <SummaryCard
+        icon={DUTY_ICONS[task.category]}
+        tone={task.category}
+        title={getTaskTitle(task)}
+        subtitle={
+          isWorker ? t(`duties:workerNames.${task.category}`) : t(`duties:staffNames.${task.category}`)
+        }
+      >
         <Row gap="sm" isWrapping>
           <DutyStatusTag status={getTaskDisplayStatus(task)} />
           <SyncTag record={task} />
         </Row>
         {notes ? <Typography selectable>{notes}</Typography> : null}
-      </Card>
+      </SummaryCard>
       <RowGroup>
         <DetailRow
           icon="time-outline"

@@ -1,17 +1,22 @@
 import { useTranslation } from "react-i18next";
 
+import Notice from "./Notice";
 import StateMessage from "./StateMessage";
 
-export default function NeedsConnection({ onRetry }) {
+export default function NeedsConnection({ isInline, onRetry }) {
   const { t } = useTranslation();
+  const sharedProps = {
+    icon: "cloud-offline",
+    tone: "warning",
+    actionLabel: t("common:retry"),
+    onAction: onRetry,
+  };
+  if (isInline) return <Notice {...sharedProps} message={t("common:needsConnection")} />;
   return (
     <StateMessage
-      icon="cloud-offline"
-      tone="warning"
+      {...sharedProps}
       title={t("common:needsConnection")}
       message={t("common:needsConnectionHint")}
-      actionLabel={t("common:retry")}
-      onAction={onRetry}
     />
   );
 }

@@ -1,10 +1,10 @@
 import QueryStatus from "./QueryStatus";
 
-/** Renders `children(data)` once the query has data, and its loading or error state until then. */
-export default function QueryContent({ query, skeletonRowCount, children }) {
+/** Renders `children(data)` once the query has data, and a QueryStatus with `statusProps` until then. */
+export default function QueryContent({ query, children, ...statusProps }) {
   return (
     <>
-      <QueryStatus query={query} skeletonRowCount={skeletonRowCount} />
+      <QueryStatus query={query} {...statusProps} />
       {query.data !== undefined && children(query.data)}
     </>
   );

@@ -45,7 +45,11 @@ function ComplaintReviewForm({ complaint }) {
 export default function BuddyComplaintScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useBuddyComplaint(route.params.complaintId)} title={t("helpOffice:complaints.review")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useBuddyComplaint(route.params.complaintId)}
+      title={t("helpOffice:complaints.review")}
+    >
       {(complaint) => <ComplaintReviewForm complaint={complaint} />}
     </QueryGate>
   );

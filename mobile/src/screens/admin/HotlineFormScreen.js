@@ -43,7 +43,11 @@ function HotlineForm({ currentHotline }) {
 export default function HotlineFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useHotline(route.params?.hotlineId)} title={t("hotlinesOffice:formTitle")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useHotline(route.params?.hotlineId)}
+      title={t("hotlinesOffice:formTitle")}
+    >
       {(hotline) => <HotlineForm currentHotline={hotline} />}
     </QueryGate>
   );

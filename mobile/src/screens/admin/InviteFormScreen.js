@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import ChoiceField from "../../components/form/ChoiceField";
 import EmailField from "../../components/form/EmailField";
 import FormScreen from "../../components/form/FormScreen";
@@ -63,7 +64,7 @@ export default function InviteFormScreen({ route, navigation }) {
       audience={t("adminOffice:invites.audience")}
       submitLabel={t("workersOffice:invite.create")}
     >
-      {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t("common:needsConnection")} />}
+      {!isOnline && <NeedsConnection isInline />}
       <ChoiceField
         name="role"
         label={t("adminOffice:invites.role")}

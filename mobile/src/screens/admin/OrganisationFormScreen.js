@@ -15,7 +15,7 @@ function SupportLeadField({ orgId }) {
   const { t } = useTranslation();
   const query = useOrganisationStaff(orgId);
   const activeStaff = query.data?.filter((member) => member.isActive);
-  if (!activeStaff) return <QueryStatus query={query} skeletonRowCount={1} />;
+  if (!activeStaff) return <QueryStatus query={query} isInline skeletonRowCount={1} />;
   if (activeStaff.length === 0) return null;
   return (
     <SelectField
@@ -59,7 +59,11 @@ function OrganisationForm({ currentOrganisation }) {
 export default function OrganisationFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useOrganisation(route.params?.orgId)} title={t("adminOffice:organisations.edit")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useOrganisation(route.params?.orgId)}
+      title={t("adminOffice:organisations.edit")}
+    >
       {(organisation) => <OrganisationForm currentOrganisation={organisation} />}
     </QueryGate>
   );

@@ -44,7 +44,11 @@ export default function SupporterDecisionScreen({ route }) {
   const { t } = useTranslation();
   const { supporterId, decision } = route.params;
   return (
-    <QueryGate query={useSupporter(supporterId)} title={t(`supportersOffice:decisions.${decision}.action`)}>
+    <QueryGate
+      skeletonShape="form"
+      query={useSupporter(supporterId)}
+      title={t(`supportersOffice:decisions.${decision}.action`)}
+    >
       {(supporter) => <SupporterDecisionForm supporter={supporter} decision={decision} />}
     </QueryGate>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../../components/ui/SummaryCard";
 import OpenChatButton from "../../components/buddies/OpenChatButton";
 import RequestActions from "../../components/buddies/RequestActions";
 import RequestStatusTag from "../../components/buddies/RequestStatusTag";
@@ -8,15 +9,11 @@ import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import FailedChanges from "../../components/outbox/FailedChanges";
-import Card from "../../components/ui/Card";
 import DetailRow from "../../components/ui/DetailRow";
-import IconTile from "../../components/ui/IconTile";
 import ListRow from "../../components/ui/ListRow";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
-import TitleBlock from "../../components/ui/TitleBlock";
 import Typography from "../../components/ui/Typography";
 import { useAccompanyRequest } from "../../hooks/useAccompanyRequests";
 import { useCurrentUser } from "../../hooks/useSession";
@@ -32,20 +29,14 @@ function RequestDetails({ request }) {
   const note = getRequestNote(request);
   return (
     <>
-      <Card>
-        <Row>
-          <IconTile icon={getRequestIcon(request)} size={56} />
-          <TitleBlock
-            titleVariant="section"
-            title={getRequestTitle(request)}
-            subtitle={joinDetails(request.workerName, request.supporterName)}
-          />
-        </Row>
-        <Row>
-          <RequestStatusTag request={request} />
-        </Row>
+      <SummaryCard
+        icon={getRequestIcon(request)}
+        title={getRequestTitle(request)}
+        subtitle={joinDetails(request.workerName, request.supporterName)}
+      >
+        <RequestStatusTag request={request} />
         {note ? <Typography selectable>{note}</Typography> : null}
-      </Card>
+      </SummaryCard>
       {request.status === "pending" && request.escalatedAt && (
         <Notice tone="warning" message={t("buddy:escalated")} />
       )}

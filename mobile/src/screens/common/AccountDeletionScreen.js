@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import IconTile from "../../components/ui/IconTile";
-import Notice from "../../components/ui/Notice";
 import Row from "../../components/ui/Row";
 import SectionHeading from "../../components/ui/SectionHeading";
 import Typography from "../../components/ui/Typography";
@@ -48,7 +48,7 @@ export default function AccountDeletionScreen() {
       }
     >
       <ScrollBody>
-        {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t("common:needsConnection")} />}
+        {!isOnline && <NeedsConnection isInline />}
         <SectionHeading title={t("profile:deletion.removed")} />
         <Card>
           <ConsequenceRow icon="person" tone="danger" text={t("profile:deletion.contactDetails")} />

@@ -5,7 +5,6 @@ import ReadProgress from "../../components/chat/ReadProgress";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import Button from "../../components/ui/Button";
-import Row from "../../components/ui/Row";
 import StateMessage from "../../components/ui/StateMessage";
 import Tag from "../../components/ui/Tag";
 import { useAnnouncements } from "../../hooks/useAnnouncements";
@@ -24,11 +23,7 @@ export default function AnnouncementsScreen({ navigation }) {
         onPress={() => navigation.navigate(routeName, { announcementId: announcement.id })}
       >
         {isStaff && <ReadProgress announcement={announcement} />}
-        {!isStaff && !announcement.readAt && (
-          <Row>
-            <Tag icon="mail-unread" label={t("notifications:new")} />
-          </Row>
-        )}
+        {!isStaff && !announcement.readAt && <Tag icon="mail-unread" label={t("notifications:new")} />}
       </AnnouncementCard>
     );
   }

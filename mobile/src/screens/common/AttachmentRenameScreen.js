@@ -25,7 +25,11 @@ function AttachmentRenameForm({ currentAttachment }) {
 export default function AttachmentRenameScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useAttachment(route.params.attachmentId)} title={t("files:rename")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useAttachment(route.params.attachmentId)}
+      title={t("files:rename")}
+    >
       {(attachment) => <AttachmentRenameForm currentAttachment={attachment} />}
     </QueryGate>
   );

@@ -50,7 +50,11 @@ function ReplyForm({ consultation }) {
 export default function ConsultationReplyScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useConsultation(route.params.consultationId)} title={t("help:reply")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useConsultation(route.params.consultationId)}
+      title={t("help:reply")}
+    >
       {(consultation) => <ReplyForm consultation={consultation} />}
     </QueryGate>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import ConsultationMatter from "../../components/consultations/ConsultationMatter";
 import ConsultationStatusTag from "../../components/consultations/ConsultationStatusTag";
@@ -11,14 +12,10 @@ import ScrollBody from "../../components/layout/ScrollBody";
 import FailedChanges from "../../components/outbox/FailedChanges";
 import Button from "../../components/ui/Button";
 import ButtonRow from "../../components/ui/ButtonRow";
-import Card from "../../components/ui/Card";
 import DetailRow from "../../components/ui/DetailRow";
-import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
-import TitleBlock from "../../components/ui/TitleBlock";
 import { CONSULTATION_TOPIC_STYLES } from "../../constants/community";
 import { updateConsultation, useConsultation } from "../../hooks/useConsultations";
 import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
@@ -32,20 +29,14 @@ function ConsultationSummary({ consultation }) {
   const { topic, statementKeys, message, channel = "app" } = consultation;
   const channelName = channel !== "app" && t(`help:channels.${channel}`);
   return (
-    <Card>
-      <Row>
-        <IconTile {...CONSULTATION_TOPIC_STYLES[topic]} size={56} />
-        <TitleBlock
-          titleVariant="section"
-          title={getTopicName(topic)}
-          subtitle={joinDetails(formatDateTime(consultation.receivedAt), channelName)}
-        />
-      </Row>
+    <SummaryCard
+      {...CONSULTATION_TOPIC_STYLES[topic]}
+      title={getTopicName(topic)}
+      subtitle={joinDetails(formatDateTime(consultation.receivedAt), channelName)}
+    >
       <ConsultationMatter topic={topic} statementKeys={statementKeys} message={message} />
-      <Row>
-        <ConsultationStatusTag consultation={consultation} />
-      </Row>
-    </Card>
+      <ConsultationStatusTag consultation={consultation} />
+    </SummaryCard>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../../components/ui/SummaryCard";
 import RequestSection from "../../components/buddies/RequestSection";
 import AttendEventButton from "../../components/events/AttendEventButton";
 import MenuButton from "../../components/layout/MenuButton";
@@ -9,15 +10,11 @@ import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import FailedChanges from "../../components/outbox/FailedChanges";
 import SyncTag from "../../components/outbox/SyncTag";
-import Card from "../../components/ui/Card";
 import DetailRow from "../../components/ui/DetailRow";
-import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
 import QueryContent from "../../components/ui/QueryContent";
 import QueryStatus from "../../components/ui/QueryStatus";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
-import TitleBlock from "../../components/ui/TitleBlock";
 import Typography from "../../components/ui/Typography";
 import { EVENT_KIND_STYLES } from "../../constants/community";
 import { useEventRequests } from "../../hooks/useAccompanyRequests";
@@ -73,18 +70,14 @@ export default function EventDetailScreen({ route }) {
             <QueryStatus query={query} />
             <FailedChanges recordId={event.id} />
             {event.isCancelled && <Notice tone="danger" message={t("events:cancelled")} />}
-            <Card>
-              <Row>
-                <IconTile {...EVENT_KIND_STYLES[event.kind]} size={56} />
-                <TitleBlock
-                  titleVariant="section"
-                  title={event.title}
-                  subtitle={t(`events:kinds.${event.kind}`)}
-                />
-              </Row>
+            <SummaryCard
+              {...EVENT_KIND_STYLES[event.kind]}
+              title={event.title}
+              subtitle={t(`events:kinds.${event.kind}`)}
+            >
               <SyncTag record={event} />
               {event.description ? <Typography selectable>{event.description}</Typography> : null}
-            </Card>
+            </SummaryCard>
             <RowGroup>
               <DetailRow
                 icon="time-outline"
@@ -94,7 +87,7 @@ export default function EventDetailScreen({ route }) {
               <DetailRow icon="location-outline" label={t("tasks:fields.place")} value={event.place} />
               <DetailRow icon="person-outline" label={t("events:postedBy")} value={event.createdByName} />
             </RowGroup>
-            <QueryContent query={requestsQuery} skeletonRowCount={1}>
+            <QueryContent query={requestsQuery} isInline skeletonRowCount={1}>
               {(requests) => (
                 <RequestSection
                   title={t("buddy:requests")}

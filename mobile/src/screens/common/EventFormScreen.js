@@ -57,7 +57,7 @@ export default function EventFormScreen({ route }) {
   const { eventId, date } = route.params ?? {};
   const title = eventId ? t("eventsOffice:edit") : t("eventsOffice:new");
   return (
-    <QueryGate query={useLocalEvent(eventId)} title={title}>
+    <QueryGate skeletonShape="form" query={useLocalEvent(eventId)} title={title}>
       {(event) => <EventForm currentEvent={event} date={date} title={title} />}
     </QueryGate>
   );

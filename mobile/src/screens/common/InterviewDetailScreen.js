@@ -9,7 +9,6 @@ import ScrollBody from "../../components/layout/ScrollBody";
 import DetailRow from "../../components/ui/DetailRow";
 import Notice from "../../components/ui/Notice";
 import QueryContent from "../../components/ui/QueryContent";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
 import SectionHeading from "../../components/ui/SectionHeading";
 import StateMessage from "../../components/ui/StateMessage";
@@ -28,12 +27,10 @@ function InterviewRecord({ kind, interview, isStaff }) {
   const renderItem = (item) => (
     <View key={item} style={styles.item}>
       <QuestionText kind={kind} item={item} variant="label" />
-      <Row>
-        <AnswerTag
-          hasProblem={answers[item].hasProblem}
-          label={t(answers[item].hasProblem ? "interviews:problem" : "interviews:noProblem")}
-        />
-      </Row>
+      <AnswerTag
+        hasProblem={answers[item].hasProblem}
+        label={t(answers[item].hasProblem ? "interviews:problem" : "interviews:noProblem")}
+      />
       {answers[item].details ? <Typography selectable>{answers[item].details}</Typography> : null}
     </View>
   );

@@ -12,7 +12,9 @@ export default function JobChangeCaseScreen({ route }) {
   return (
     <Screen title={t("duties:workerNames.job_change")} eyebrow={query.data?.workerName}>
       <ScrollBody isRefreshable>
-        <QueryContent query={query}>{(jobChange) => <JobChangeDetails jobChange={jobChange} />}</QueryContent>
+        <QueryContent query={query} skeletonShape="detail">
+          {(jobChange) => <JobChangeDetails jobChange={jobChange} />}
+        </QueryContent>
       </ScrollBody>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import MenuButton from "../../components/layout/MenuButton";
 import QueryGate from "../../components/layout/QueryGate";
@@ -10,13 +11,9 @@ import EnrollmentSection from "../../components/lessons/EnrollmentSection";
 import LessonActions, { hasLessonActions } from "../../components/lessons/LessonActions";
 import LessonTags from "../../components/lessons/LessonTags";
 import FailedChanges from "../../components/outbox/FailedChanges";
-import Card from "../../components/ui/Card";
 import DetailRow from "../../components/ui/DetailRow";
-import IconTile from "../../components/ui/IconTile";
 import QueryStatus from "../../components/ui/QueryStatus";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
-import TitleBlock from "../../components/ui/TitleBlock";
 import Typography from "../../components/ui/Typography";
 import { useLessonPhase } from "../../hooks/useLessonClock";
 import { cancelLesson, useLesson } from "../../hooks/useLessons";
@@ -59,18 +56,15 @@ function LessonDetail({ lesson, query }) {
       <ScrollBody isRefreshable>
         <QueryStatus query={query} />
         <FailedChanges recordId={lesson.id} />
-        <Card>
-          <Row>
-            <IconTile icon="school" tone="japanese" size={56} />
-            <TitleBlock
-              titleVariant="section"
-              title={getLessonTitle(lesson)}
-              subtitle={joinDetails(t("tasks:formats.video"), lesson.seriesId && t("lessons:weekly"))}
-            />
-          </Row>
+        <SummaryCard
+          icon="school"
+          tone="japanese"
+          title={getLessonTitle(lesson)}
+          subtitle={joinDetails(t("tasks:formats.video"), lesson.seriesId && t("lessons:weekly"))}
+        >
           <LessonTags lesson={lesson} phase={phase} />
           {lesson.notes ? <Typography selectable>{lesson.notes}</Typography> : null}
-        </Card>
+        </SummaryCard>
         <RowGroup>
           <DetailRow
             icon="time-outline"

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import StateScreen from "../../components/layout/StateScreen";
 import { getAdapters } from "../../adapters/registry";
-import Screen from "../../components/layout/Screen";
-import ScrollBody from "../../components/layout/ScrollBody";
 import CallStage from "../../components/rooms/CallStage";
 import Button from "../../components/ui/Button";
 import StateMessage from "../../components/ui/StateMessage";
@@ -17,38 +16,32 @@ export default function RoomScreen({ route, navigation }) {
 
   if (call.status === "microphone_denied") {
     return (
-      <Screen title={title}>
-        <ScrollBody>
-          <StateMessage
-            icon="mic-off"
-            tone="warning"
-            title={t("rooms:microphoneDenied.title")}
-            message={t("rooms:microphoneDenied.message")}
-            actionLabel={t("rooms:openSettings")}
-            onAction={getAdapters().appSettings.openAppSettings}
-          />
-          <Button variant="outline" label={t("common:retry")} onPress={call.rejoin} />
-        </ScrollBody>
-      </Screen>
+      <StateScreen title={title}>
+        <StateMessage
+          icon="mic-off"
+          tone="warning"
+          title={t("rooms:microphoneDenied.title")}
+          message={t("rooms:microphoneDenied.message")}
+          actionLabel={t("rooms:openSettings")}
+          onAction={getAdapters().appSettings.openAppSettings}
+        />
+        <Button variant="outline" label={t("common:retry")} onPress={call.rejoin} />
+      </StateScreen>
     );
   }
 
   if (call.status === "failed") {
     return (
-      <Screen title={title}>
-        <ScrollBody>
-          <StateMessage
-            icon="cloud-offline"
-            tone="warning"
-            title={t("common:needsConnection")}
-            message={
-              isNetworkError(call.error) ? t("common:needsConnectionHint") : getErrorMessage(call.error)
-            }
-            actionLabel={t("common:retry")}
-            onAction={call.rejoin}
-          />
-        </ScrollBody>
-      </Screen>
+      <StateScreen title={title}>
+        <StateMessage
+          icon="cloud-offline"
+          tone="warning"
+          title={t("common:needsConnection")}
+          message={isNetworkError(call.error) ? t("common:needsConnectionHint") : getErrorMessage(call.error)}
+          actionLabel={t("common:retry")}
+          onAction={call.rejoin}
+        />
+      </StateScreen>
     );
   }
 

@@ -1,5 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import ButtonRow from "../../components/ui/ButtonRow";
+import { useIsSignatureDue } from "../../hooks/useBriefings";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import BriefingSection from "../../components/briefings/BriefingSection";
 import TaskGuideLink from "../../components/guide/TaskGuideLink";
@@ -18,49 +21,65 @@ import { useCurrentUser } from "../../hooks/useSession";
 import { changeTaskStatus, useTask } from "../../hooks/useTasks";
 import { getTaskDisplayStatus } from "../../utils/tasks";
 
+function TaskDetail({ task, query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useCurrentUser();
+  const isStaff = role === "staff";
+  const isSignatureDue = useIsSignatureDue(task);
+  const canConfirm = role === "worker" && getTaskDisplayStatus(task) === "planned";
+  const workerActions = (isSignatureDue || canConfirm) && (
+    <ButtonRow>
+      {canConfirm && (
+        <Button
+          variant="success"
+          icon="checkmark-circle"
+          label={t("tasks:confirmAttendance")}
+          onPress={() => changeTaskStatus(task, "confirmed")}
+        />
+      )}
+      {isSignatureDue && (
+        <Button
+          icon="pencil"
+          label={t("briefings:readAndSign")}
+          onPress={() =>
+            navigation.navigate("BriefingSignature", { workerId: task.workerId, taskId: task.id })
+          }
+        />
+      )}
+    </ButtonRow>
+  );
+  return (
+    <Screen
+      title={t("tasks:detail")}
+      eyebrow={role !== "worker" && task.workerName}
+      headerAction={isStaff && <TaskMenuButton task={task} />}
+      footer={isStaff ? <StaffTaskActions task={task} /> : workerActions}
+    >
+      <ScrollBody isRefreshable>
+        <QueryStatus query={query} />
+        <FailedChanges recordId={task.id} />
+        <JoinTaskRoomButton task={task} />
+        <TaskSummary task={task} />
+        <TaskGuideLink task={task} />
+        <BriefingSection task={task} />
+        <AttachmentSection
+          parentType="task"
+          parentId={task.id}
+          canEdit={isStaff}
+          kinds={Object.keys(FILE_KINDS)}
+        />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
 export default function TaskDetailScreen({ route }) {
   const { t } = useTranslation();
-  const { role } = useCurrentUser();
   const query = useTask(route.params.taskId);
-
-  function renderFooter(task) {
-    if (role === "staff") return <StaffTaskActions task={task} />;
-    if (role !== "worker" || getTaskDisplayStatus(task) !== "planned") return null;
-    return (
-      <Button
-        variant="success"
-        icon="checkmark-circle"
-        label={t("tasks:confirmAttendance")}
-        onPress={() => changeTaskStatus(task, "confirmed")}
-      />
-    );
-  }
-
   return (
     <QueryGate query={query} title={t("tasks:detail")}>
-      {(task) => (
-        <Screen
-          title={t("tasks:detail")}
-          eyebrow={role === "worker" ? undefined : task.workerName}
-          headerAction={role === "staff" && <TaskMenuButton task={task} />}
-          footer={renderFooter(task)}
-        >
-          <ScrollBody isRefreshable>
-            <QueryStatus query={query} />
-            <FailedChanges recordId={task.id} />
-            <JoinTaskRoomButton task={task} />
-            <TaskSummary task={task} />
-            <TaskGuideLink task={task} />
-            <BriefingSection task={task} />
-            <AttachmentSection
-              parentType="task"
-              parentId={task.id}
-              canEdit={role === "staff"}
-              kinds={Object.keys(FILE_KINDS)}
-            />
-          </ScrollBody>
-        </Screen>
-      )}
+      {(task) => <TaskDetail task={task} query={query} />}
     </QueryGate>
   );
 }

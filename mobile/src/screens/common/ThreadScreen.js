@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import MessageComposer from "../../components/chat/MessageComposer";
 import MessageList from "../../components/chat/MessageList";
 import QueryGate from "../../components/layout/QueryGate";
@@ -25,11 +26,7 @@ function ThreadFooter({ thread, history, onSend }) {
   if (thread.isClosed) return <Notice tone="neutral" icon="lock-closed" message={t("chat:closed")} />;
   return (
     <>
-      {isConnected ? (
-        <QueryStatus query={history} />
-      ) : (
-        <Notice tone="warning" icon="cloud-offline" message={t("common:needsConnection")} />
-      )}
+      {isConnected ? <QueryStatus query={history} /> : <NeedsConnection isInline />}
       <MessageComposer threadId={thread.id} onSend={onSend} />
     </>
   );

@@ -41,7 +41,11 @@ function ArrivalForm({ worker }) {
 export default function ArrivalConfirmationScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useWorker(route.params.workerId)} title={t("lifecycleOffice:arrival.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useWorker(route.params.workerId)}
+      title={t("lifecycleOffice:arrival.title")}
+    >
       {(worker) => <ArrivalForm worker={worker} />}
     </QueryGate>
   );

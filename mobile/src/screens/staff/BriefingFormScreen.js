@@ -78,7 +78,7 @@ export default function BriefingFormScreen({ route: { params } }) {
     (task, worker, currentBriefing) => ({ task, worker, currentBriefing }),
   );
   return (
-    <QueryGate query={query} title={t("briefingsOffice:create")}>
+    <QueryGate skeletonShape="form" query={query} title={t("briefingsOffice:create")}>
       {(records) => <BriefingForm {...records} />}
     </QueryGate>
   );

@@ -41,7 +41,11 @@ function ResultForm({ currentConsultation }) {
 export default function ConsultationResultScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useConsultation(route.params.consultationId)} title={t("helpOffice:recordResult")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useConsultation(route.params.consultationId)}
+      title={t("helpOffice:recordResult")}
+    >
       {(consultation) => <ResultForm currentConsultation={consultation} />}
     </QueryGate>
   );

@@ -89,7 +89,11 @@ function DeadlineContent({ deadline }) {
 export default function DeadlineScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useDeadline(route.params.deadlineId)} title={t("deadlinesOffice:deadline")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useDeadline(route.params.deadlineId)}
+      title={t("deadlinesOffice:deadline")}
+    >
       {(deadline) => <DeadlineContent key={deadline.id} deadline={deadline} />}
     </QueryGate>
   );

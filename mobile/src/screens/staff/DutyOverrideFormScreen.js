@@ -62,7 +62,7 @@ export default function DutyOverrideFormScreen({ route }) {
   const { t } = useTranslation();
   const { workerId, category, kind } = route.params;
   return (
-    <QueryGate query={useWorker(workerId)} title={t(`duties:override.kinds.${kind}`)}>
+    <QueryGate skeletonShape="form" query={useWorker(workerId)} title={t(`duties:override.kinds.${kind}`)}>
       {(worker) => <DutyOverrideForm worker={worker} category={category} kind={kind} />}
     </QueryGate>
   );

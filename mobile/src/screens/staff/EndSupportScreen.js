@@ -50,7 +50,11 @@ function EndSupportForm({ worker, reason }) {
 export default function EndSupportScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useWorker(route.params.workerId)} title={t("lifecycleOffice:end.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useWorker(route.params.workerId)}
+      title={t("lifecycleOffice:end.title")}
+    >
       {(worker) => <EndSupportForm worker={worker} reason={route.params.reason} />}
     </QueryGate>
   );

@@ -79,7 +79,7 @@ export default function HousingFormScreen({ route }) {
     housing,
   }));
   return (
-    <QueryGate query={query} title={t("housing:home")}>
+    <QueryGate skeletonShape="form" query={query} title={t("housing:home")}>
       {({ worker, housing }) => <HousingForm worker={worker} currentHousing={housing} />}
     </QueryGate>
   );

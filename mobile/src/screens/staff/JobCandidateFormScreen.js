@@ -78,7 +78,11 @@ function JobCandidateForm({ currentCase, employer }) {
 export default function JobCandidateFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useJobChangeCase(route.params.caseId)} title={t("jobChangeOffice:candidate.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useJobChangeCase(route.params.caseId)}
+      title={t("jobChangeOffice:candidate.title")}
+    >
       {(jobChange) => <JobCandidateForm currentCase={jobChange} employer={route.params.employer} />}
     </QueryGate>
   );

@@ -59,7 +59,7 @@ export default function JobChangeFormScreen({ route }) {
     currentCase,
   }));
   return (
-    <QueryGate query={query} title={t("duties:staffNames.job_change")}>
+    <QueryGate skeletonShape="form" query={query} title={t("duties:staffNames.job_change")}>
       {(formProps) => <JobChangeForm {...formProps} />}
     </QueryGate>
   );

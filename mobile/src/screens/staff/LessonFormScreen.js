@@ -73,7 +73,7 @@ function LessonForm({ currentLesson }) {
 export default function LessonFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useLesson(route.params?.lessonId)} title={t("lessonsOffice:edit")}>
+    <QueryGate skeletonShape="form" query={useLesson(route.params?.lessonId)} title={t("lessonsOffice:edit")}>
       {(lesson) => <LessonForm currentLesson={lesson} />}
     </QueryGate>
   );

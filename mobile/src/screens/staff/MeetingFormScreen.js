@@ -97,7 +97,7 @@ export default function MeetingFormScreen({ route }) {
     currentMeeting,
   }));
   return (
-    <QueryGate query={query} title={t("meetings:recordAction")}>
+    <QueryGate skeletonShape="form" query={query} title={t("meetings:recordAction")}>
       {(records) => <MeetingForm {...records} taskId={taskId} interviewKind={interviewKind} />}
     </QueryGate>
   );

@@ -35,7 +35,11 @@ function MeetingVoidForm({ meeting }) {
 export default function MeetingVoidScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useMeeting(route.params.meetingId)} title={t("meetings:void.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useMeeting(route.params.meetingId)}
+      title={t("meetings:void.title")}
+    >
       {(meeting) => <MeetingVoidForm meeting={meeting} />}
     </QueryGate>
   );

@@ -70,7 +70,11 @@ function ResidenceForm({ record: currentRecord }) {
 export default function ResidenceFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useResidenceRecord(route.params.workerId)} title={t("recordsOffice:residence.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useResidenceRecord(route.params.workerId)}
+      title={t("recordsOffice:residence.title")}
+    >
       {(record) => <ResidenceForm record={record} />}
     </QueryGate>
   );

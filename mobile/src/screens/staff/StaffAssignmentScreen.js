@@ -55,7 +55,7 @@ export default function StaffAssignmentScreen({ route }) {
     (worker, staffMembers) => ({ worker, staffMembers }),
   );
   return (
-    <QueryGate query={query} title={t("lifecycleOffice:assignment.title")}>
+    <QueryGate skeletonShape="form" query={query} title={t("lifecycleOffice:assignment.title")}>
       {(data) => <StaffAssignmentForm {...data} />}
     </QueryGate>
   );

@@ -66,7 +66,11 @@ function StudyResourceForm({ currentResource }) {
 export default function StudyResourceFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useStudyResource(route.params?.studyResourceId)} title={t("common:edit")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useStudyResource(route.params?.studyResourceId)}
+      title={t("common:edit")}
+    >
       {(studyResource) => <StudyResourceForm currentResource={studyResource} />}
     </QueryGate>
   );

@@ -70,7 +70,7 @@ export default function TaskCreateScreen({ route }) {
   const { t } = useTranslation();
   const { workerId, category, templateKey, title, date } = route.params;
   return (
-    <QueryGate query={useWorker(workerId)} title={t("tasks:new")}>
+    <QueryGate skeletonShape="form" query={useWorker(workerId)} title={t("tasks:new")}>
       {(worker) => <TaskCreateForm worker={worker} template={{ category, templateKey, title }} date={date} />}
     </QueryGate>
   );

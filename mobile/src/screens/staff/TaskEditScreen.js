@@ -26,7 +26,7 @@ function TaskEditForm({ currentTask }) {
 export default function TaskEditScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useTask(route.params.taskId)} title={t("tasks:edit")}>
+    <QueryGate skeletonShape="form" query={useTask(route.params.taskId)} title={t("tasks:edit")}>
       {(task) => <TaskEditForm currentTask={task} />}
     </QueryGate>
   );

@@ -30,7 +30,7 @@ function TaskOutcomeForm({ currentTask }) {
 export default function TaskOutcomeScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useTask(route.params.taskId)} title={t("tasks:recordOutcome")}>
+    <QueryGate skeletonShape="form" query={useTask(route.params.taskId)} title={t("tasks:recordOutcome")}>
       {(task) => <TaskOutcomeForm currentTask={task} />}
     </QueryGate>
   );

@@ -113,7 +113,7 @@ export default function ViolationReportScreen({ route }) {
     report,
   }));
   return (
-    <QueryGate query={query} title={t("meetings:report.title")}>
+    <QueryGate skeletonShape="form" query={query} title={t("meetings:report.title")}>
       {({ meeting, report }) => <ViolationReportForm meeting={meeting} currentReport={report} />}
     </QueryGate>
   );

@@ -127,7 +127,11 @@ function WorkerForm({ currentWorker }) {
 export default function WorkerFormScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useWorker(route.params?.workerId)} title={t("workersOffice:form.editTitle")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useWorker(route.params?.workerId)}
+      title={t("workersOffice:form.editTitle")}
+    >
       {(worker) => <WorkerForm currentWorker={worker} />}
     </QueryGate>
   );

@@ -58,7 +58,7 @@ export default function SupporterHomeScreen({ navigation }) {
           {upcomingRequests.length > 0 && <NextVisitCallout request={upcomingRequests[0]} />}
         </GreetingPanel>
         <AddEmailNotice />
-        <QueryContent query={pendingQuery} skeletonRowCount={2}>
+        <QueryContent query={pendingQuery} isInline skeletonRowCount={2}>
           {(records) => <PendingResponseList {...records} />}
         </QueryContent>
         <ShortcutGrid shortcuts={shortcuts} />

@@ -46,7 +46,11 @@ function SupporterProfileForm({ currentSupporter }) {
 export default function SupporterProfileFormScreen() {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useSupporter(useCurrentUser().id)} title={t("supportersOffice:profile.title")}>
+    <QueryGate
+      skeletonShape="form"
+      query={useSupporter(useCurrentUser().id)}
+      title={t("supportersOffice:profile.title")}
+    >
       {(supporter) => <SupporterProfileForm currentSupporter={supporter} />}
     </QueryGate>
   );

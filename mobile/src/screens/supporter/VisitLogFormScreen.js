@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import StateScreen from "../../components/layout/StateScreen";
 import ChoiceField from "../../components/form/ChoiceField";
 import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
-import Screen from "../../components/layout/Screen";
-import ScrollBody from "../../components/layout/ScrollBody";
 import StateMessage from "../../components/ui/StateMessage";
 import { useAccompanyRequests } from "../../hooks/useAccompanyRequests";
 import { useBuddyPairs } from "../../hooks/useBuddyPairs";
@@ -58,11 +57,9 @@ function VisitLogForm({ pairs, requests, currentVisitLog, requestId, workerId })
 
   if (!visitLog && subjects.length === 0) {
     return (
-      <Screen title={t("buddyOffice:visit.log")}>
-        <ScrollBody>
-          <StateMessage icon="heart" message={t("buddyOffice:noBuddies")} />
-        </ScrollBody>
-      </Screen>
+      <StateScreen title={t("buddyOffice:visit.log")}>
+        <StateMessage icon="heart" message={t("buddyOffice:noBuddies")} />
+      </StateScreen>
     );
   }
   return (
@@ -89,7 +86,7 @@ export default function VisitLogFormScreen({ route }) {
     (pairs, requests, currentVisitLog) => ({ pairs, requests, currentVisitLog }),
   );
   return (
-    <QueryGate query={query} title={t("buddyOffice:visit.log")}>
+    <QueryGate skeletonShape="form" query={query} title={t("buddyOffice:visit.log")}>
       {(records) => <VisitLogForm {...records} requestId={requestId} workerId={workerId} />}
     </QueryGate>
   );

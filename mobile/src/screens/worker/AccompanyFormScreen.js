@@ -1,14 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import StateScreen from "../../components/layout/StateScreen";
 import NoBuddyMessage from "../../components/buddies/NoBuddyMessage";
 import ChoiceField from "../../components/form/ChoiceField";
 import DateTimeField from "../../components/form/DateTimeField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
-import Screen from "../../components/layout/Screen";
-import ScrollBody from "../../components/layout/ScrollBody";
 import { PURPOSE_ICONS } from "../../constants/community";
 import { createAccompanyRequest } from "../../hooks/useAccompanyRequests";
 import { useBuddyPairs } from "../../hooks/useBuddyPairs";
@@ -68,16 +67,14 @@ export default function AccompanyFormScreen() {
     const [pair] = listActivePairs(pairs);
     if (pair) return <AccompanyForm pair={pair} />;
     return (
-      <Screen title={title}>
-        <ScrollBody>
-          <NoBuddyMessage pairs={pairs} />
-        </ScrollBody>
-      </Screen>
+      <StateScreen title={title}>
+        <NoBuddyMessage pairs={pairs} />
+      </StateScreen>
     );
   }
 
   return (
-    <QueryGate query={useBuddyPairs(useCurrentUser().id)} title={title}>
+    <QueryGate skeletonShape="form" query={useBuddyPairs(useCurrentUser().id)} title={title}>
       {renderForm}
     </QueryGate>
   );

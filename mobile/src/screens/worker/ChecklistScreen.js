@@ -37,7 +37,7 @@ export default function ChecklistScreen({ navigation }) {
   return (
     <Screen title={t("duties:checklist.title")} eyebrow={user.orgName}>
       <ScrollBody isRefreshable>
-        <QueryContent query={query} skeletonRowCount={7}>
+        <QueryContent query={query} skeletonRowCount={9}>
           {(checklist) => (
             <>
               <ChecklistProgressCard checklist={checklist} />

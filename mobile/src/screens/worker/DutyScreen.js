@@ -80,7 +80,9 @@ export default function DutyScreen({ route, navigation }) {
   return (
     <Screen title={t(`duties:workerNames.${category}`)} eyebrow={t("duties:checklist.title")}>
       <ScrollBody isRefreshable>
-        <QueryContent query={query}>{renderDuty}</QueryContent>
+        <QueryContent query={query} skeletonShape="detail">
+          {renderDuty}
+        </QueryContent>
       </ScrollBody>
     </Screen>
   );

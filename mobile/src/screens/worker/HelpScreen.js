@@ -71,7 +71,7 @@ export default function HelpScreen({ navigation }) {
         {chunk(topicShortcuts, 2).map((shortcuts) => (
           <ShortcutGrid key={shortcuts[0].label} shortcuts={shortcuts} />
         ))}
-        <QueryStatus query={query} skeletonRowCount={1} />
+        <QueryStatus query={query} isInline skeletonRowCount={1} />
         <ConsultationSection
           title={t("help:earlierRequests")}
           consultations={consultations.filter(({ status }) => status === "resolved")}

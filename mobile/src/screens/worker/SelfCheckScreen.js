@@ -82,7 +82,7 @@ export default function SelfCheckScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   return (
-    <QueryGate query={useSelfChecks(user.id)} title={t("interviews:selfCheck.title")}>
+    <QueryGate skeletonShape="form" query={useSelfChecks(user.id)} title={t("interviews:selfCheck.title")}>
       {([selfCheck]) => <SelfCheckForm workerId={user.id} currentSelfCheck={selfCheck} />}
     </QueryGate>
   );

@@ -77,7 +77,7 @@ export default function WorkerHomeScreen({ navigation }) {
           actionLabel={t("common:seeAll")}
           onAction={() => navigation.navigate("Checklist")}
         />
-        <QueryContent query={tasksQuery} skeletonRowCount={UPCOMING_TASK_COUNT}>
+        <QueryContent query={tasksQuery} isInline skeletonRowCount={UPCOMING_TASK_COUNT}>
           {renderTasks}
         </QueryContent>
         <UnreadMessagesCard />
