@@ -8,6 +8,7 @@ from dev.fakes import create_fake_gateways
 from dev.settings import build_dev_settings, get_database_url
 from otonari.app import create_app
 from otonari.core.discovery import import_modules
+from otonari.core.garbage_collection import configure_garbage_collection
 from otonari.gateways.room import SelfHostedRoomGateway
 from otonari.settings import Settings
 
@@ -25,8 +26,10 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
 def create_preview_server() -> ASGIApp:
     """The dev application, reachable from the browser preview's origin."""
+    app = create_dev_app(build_dev_settings(get_database_url()))
+    configure_garbage_collection()
     return CORSMiddleware(
-        create_dev_app(build_dev_settings(get_database_url())),
+        app,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],

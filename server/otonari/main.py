@@ -3,6 +3,7 @@
 from pydantic import ValidationError
 
 from otonari.app import create_app
+from otonari.core.garbage_collection import configure_garbage_collection
 from otonari.core.logs import configure_logging
 from otonari.gateways import Gateways
 from otonari.gateways.mail import SmtpMailGateway
@@ -25,3 +26,4 @@ gateways = Gateways(
     mail=SmtpMailGateway(settings), push=SocketPushGateway(), room=SelfHostedRoomGateway(settings)
 )
 app = create_app(settings, gateways)
+configure_garbage_collection()

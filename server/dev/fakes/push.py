@@ -1,7 +1,9 @@
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from otonari.core.schemas import ResponseSchema
+from otonari.gateways.push import DeviceToken
 from otonari.gateways.socket_push import SocketPushGateway
 
 
@@ -18,9 +20,11 @@ class FakePushGateway(SocketPushGateway):
     def __init__(self) -> None:
         self.sent_pushes: list[SentPush] = []
 
-    async def send(self, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
+    async def send(
+        self, user_id: UUID, title: str, body: str, *, data: dict[str, Any], tokens: Sequence[DeviceToken]
+    ) -> None:
         self.sent_pushes.append(SentPush(user_id=user_id, title=title, body=body, data=data))
-        await super().send(user_id, title, body, data)
+        await super().send(user_id, title, body, data=data, tokens=tokens)
 
     def list_pushes(self, user_id: str | None = None) -> list[SentPush]:
         """Return the notifications sent to `user_id`, or all of them, newest first."""

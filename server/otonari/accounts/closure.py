@@ -82,7 +82,7 @@ async def delete_account(transaction: Transaction, actor: User, user: User) -> N
 
 async def revoke_invite(transaction: Transaction, admin: User, invite: Invite) -> None:
     """An account that was never used is deleted too, because its email address could still sign in."""
-    user = invite.user
+    user = await transaction.get_one(User, invite.user_id)
     record_audit_event(transaction, admin, "invite_revoked", user.id)
     if user.first_signed_in_at:
         await transaction.delete(invite)

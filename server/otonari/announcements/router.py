@@ -14,7 +14,7 @@ from otonari.announcements.schemas import (
 from otonari.auth.dependencies import StaffOrWorkerUser, StaffUser, WorkerUser
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
-from otonari.core.pagination import Page, PageQuery, fetch_page
+from otonari.core.pagination import Page, PageQuery, fetch_column_page, fetch_page
 from otonari.idempotency.dependencies import Idempotency
 from otonari.users.models import User
 
@@ -68,4 +68,6 @@ async def list_announcement_recipients(
 ) -> Page[RecipientResponse]:
     announcement = await get_record(transaction, queries.select_visible_announcements(user), announcement_id)
     statement = queries.select_recipients(announcement, has_read=query.has_read)
-    return await fetch_page(transaction, statement, query, RecipientResponse, [User.search_name, User.id])
+    return await fetch_column_page(
+        transaction, statement, query, RecipientResponse, [User.search_name, User.id]
+    )

@@ -7,7 +7,7 @@ from otonari.announcements import queries
 from otonari.announcements.models import Announcement, AnnouncementRecipient
 from otonari.announcements.schemas import AnnouncementCreate
 from otonari.audit.service import record_audit_event
-from otonari.cases.queries import select_case_member_ids
+from otonari.cases.events import emit_case_changed
 from otonari.core.clock import get_now
 from otonari.core.errors import InvalidValueError
 from otonari.core.i18n import DEFAULT_LANGUAGE, load_catalog
@@ -88,9 +88,7 @@ async def mark_announcement_read(transaction: Transaction, worker: User, announc
     if changed_id is None:
         return
     announcement.read_count = Announcement.read_count + 1
-    emit_resource_changed(
-        transaction, select_case_member_ids(announcement.org_id, worker.id), "announcements"
-    )
+    emit_case_changed(transaction, announcement.org_id, worker.id, "announcements")
     await mark_notifications_read(
         transaction,
         worker,

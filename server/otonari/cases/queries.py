@@ -1,7 +1,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, false, select
+from sqlalchemy import BindParameter, Select, false, select
 
 from otonari.cases.models import CaseRecord
 from otonari.users.models import Role, User
@@ -18,7 +18,9 @@ def select_case_records(model: type[CaseRecordT], user: User) -> Select[CaseReco
     return select(model).where(false())
 
 
-def select_case_member_ids(org_id: UUID, worker_id: UUID) -> Select[UUID]:
+def select_case_member_ids(
+    org_id: UUID | BindParameter[UUID], worker_id: UUID | BindParameter[UUID]
+) -> Select[UUID]:
     """The ids of the worker and of their organisation's staff."""
     is_organisation_staff = (User.org_id == org_id) & (User.role == Role.STAFF)
     return select(User.id).where(is_organisation_staff | (User.id == worker_id))

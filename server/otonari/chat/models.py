@@ -1,10 +1,8 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import TYPE_CHECKING
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, select, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, not_, select, text
 from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from otonari.buddies.models import BuddyPair, PairStatus
@@ -65,9 +63,6 @@ class Thread(Record):
     # Incremented when stored messages change, which makes clients discard their copies.
     history_version: Mapped[int] = mapped_column(default=0)
 
-    worker_name: Mapped[str | None] = map_display_name(worker_id)
-    staff_name: Mapped[str | None] = map_display_name(staff_id)
-    supporter_name: Mapped[str | None] = map_display_name(supporter_id)
     officer_id: Mapped[UUID | None] = column_property(
         select(func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id))
         .where(Worker.id == worker_id, Organisation.id == Worker.org_id)
@@ -87,27 +82,14 @@ class Thread(Record):
         .exists(),
         expire_on_flush=False,
     )
-    has_only_active_users: Mapped[bool] = column_property(
-        select(func.bool_and(User.is_active))
+    is_closed: Mapped[bool] = column_property(
+        select(func.bool_or(~User.is_active))
         .where(User.id.in_([worker_id, staff_id, supporter_id]))
         .correlate_except(User)
-        .scalar_subquery(),
+        .scalar_subquery()
+        | (supporter_id.is_not(None) & not_(has_active_pairing)),
         expire_on_flush=False,
     )
-
-    if TYPE_CHECKING:
-        read_marks: Mapped[dict[str, int] | None]
-
-    last_message: Mapped[Message | None] = relationship(
-        primaryjoin="and_(foreign(Message.thread_id) == Thread.id, "
-        "foreign(Message.sequence_number) == Thread.last_sequence_number)",
-        lazy="raise",
-        viewonly=True,
-    )
-
-    @property
-    def is_closed(self) -> bool:
-        return not self.has_only_active_users or (bool(self.supporter_id) and not self.has_active_pairing)
 
     @property
     def participant_ids(self) -> dict[Role, UUID]:
@@ -133,14 +115,3 @@ class ThreadMember(Base):
     last_read_sequence_number: Mapped[int]
 
     thread: Mapped[Thread] = relationship(lazy="raise", viewonly=True)
-
-
-# Each member's last_read_sequence_number, by user id as text. Loaded only by get_thread_loaders.
-Thread.read_marks = column_property(
-    select(func.jsonb_object_agg(ThreadMember.user_id, ThreadMember.last_read_sequence_number, type_=JSONB))
-    .where(ThreadMember.thread_id == Thread.id)
-    .correlate_except(ThreadMember)
-    .scalar_subquery(),
-    deferred=True,
-    raiseload=True,
-)

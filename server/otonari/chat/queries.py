@@ -1,9 +1,7 @@
-from functools import cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, false, func, select, true
-from sqlalchemy.orm import aliased, contains_eager, joinedload, undefer
+from sqlalchemy.orm import aliased
 
 from otonari.buddies.models import BuddyPair
 from otonari.buddies.queries import (
@@ -11,11 +9,9 @@ from otonari.buddies.queries import (
     select_paired_supporter_ids,
     select_paired_worker_ids,
 )
-from otonari.cases.queries import select_case_member_ids
 from otonari.chat.models import HAS_UNREAD_MESSAGES, Message, Thread, ThreadKind, ThreadMember
 from otonari.notifications.queries import MAX_UNREAD_COUNT
 from otonari.users.models import Role, User
-from otonari.users.queries import UserIds
 
 
 def build_thread_condition(user: User) -> ColumnElement[bool]:
@@ -39,17 +35,6 @@ def select_memberships(user: User) -> Select[ThreadMember]:
     return statement.where(ThreadMember.user_id == user.id, build_thread_condition(user))
 
 
-@cache
-def get_thread_loaders() -> tuple[Any, ...]:
-    return joinedload(Thread.last_message), undefer(Thread.read_marks)
-
-
-def select_thread_list(user: User) -> Select[ThreadMember]:
-    return select_memberships(user).options(
-        contains_eager(ThreadMember.thread).options(*get_thread_loaders())
-    )
-
-
 def select_unread_message_count(user: User) -> Select[int]:
     unread_count = ThreadMember.last_received_sequence_number - ThreadMember.last_read_sequence_number
     statement = select_memberships(user).with_only_columns(unread_count.label("unread_count"))
@@ -67,17 +52,6 @@ def build_access_reset_condition(user: User) -> ColumnElement[bool]:
 def select_visible_messages(user: User) -> Select[Message]:
     statement = select(Message).join(Thread, Thread.id == Message.thread_id)
     return statement.where(build_thread_condition(user), build_access_reset_condition(user))
-
-
-def select_audience_ids(thread: Thread) -> UserIds:
-    """The users who can read `thread`."""
-    if thread.kind == ThreadKind.CASE:
-        return select_case_member_ids(thread.org_id, thread.participant_ids[Role.WORKER])
-    return [
-        user_id
-        for role, user_id in thread.participant_ids.items()
-        if role != Role.SUPPORTER or thread.has_active_pairing
-    ]
 
 
 def build_contact_condition(user: User, contact_role: Role) -> ColumnElement[bool]:

@@ -7,8 +7,8 @@ from otonari.announcements.queries import select_unread_announcement_count
 from otonari.attachments.models import FileKind
 from otonari.attachments.transfers import UPLOAD_OPENAPI, receive_upload
 from otonari.auth.dependencies import NonAdminUser
-from otonari.chat import queries, service, threads
-from otonari.chat.models import Message, ThreadMember
+from otonari.chat import queries, service, summaries, threads
+from otonari.chat.models import Message
 from otonari.chat.schemas import (
     ChatUnreadCounts,
     ContactListQuery,
@@ -34,15 +34,7 @@ async def list_threads(
     query: Annotated[PageQuery, Query()], user: NonAdminUser, transaction: RequestTransaction
 ) -> Page[ThreadResponse]:
     """List the user's threads that have a message, most recent first."""
-    return await fetch_page(
-        transaction,
-        queries.select_thread_list(user),
-        query,
-        ThreadResponse,
-        [ThreadMember.last_message_at, ThreadMember.thread_id],
-        descending=True,
-        build_item=lambda member: threads.build_thread_response(member.thread, user),
-    )
+    return await summaries.fetch_thread_page(transaction, user, query)
 
 
 @router.post("")
@@ -75,7 +67,7 @@ async def list_contacts(
 
 @router.get("/{thread_id}")
 async def get_thread(thread_id: UUID, user: NonAdminUser, transaction: RequestTransaction) -> ThreadResponse:
-    return await threads.describe_thread(transaction, user, thread_id)
+    return await summaries.describe_thread(transaction, user, thread_id)
 
 
 @router.get("/{thread_id}/messages")

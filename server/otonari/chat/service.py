@@ -5,8 +5,9 @@ from starlette.datastructures import UploadFile
 
 from otonari.attachments.schemas import AttachmentCreate
 from otonari.attachments.service import create_attachment
-from otonari.chat.models import Message, MessageKind, Thread, ThreadMember
-from otonari.chat.queries import select_audience_ids, select_visible_messages, select_visible_threads
+from otonari.cases.events import emit_to_case
+from otonari.chat.models import Message, MessageKind, Thread, ThreadKind, ThreadMember
+from otonari.chat.queries import select_visible_messages, select_visible_threads
 from otonari.chat.schemas import MessageCreate, MessageResponse, ReadMarkUpdate
 from otonari.chat.statements import build_message_parameters, get_member_upsert, get_message_insert
 from otonari.core.clock import get_now
@@ -18,7 +19,7 @@ from otonari.notifications.models import Notification, NotificationCategory
 from otonari.notifications.service import NotificationContent, mark_notifications_read, notify
 from otonari.notifications.text import TextKey, truncate_preview
 from otonari.realtime.service import emit_after_commit
-from otonari.users.models import User
+from otonari.users.models import Role, User
 
 MESSAGE_NOTIFICATION_KIND = "message_received"
 MESSAGE_PARENT_TYPE = "message"
@@ -50,11 +51,23 @@ def build_preview(message: MessageResponse) -> str | TextKey:
     )
 
 
+def emit_to_readers(transaction: Transaction, thread: Thread, event: str, payload: object) -> None:
+    if thread.kind == ThreadKind.CASE:
+        emit_to_case(transaction, thread.org_id, thread.participant_ids[Role.WORKER], event, payload)
+    else:
+        reader_ids = [
+            user_id
+            for role, user_id in thread.participant_ids.items()
+            if role != Role.SUPPORTER or thread.has_active_pairing
+        ]
+        emit_after_commit(transaction, reader_ids, event, payload)
+
+
 async def publish_message(transaction: Transaction, thread: Thread, message: MessageResponse) -> None:
     user_ids = [message.sender_id, *thread.participant_ids.values()]
     parameters = build_message_parameters(message) | {"user_ids": user_ids}
     member_ids = (await transaction.scalars(get_member_upsert(), parameters)).all()
-    emit_after_commit(transaction, select_audience_ids(thread), "message:new", message)
+    emit_to_readers(transaction, thread, "message:new", message)
     content = NotificationContent(
         MESSAGE_NOTIFICATION_KIND,
         NotificationCategory.MESSAGES,
@@ -139,7 +152,7 @@ async def mark_thread_read(transaction: Transaction, user: User, body: ReadMarkU
     )
     if last_received_sequence_number is not None:
         payload = {"threadId": thread.id, "userId": user.id, "sequenceNumber": sequence_number}
-        emit_after_commit(transaction, select_audience_ids(thread), "message:read", payload)
+        emit_to_readers(transaction, thread, "message:read", payload)
     if sequence_number == (last_received_sequence_number or thread.last_sequence_number):
         await mark_notifications_read(
             transaction,

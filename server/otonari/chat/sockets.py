@@ -5,7 +5,7 @@ from pydantic import RootModel
 from otonari.auth.models import AuthSession
 from otonari.chat import service
 from otonari.chat.schemas import MessageCreate, MessageResponse, ReadMarkUpdate, ThreadResponse
-from otonari.chat.threads import describe_thread
+from otonari.chat.summaries import describe_thread
 from otonari.core.runtime import Runtime, Transaction
 from otonari.realtime.handlers import register_event_handler
 

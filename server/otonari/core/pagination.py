@@ -52,12 +52,6 @@ def encode_cursor(record: object, sort_columns: Sequence[QueryableAttribute[Any]
     return urlsafe_b64encode(to_json([getattr(record, column.key) for column in sort_columns])).decode()
 
 
-def find_next_cursor(
-    records: Sequence[object], query: PageQuery, sort_columns: Sequence[QueryableAttribute[Any]]
-) -> str | None:
-    return encode_cursor(records[query.limit - 1], sort_columns) if len(records) > query.limit else None
-
-
 def select_page(
     statement: Select[Any],
     query: PageQuery,
@@ -73,6 +67,22 @@ def select_page(
     return statement.order_by(*ordering).limit(query.limit + 1)
 
 
+def build_page(
+    records: Sequence[Any],
+    query: PageQuery,
+    item_schema: type[ItemT],
+    sort_columns: Sequence[QueryableAttribute[Any]],
+    build_item: Callable[[Any], object],
+) -> Page[ItemT]:
+    """`records` is the result of select_page."""
+    has_next_page = len(records) > query.limit
+    page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
+    return page_schema(
+        items=list(map(build_item, records[: query.limit])),
+        next_cursor=encode_cursor(records[query.limit - 1], sort_columns) if has_next_page else None,
+    )
+
+
 async def fetch_page(
     transaction: Transaction,
     statement: Select[Any],
@@ -84,13 +94,9 @@ async def fetch_page(
     build_item: Callable[[Any], ItemT] | None = None,
 ) -> Page[ItemT]:
     """`sort_columns` must be non-null attributes of the selected model, unique in combination."""
-    records = (
-        await transaction.scalars(select_page(statement, query, sort_columns, descending=descending))
-    ).all()
-    page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
-    return page_schema(
-        items=list(map(build_item or item_schema.model_validate, records[: query.limit])),
-        next_cursor=find_next_cursor(records, query, sort_columns),
+    records = await transaction.scalars(select_page(statement, query, sort_columns, descending=descending))
+    return build_page(
+        records.all(), query, item_schema, sort_columns, build_item or item_schema.model_validate
     )
 
 
@@ -100,15 +106,15 @@ async def fetch_column_page(
     query: PageQuery,
     item_schema: type[ItemT],
     sort_columns: Sequence[QueryableAttribute[Any]],
+    *,
+    descending: bool = False,
 ) -> Page[ItemT]:
     """Like fetch_page, without loading ORM records. `item_schema` must suit select_schema_columns."""
     statement = select_schema_columns(statement, item_schema).add_columns(
         *(column for column in sort_columns if column.key not in item_schema.model_fields)
     )
-    result = await transaction.execute(select_page(statement, query, sort_columns))
-    names, rows = tuple(result.keys()), result.all()
-    page_schema: type[Page[ItemT]] = Page[item_schema]  # type: ignore[valid-type]
-    return page_schema(
-        items=[dict(zip(names, row, strict=True)) for row in rows[: query.limit]],
-        next_cursor=find_next_cursor(rows, query, sort_columns),
+    result = await transaction.execute(select_page(statement, query, sort_columns, descending=descending))
+    names = tuple(result.keys())
+    return build_page(
+        result.all(), query, item_schema, sort_columns, lambda row: dict(zip(names, row, strict=True))
     )

@@ -32,8 +32,9 @@ def create_engine(database_url: str) -> AsyncEngine:
     return create_async_engine(
         "postgresql+asyncpg://",
         connect_args={"dsn": database_url, "server_settings": PLANNER_SETTINGS},
-        pool_size=10,
-        max_overflow=5,
+        pool_size=15,
+        # An overflow connection is closed after one use, so a load peak would also pay for reconnecting.
+        max_overflow=0,
         hide_parameters=True,
     )
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from otonari.auth.dependencies import NonAdminUser, require_roles
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
-from otonari.core.pagination import Page, fetch_page
+from otonari.core.pagination import Page, fetch_column_page
 from otonari.events import queries, service
 from otonari.events.models import Event
 from otonari.events.schemas import EventCreate, EventListQuery, EventResponse, EventUpdate
@@ -23,7 +23,7 @@ async def list_events(
     query: Annotated[EventListQuery, Query()], user: NonAdminUser, transaction: RequestTransaction
 ) -> Page[EventResponse]:
     statement = queries.select_matching_events(user, query)
-    return await fetch_page(transaction, statement, query, EventResponse, [Event.date, Event.id])
+    return await fetch_column_page(transaction, statement, query, EventResponse, [Event.date, Event.id])
 
 
 @router.get("/{event_id}")

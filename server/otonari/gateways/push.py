@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import TYPE_CHECKING, Any, Protocol
 from uuid import UUID
@@ -20,5 +21,10 @@ class PushGateway(Protocol):
 
     async def register(self, token: DeviceToken) -> None: ...
 
-    async def send(self, user_id: UUID, title: str, body: str, data: dict[str, Any]) -> None:
-        """Show a notification on the user's devices. `data` names the record that a tap opens."""
+    async def send(
+        self, user_id: UUID, title: str, body: str, *, data: dict[str, Any], tokens: Sequence[DeviceToken]
+    ) -> None:
+        """Show a notification on the user's devices, whose valid `tokens` the caller has read in bulk.
+
+        `data` names the record that a tap opens.
+        """

@@ -1,5 +1,4 @@
 from sqlalchemy import Select, select
-from sqlalchemy.orm import contains_eager
 
 from otonari.auth.models import Invite
 from otonari.users.models import User
@@ -8,5 +7,4 @@ from otonari.users.queries import DIRECTORY_ROLES
 
 def select_admin_invites() -> Select[Invite]:
     """The unused invites that admins manage. A worker's invite belongs to their case."""
-    statement = select(Invite).join(Invite.user).options(contains_eager(Invite.user))
-    return statement.where(User.role.in_(DIRECTORY_ROLES))
+    return select(Invite).join(Invite.user).where(User.role.in_(DIRECTORY_ROLES))

@@ -8,7 +8,7 @@ from otonari.auth.dependencies import AdminUser, StaffUser
 from otonari.auth.models import Invite
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import lock_record
-from otonari.core.pagination import Page, PageQuery, fetch_page
+from otonari.core.pagination import Page, PageQuery, fetch_column_page
 from otonari.invites import service
 from otonari.invites.queries import select_admin_invites
 from otonari.invites.schemas import InviteCodeResponse, InviteCreate, InviteResponse
@@ -23,7 +23,9 @@ async def list_invites(
 ) -> Page[InviteResponse]:
     """List unused invites, newest first."""
     statement, sort_columns = select_admin_invites(), (Invite.created_at, Invite.id)
-    return await fetch_page(transaction, statement, query, InviteResponse, sort_columns, descending=True)
+    return await fetch_column_page(
+        transaction, statement, query, InviteResponse, sort_columns, descending=True
+    )
 
 
 @router.post("/invites", status_code=201)

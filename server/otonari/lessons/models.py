@@ -1,9 +1,10 @@
 from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from otonari.core.clock import get_now
 from otonari.core.orm import Record
@@ -56,10 +57,9 @@ class Lesson(Record):
     status: Mapped[LessonStatus] = mapped_column(default=LessonStatus.SCHEDULED)
 
     teacher_name: Mapped[str | None] = map_display_name(teacher_id)
-    # Loaded only by select_lessons_with_enrollments, which hides other workers from a worker.
-    enrollments: Mapped[list[LessonEnrollment]] = relationship(
-        viewonly=True, lazy="raise", order_by=LessonEnrollment.created_at
-    )
+    enrollments: Mapped[list[LessonEnrollment]] = relationship(viewonly=True, lazy="raise")
+    # JSON, loaded only by select_lessons_with_enrollments, which hides other workers from a worker.
+    visible_enrollments: Mapped[list[dict[str, Any]]] = query_expression()
 
     @property
     def opens_at(self) -> datetime:
@@ -74,5 +74,5 @@ class Lesson(Record):
         return self.ends_at <= get_now()
 
     @property
-    def worker_ids(self) -> list[UUID]:
-        return [enrollment.worker_id for enrollment in self.enrollments]
+    def worker_ids(self) -> list[str]:
+        return [enrollment["worker_id"] for enrollment in self.visible_enrollments]

@@ -1,12 +1,16 @@
 from datetime import timedelta
+from functools import cache
+from itertools import chain
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, false, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import JSON, ColumnElement, CompoundSelect, Select, false, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.orm import with_expression
 
 from otonari.core.clock import get_now
 from otonari.lessons.models import Lesson, LessonEnrollment
-from otonari.lessons.schemas import MAX_DURATION_MIN
+from otonari.lessons.schemas import MAX_DURATION_MIN, EnrollmentResponse
 from otonari.users.models import Role, User
 
 
@@ -18,11 +22,22 @@ def select_visible_lessons(user: User) -> Select[Lesson]:
     return select(Lesson).where(false())
 
 
+@cache
+def select_enrollment_array() -> Select[Any]:
+    """The enrollments of the enclosing query's lesson as JSON, which is faster than 15 ORM records."""
+    columns = {name: getattr(LessonEnrollment, name) for name in EnrollmentResponse.model_fields}
+    enrollment = func.json_build_object(*chain.from_iterable(columns.items()))
+    enrollments = func.json_agg(aggregate_order_by(enrollment, LessonEnrollment.created_at))
+    statement = select(func.coalesce(enrollments, func.json_build_array(), type_=JSON))
+    return statement.where(LessonEnrollment.lesson_id == Lesson.id)
+
+
 def select_lessons_with_enrollments(user: User) -> Select[Lesson]:
-    enrollments = Lesson.enrollments
-    own_enrollments = enrollments.and_(LessonEnrollment.worker_id == user.id)
+    enrollments = select_enrollment_array()
+    if user.role == Role.WORKER:
+        enrollments = enrollments.where(LessonEnrollment.worker_id == user.id)
     return select_visible_lessons(user).options(
-        selectinload(own_enrollments if user.role == Role.WORKER else enrollments)
+        with_expression(Lesson.visible_enrollments, enrollments.scalar_subquery())
     )
 
 

@@ -73,4 +73,4 @@ class LessonResponse(ResponseSchema):
     enrollment_count: int
     status: LessonStatus
     worker_ids: list[UUID]
-    enrollments: list[EnrollmentResponse]
+    enrollments: list[EnrollmentResponse] = Field(validation_alias="visible_enrollments")

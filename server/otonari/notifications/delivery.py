@@ -5,11 +5,13 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import JSONB
 
 from otonari.auth.models import AuthSession
 from otonari.core.i18n import translate
 from otonari.core.runtime import Runtime
-from otonari.notifications.models import Notification, NotificationSettings
+from otonari.gateways.push import DeviceToken
+from otonari.notifications.models import Notification, NotificationSettings, PushToken
 from otonari.notifications.queries import IS_MUTED
 from otonari.notifications.schemas import NotificationResponse
 from otonari.notifications.text import render_notification
@@ -19,6 +21,12 @@ from otonari.users.models import User
 DELIVERY_BATCH_SIZE = 500
 INBOX_ROUTE = "Notifications"
 
+# A JSON object with an entry for each valid session of the user. An unregistered device's token is null.
+PUSH_TOKENS_BY_SESSION_ID = (
+    VALID_SESSION_IDS.outerjoin(PushToken)
+    .where(AuthSession.user_id == User.id)
+    .with_only_columns(func.jsonb_object_agg(AuthSession.id, PushToken.token, type_=JSONB))
+)
 DELIVERY_ROWS = (
     select(
         Notification.__table__,
@@ -26,9 +34,7 @@ DELIVERY_ROWS = (
         Notification.worker_name.label("worker_name"),
         User.language,
         IS_MUTED.label("is_muted"),
-        func.array(VALID_SESSION_IDS.where(AuthSession.user_id == User.id).scalar_subquery()).label(
-            "session_ids"
-        ),
+        PUSH_TOKENS_BY_SESSION_ID.label("push_tokens_by_session_id"),
     )
     .join_from(Notification, User, User.id == Notification.user_id)
     .outerjoin(NotificationSettings, NotificationSettings.user_id == User.id)
@@ -39,7 +45,12 @@ logger = logging.getLogger(__name__)
 
 
 async def send_push(
-    runtime: Runtime, user_id: UUID, language: str, notification: NotificationResponse, total_count: int
+    runtime: Runtime,
+    user_id: UUID,
+    language: str,
+    tokens: list[DeviceToken],
+    notification: NotificationResponse,
+    total_count: int,
 ) -> None:
     """Push `notification`, as a summary if the user received `total_count` > 1 of its kind at once."""
     body = notification.body
@@ -48,7 +59,7 @@ async def send_push(
         body = translate("pushSummary", language, body=body, count=total_count - 1)
         data |= {"route": INBOX_ROUTE, "params": {}}
     try:
-        await runtime.gateways.push.send(user_id, notification.title, body, data)
+        await runtime.gateways.push.send(user_id, notification.title, body, data=data, tokens=tokens)
     except Exception:
         logger.exception("PushGateway.send failed for notification %s", notification.id)
 
@@ -56,9 +67,11 @@ async def send_push(
 async def deliver_batch(runtime: Runtime, counts_by_id: dict[UUID, int]) -> None:
     for row in await fetch_rows(runtime, DELIVERY_ROWS, notification_ids=list(counts_by_id)):
         notification = render_notification(row, row.language)
-        await emit_to_sessions(runtime, row.session_ids, "notify", notification)
+        push_tokens = {UUID(key): token for key, token in (row.push_tokens_by_session_id or {}).items()}
+        await emit_to_sessions(runtime, push_tokens.keys(), "notify", notification)
         if not row.is_muted:
-            await send_push(runtime, row.user_id, row.language, notification, counts_by_id[row.id])
+            tokens = [DeviceToken(token, session_id) for session_id, token in push_tokens.items() if token]
+            await send_push(runtime, row.user_id, row.language, tokens, notification, counts_by_id[row.id])
 
 
 async def deliver_notifications(runtime: Runtime, deliveries: Sequence[tuple[UUID, int]]) -> None:

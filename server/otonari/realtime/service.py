@@ -10,6 +10,8 @@ from otonari.core.clock import get_now
 from otonari.core.runtime import Runtime, Transaction
 from otonari.users.queries import UserIds
 
+RESOURCE_CHANGED_EVENT = "resource:changed"
+
 # Statements on the path of every chat message are built once: building costs more than executing.
 VALID_SESSION_IDS = select(AuthSession.id).where(AuthSession.expires_at > bindparam("now", callable_=get_now))
 
@@ -32,10 +34,17 @@ async def emit_to_sessions(
         await runtime.socket_server.emit(event, to_jsonable_python(payload), to=rooms)
 
 
-async def emit_to_users(runtime: Runtime, user_ids: UserIds, event: str, payload: object) -> None:
-    """Emit to the sessions that are valid now, so that a revoked token's socket receives nothing."""
-    sessions = await fetch_rows(runtime, VALID_SESSION_IDS.where(AuthSession.user_id.in_(user_ids)))
+async def emit_to_selected_sessions(
+    runtime: Runtime, statement: Select[UUID], event: str, payload: object, **parameters: object
+) -> None:
+    """`statement` narrows VALID_SESSION_IDS, so that a revoked token's socket receives nothing."""
+    sessions = await fetch_rows(runtime, statement, **parameters)
     await emit_to_sessions(runtime, [session.id for session in sessions], event, payload)
+
+
+async def emit_to_users(runtime: Runtime, user_ids: UserIds, event: str, payload: object) -> None:
+    statement = VALID_SESSION_IDS.where(AuthSession.user_id.in_(user_ids))
+    await emit_to_selected_sessions(runtime, statement, event, payload)
 
 
 def emit_after_commit(transaction: Transaction, user_ids: UserIds, event: str, payload: object) -> None:
@@ -44,4 +53,4 @@ def emit_after_commit(transaction: Transaction, user_ids: UserIds, event: str, p
 
 def emit_resource_changed(transaction: Transaction, user_ids: UserIds, *resources: str) -> None:
     """Make the users' apps refetch their queries of `resources`, such as "meetings"."""
-    emit_after_commit(transaction, user_ids, "resource:changed", {"resources": resources})
+    emit_after_commit(transaction, user_ids, RESOURCE_CHANGED_EVENT, {"resources": resources})

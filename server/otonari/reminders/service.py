@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy.orm import load_only
+
 from otonari.accompany_requests.models import AccompanyRequest, AccompanyStatus
 from otonari.accompany_requests.queries import select_visible_requests
 from otonari.core.clock import get_now
@@ -40,6 +42,15 @@ async def list_task_appointments(transaction: Transaction, user: User) -> list[A
     attendee_id = SupportTask.worker_id if user.role == Role.WORKER else SupportTask.assignee_id
     tasks = await transaction.scalars(
         select_visible_tasks(user)
+        .options(
+            load_only(
+                SupportTask.category,
+                SupportTask.template_key,
+                SupportTask.title,
+                SupportTask.scheduled_at,
+                SupportTask.place,
+            )
+        )
         .where(
             attendee_id == user.id,
             SupportTask.status.in_(OPEN_TASK_STATUSES),
@@ -64,6 +75,7 @@ async def list_task_appointments(transaction: Transaction, user: User) -> list[A
 async def list_lesson_appointments(transaction: Transaction, user: User) -> list[Appointment]:
     lessons = await transaction.scalars(
         select_visible_lessons(user)
+        .options(load_only(Lesson.title, Lesson.starts_at))
         .where(
             build_membership_condition(user),
             Lesson.status == LessonStatus.SCHEDULED,
@@ -97,11 +109,15 @@ async def list_visit_appointments(transaction: Transaction, user: User) -> list[
     ]
 
 
+def calculate_reminder_time(appointment: Appointment, lead_name: str) -> datetime:
+    return appointment.starts_at - LEAD_TIMES[lead_name]
+
+
 def build_reminder(appointment: Appointment, lead_name: str, language: str) -> ReminderResponse:
     details = [format_japan_time(appointment.starts_at, language), appointment.place]
     return ReminderResponse(
         id=f"{appointment.id}:{lead_name}",
-        remind_at=appointment.starts_at - LEAD_TIMES[lead_name],
+        remind_at=calculate_reminder_time(appointment, lead_name),
         title=translate(f"reminders.{lead_name}", language, title=appointment.title),
         body=" · ".join(filter(None, details)),
         route=appointment.route,
@@ -118,10 +134,12 @@ async def list_reminders(transaction: Transaction, user: User) -> list[ReminderR
         *await list_lesson_appointments(transaction, user),
         *await list_visit_appointments(transaction, user),
     ]
-    reminders = [
-        build_reminder(appointment, lead_name, user.language)
+    now = get_now()
+    occurrences = [
+        (appointment, lead_name)
         for appointment in appointments
-        for lead_name, lead_time in LEAD_TIMES.items()
-        if appointment.starts_at - lead_time > get_now()
+        for lead_name in LEAD_TIMES
+        if calculate_reminder_time(appointment, lead_name) > now
     ]
-    return sorted(reminders, key=lambda reminder: reminder.remind_at)[:MAX_REMINDER_COUNT]
+    occurrences.sort(key=lambda occurrence: calculate_reminder_time(*occurrence))
+    return [build_reminder(*occurrence, user.language) for occurrence in occurrences[:MAX_REMINDER_COUNT]]

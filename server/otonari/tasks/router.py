@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from otonari.auth.dependencies import NonAdminUser, StaffOrWorkerUser, StaffUser
 from otonari.core.dependencies import RequestTransaction
 from otonari.core.lookup import get_record
-from otonari.core.pagination import Page, fetch_page
+from otonari.core.pagination import Page, fetch_column_page
 from otonari.idempotency.dependencies import Idempotency
 from otonari.tasks import queries, service
 from otonari.tasks.models import SupportTask
@@ -20,7 +20,7 @@ async def list_tasks(
     query: Annotated[TaskListQuery, Query()], user: NonAdminUser, transaction: RequestTransaction
 ) -> Page[TaskResponse]:
     statement = queries.select_matching_tasks(user, query)
-    return await fetch_page(
+    return await fetch_column_page(
         transaction, statement, query, TaskResponse, [SupportTask.scheduled_at, SupportTask.id]
     )
 

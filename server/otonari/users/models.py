@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, select, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, ScalarSelect, select, text
 from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, mapped_column, validates
 
 from otonari.core.orm import Record
@@ -64,8 +64,12 @@ class User(Record):
         return display_name
 
 
+def select_display_name(user_id_column: Any) -> ScalarSelect[str]:
+    users = User.__table__.alias()
+    statement = select(users.c.display_name).where(users.c.id == user_id_column)
+    return statement.correlate_except(users).scalar_subquery()
+
+
 def map_display_name(user_id_column: Any) -> MappedSQLExpression[Any]:
     """Map the current name of the user in `user_id_column`, so that no record stores a copy."""
-    users = User.__table__.alias()
-    statement = select(users.c.display_name).where(users.c.id == user_id_column).correlate_except(users)
-    return column_property(statement.scalar_subquery(), expire_on_flush=False)
+    return column_property(select_display_name(user_id_column), expire_on_flush=False)

@@ -3,13 +3,17 @@
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from otonari.core.runtime import Transaction
 from otonari.legal import MEETING_INTERVAL_MONTHS
 from otonari.meetings.models import Meeting, MeetingStatus
 from otonari.meetings.queries import HAS_PENDING_REPORT
 from otonari.workers.models import EmploymentStatus, Worker
+
+MEETING_TOTALS = select(func.max(Meeting.held_at), func.count().filter(HAS_PENDING_REPORT)).where(
+    Meeting.worker_id == bindparam("worker_id"), Meeting.status != MeetingStatus.VOIDED
+)
 
 
 def calculate_meeting_due_date(worker: Worker) -> date | None:
@@ -22,10 +26,6 @@ def calculate_meeting_due_date(worker: Worker) -> date | None:
 
 async def refresh_meeting_status(transaction: Transaction, worker: Worker) -> None:
     """Recompute the derived columns. The caller holds the row lock of `worker`."""
-    result = await transaction.execute(
-        select(func.max(Meeting.held_at), func.count().filter(HAS_PENDING_REPORT)).where(
-            Meeting.worker_id == worker.id, Meeting.status != MeetingStatus.VOIDED
-        )
-    )
+    result = await transaction.execute(MEETING_TOTALS, {"worker_id": worker.id})
     worker.last_meeting_at, worker.pending_report_count = result.one()
     worker.meeting_due_date = calculate_meeting_due_date(worker)

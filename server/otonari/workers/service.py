@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from otonari.audit.service import record_audit_event
-from otonari.cases.queries import select_case_member_ids
+from otonari.cases.events import emit_case_changed
 from otonari.core.clock import get_japan_today
 from otonari.core.errors import ConflictError, ForbiddenError
 from otonari.core.lookup import lock_record
@@ -13,7 +13,6 @@ from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.core.validation import check_not_in_future
 from otonari.organisations.models import Organisation
-from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import Role, User
 from otonari.users.service import check_active_staff, check_email_available, lock_active_user
 from otonari.workers.assignments import set_assigned_staff
@@ -64,7 +63,7 @@ def publish_worker_change(
     transaction: Transaction, actor: User, worker: Worker, action: str, **details: object
 ) -> None:
     record_audit_event(transaction, actor, action, worker.id, worker.id, **details)
-    emit_resource_changed(transaction, select_case_member_ids(worker.org_id, worker.id), "workers")
+    emit_case_changed(transaction, worker.org_id, worker.id, "workers")
 
 
 async def create_worker(transaction: Transaction, staff: User, body: WorkerCreate) -> Worker:
