@@ -1,10 +1,14 @@
 """Emails unread notifications to users who are not connected. Only titles leave the app."""
 
 import logging
+from collections.abc import Sequence
 from datetime import timedelta
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, update
+from sqlalchemy import ColumnElement, Select, false, func, or_, select, true, update
+from sqlalchemy.orm import aliased
 
 from otonari.auth.models import AuthSession
 from otonari.core.clock import get_now
@@ -21,6 +25,8 @@ EMAIL_DELAY = timedelta(minutes=5)
 CONNECTED_EMAIL_DELAY = timedelta(hours=12)
 EMAIL_RETRY_PERIOD = timedelta(days=2)
 MAX_LISTED_NOTIFICATIONS = 20
+# A crash during a batch repeats at most this many emails.
+EMAIL_BATCH_SIZE = 25
 
 logger = logging.getLogger(__name__)
 
@@ -62,46 +68,65 @@ def select_due_user_ids() -> Select[UUID]:
     )
 
 
-async def clear_email_pending(transaction: Transaction, *conditions: ColumnElement[bool]) -> None:
-    await transaction.execute(
-        update(Notification).where(Notification.is_email_pending, *conditions).values(is_email_pending=False),
-        execution_options={"synchronize_session": False},
+def select_listed_notifications(user_ids: Sequence[UUID]) -> Select[Notification, str | None, str]:
+    """Each user's latest pending notifications, newest first, with their email address and language."""
+    pending = aliased(Notification)
+    latest = (
+        select(pending.id)
+        .where(pending.user_id == User.id, pending.is_email_pending)
+        .order_by(pending.created_at.desc())
+        .limit(MAX_LISTED_NOTIFICATIONS)
+        .lateral()
+    )
+    return (
+        select(Notification, User.email, User.language)
+        .join_from(User, latest, true())
+        .join(Notification, Notification.id == latest.c.id)
+        .where(User.id.in_(user_ids), User.email.is_not(None))
+        .order_by(User.id, Notification.created_at.desc())
     )
 
 
-async def send_digest(runtime: Runtime, user_id: UUID) -> None:
+async def clear_email_pending(runtime: Runtime, condition: ColumnElement[bool]) -> None:
     async with open_transaction(runtime) as transaction:
-        user = await transaction.get_one(User, user_id)
-        result = await transaction.scalars(
-            select(Notification)
-            .where(Notification.user_id == user_id, Notification.is_email_pending)
-            .order_by(Notification.created_at.desc())
-            .limit(MAX_LISTED_NOTIFICATIONS)
+        await transaction.execute(
+            update(Notification)
+            .where(Notification.is_email_pending, condition)
+            .values(is_email_pending=False),
+            execution_options={"synchronize_session": False},
         )
-        notifications = result.all()
-        if not notifications or not user.email:
-            return
-        titles = dict.fromkeys(render_notification(item, user.language).title for item in notifications)
-        await runtime.gateways.mail.send(
-            user.email,
-            translate("emails.digest.subject", user.language),
-            translate(
-                "emails.digest.body", user.language, titles="\n".join(f"- {title}" for title in titles)
-            ),
-        )
-        await clear_email_pending(
-            transaction,
-            Notification.user_id == user_id,
-            Notification.created_at <= notifications[0].created_at,
-        )
+
+
+async def send_digest(runtime: Runtime, email: str, language: str, notifications: list[Notification]) -> None:
+    titles = dict.fromkeys(render_notification(item, language).title for item in notifications)
+    await runtime.gateways.mail.send(
+        email,
+        translate("emails.digest.subject", language),
+        translate("emails.digest.body", language, titles="\n".join(f"- {title}" for title in titles)),
+    )
+
+
+async def send_digest_batch(runtime: Runtime, user_ids: Sequence[UUID]) -> None:
+    async with open_transaction(runtime) as transaction:
+        rows = (await transaction.execute(select_listed_notifications(user_ids))).all()
+    sent_conditions = []
+    for (email, language), user_rows in groupby(rows, key=attrgetter("email", "language")):
+        notifications = [row.Notification for row in user_rows]
+        newest = notifications[0]
+        try:
+            await send_digest(runtime, email, language, notifications)
+        except Exception:
+            logger.exception("Notification email to user %s failed; the next run retries it", newest.user_id)
+        else:
+            sent_conditions.append(
+                (Notification.user_id == newest.user_id) & (Notification.created_at <= newest.created_at)
+            )
+    await clear_email_pending(runtime, or_(false(), *sent_conditions))
 
 
 async def send_notification_emails(transaction: Transaction) -> None:
     """Each step commits separately, so that no row stays locked while the SMTP server responds."""
-    async with open_transaction(transaction.runtime) as cleanup_transaction:
-        await clear_email_pending(cleanup_transaction, ~build_emailable_condition())
-    for user_id in await transaction.scalars(select_due_user_ids()):
-        try:
-            await send_digest(transaction.runtime, user_id)
-        except Exception:
-            logger.exception("Notification email to user %s failed; the next run retries it", user_id)
+    await clear_email_pending(transaction.runtime, ~build_emailable_condition())
+    due_user_ids = await transaction.scalars(select_due_user_ids())
+    for user_ids in due_user_ids.partitions(EMAIL_BATCH_SIZE):
+        await send_digest_batch(transaction.runtime, user_ids)
