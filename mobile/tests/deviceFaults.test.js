@@ -48,11 +48,13 @@ test("a phone clock that is a day wrong is corrected by any response", async () 
 });
 
 test("an unreadable keychain offers Retry and keeps the session", async () => {
-  jest.spyOn(console, "error").mockImplementationOnce(() => {});
-  getItemAsync.mockRejectedValueOnce(new Error("User interaction is not allowed"));
+  const keychainError = new Error("User interaction is not allowed");
+  const logError = jest.spyOn(console, "error").mockImplementationOnce(() => {});
+  getItemAsync.mockRejectedValueOnce(keychainError);
   mountApp();
 
   await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
 
   expect(await screen.findByRole("heading", { name: "Workers" })).toBeOnTheScreen();
+  expect(logError).toHaveBeenCalledWith(keychainError);
 });

@@ -9,9 +9,6 @@ import { completeSignIn } from "../src/store/account";
 import { queryClient } from "../src/store/queryClient";
 import { forwardRequests, nodeFetch, startDevServer } from "./support/devServer";
 
-// Logged by react-native-toast-notifications and @react-navigation, which still import these APIs.
-const LIBRARY_WARNING_PATTERN = /^(SafeAreaView|InteractionManager) has been deprecated/;
-
 // Both presets run at the same time, so each has its own server.
 process.env.E2E_PORT = Number(process.env.E2E_PORT ?? 8100) + (Platform.OS === "ios" ? 5 : 6);
 const { API_URL } = require("../../e2e/support/environment");
@@ -81,5 +78,5 @@ test.each(SCENES)("$name opens with no console warning", async (scene) => {
 
   await openScene(scene);
 
-  expect(messages.filter((message) => !LIBRARY_WARNING_PATTERN.test(message))).toEqual([]);
+  expect(messages).toEqual([]);
 });

@@ -36,10 +36,11 @@ describe("restoreSession", () => {
   });
 
   test("succeeds with a corrupt index of start-up queries", async () => {
-    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    const logError = jest.spyOn(console, "error").mockImplementationOnce(() => {});
     await cacheStorage.setItem("startup-queries", '{"keys":');
 
     await expect(restoreSession()).resolves.toBeUndefined();
+    expect(logError).toHaveBeenCalledWith(expect.objectContaining({ name: "SyntaxError" }));
   });
 });
 

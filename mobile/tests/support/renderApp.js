@@ -3,7 +3,11 @@ import { act, render, screen } from "@testing-library/react-native";
 import App from "../../App";
 import { openRoute } from "../../src/navigation/openRoute";
 
-export const mountApp = () => render(<App />);
+/** With fake timers, an animation or a delayed request runs only while the test waits, and so inside act(). */
+export function mountApp() {
+  jest.useFakeTimers();
+  render(<App />);
+}
 
 /** Mounts the whole app with the stored session, and opens `routeName` if given. */
 export async function renderApp(routeName, params) {
