@@ -61,6 +61,14 @@ test("a poll skips a muted category", async () => {
   expect(listScheduledRequests()).toEqual([]);
 });
 
+test("a poll of an empty inbox does not clear the badge, which would dismiss Android's reminders", async () => {
+  mockInbox({ notifications: [] });
+
+  await pollInbox();
+
+  expect(Notifications.setBadgeCountAsync).not.toHaveBeenCalled();
+});
+
 test("only future reminders are scheduled", async () => {
   const reminders = ["2000-01-01T00:00:00Z", "2099-01-01T00:00:00Z"].map((remindAt) => ({
     ...NOTIFICATION,

@@ -30,6 +30,17 @@ export const createStreamSource = async (request) => ({
 export const writeTextFile = async ({ name, mimeType, text }) =>
   createLocalFile(new Blob([text], { type: mimeType }), name);
 
+export async function deleteDownload(cacheKey) {
+  for (const key of downloadsByCacheKey.keys()) {
+    if (key.split("/")[0] === cacheKey) downloadsByCacheKey.delete(key);
+  }
+}
+
+export const eraseDownloads = async () => downloadsByCacheKey.clear();
+
+/** No object URL outlives the page. */
+export async function deleteExpiredFiles() {}
+
 export async function eraseTemporaryFiles() {
   objectUrls.forEach((url) => URL.revokeObjectURL(url));
   objectUrls.clear();

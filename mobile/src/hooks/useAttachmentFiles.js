@@ -34,7 +34,7 @@ export function useThumbnailSource(attachmentId) {
       path: `/attachments/${attachmentId}/thumbnail`,
       name: "thumbnail.jpg",
       mimeType: "image/jpeg",
-      cacheKey: `${attachmentId}-thumbnail`,
+      cacheKey: `${attachmentId}/thumbnail`,
     }),
   );
 }

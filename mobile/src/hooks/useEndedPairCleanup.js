@@ -1,6 +1,7 @@
 import difference from "lodash/difference";
 import { useEffect } from "react";
 
+import { getAdapters } from "../adapters/registry";
 import { eraseResources, queryClient } from "../store/queryClient";
 import { flattenPages } from "../store/recordCache";
 import { listActivePairs } from "../utils/buddies";
@@ -11,6 +12,11 @@ const PAIR_RESOURCES_BY_ROLE = {
   worker: ["threads", "messages"],
   supporter: ["threads", "messages", "tasks", "attachments"],
 };
+
+async function erasePairRecords(resources) {
+  await eraseResources(...resources);
+  if (resources.includes("attachments")) await getAdapters().fileStore.eraseDownloads();
+}
 
 /** Erases the stored records that depended on a pair, once the user's pair list shows that it has ended. */
 export function useEndedPairCleanup(role) {
@@ -25,7 +31,7 @@ export function useEndedPairCleanup(role) {
       const pairIds = listActivePairs(flattenPages(query.state.data)).map((pair) => pair.id);
       const hasEndedPair = difference(previousPairIds, pairIds).length > 0;
       previousPairIds = pairIds;
-      if (hasEndedPair) eraseResources(...resources).catch(reportError);
+      if (hasEndedPair) erasePairRecords(resources).catch(reportError);
     }
 
     const queryCache = queryClient.getQueryCache();

@@ -24,7 +24,6 @@ import { defineStudyResourceList } from "./useStudyResources";
 import { defineScheduledTaskList, defineTaskList } from "./useTasks";
 import { defineThreadList } from "./useThreads";
 import { defineAnnouncementList } from "./useAnnouncements";
-import { useEndedPairCleanup } from "./useEndedPairCleanup";
 import { defineStaffList } from "./useUsers";
 import { defineReportList } from "./useViolationReports";
 import { defineVisitLogList } from "./useVisitLogs";
@@ -107,10 +106,9 @@ async function prefetchUpcomingCases(signal) {
   }
 }
 
-/** Caches the records that the user is likely to need without a connection, while they may read them. */
+/** Caches the records that the user is likely to need without a connection. */
 export function useOfflinePrefetch({ id, role }) {
   const isOnline = useIsOnline();
-  useEndedPairCleanup(role);
 
   useEffect(() => {
     if (!isOnline) return undefined;

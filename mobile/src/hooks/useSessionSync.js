@@ -11,6 +11,8 @@ import { recordStartupQueries } from "../store/startupQueries";
 import { reportError } from "../utils/errors";
 import { useIsSessionExpired } from "./useAuth";
 import { useIsOnline } from "./useConnection";
+import { useEndedPairCleanup } from "./useEndedPairCleanup";
+import { useFileCleanup } from "./useFileCleanup";
 import { useNotificationSync } from "./useNotificationSync";
 import { useOfflinePrefetch } from "./useOfflinePrefetch";
 import { useSocketEvent } from "./useSocket";
@@ -28,7 +30,7 @@ async function renewToken() {
   await updateSessionToken(token);
 }
 
-/** Keeps the phone in step with the server while `user` is signed in. Mounted once per sign-in. */
+/** Synchronises the phone with the server while `user` is signed in. Mounted once per sign-in. */
 export function useSessionSync(user) {
   const isOnline = useIsOnline();
   const isSessionExpired = useIsSessionExpired();
@@ -53,6 +55,8 @@ export function useSessionSync(user) {
 
   useAccountRefresh(user.id);
   useOfflinePrefetch(user);
+  useEndedPairCleanup(user.role);
+  useFileCleanup();
   useNotificationSync();
   useThreadListSync(user.id);
 

@@ -23,7 +23,9 @@ async function showMissedNotifications() {
   for (const { id, title, body, route, params, createdAt } of missedNotifications) {
     await showPush({ title, body, data: { id, route, params, createdAt } });
   }
-  await getAdapters().notifications.setBadgeCount(unreadNotifications.length);
+  // On Android, a count of 0 dismisses every visible notification, reminders included.
+  if (unreadNotifications.length > 0)
+    await getAdapters().notifications.setBadgeCount(unreadNotifications.length);
 }
 
 /** The background task. No push reaches a closed app, so it fetches what arrived meanwhile. */

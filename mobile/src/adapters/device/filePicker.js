@@ -1,15 +1,28 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
-// A quality below 1 makes Android convert HEIC to JPEG, as the Compatible mode does on iOS.
+const JPEG_QUALITY = 0.8;
+// Phones store photos in these formats, which the server rejects.
+const CONVERTED_MIME_TYPES = ["image/heic", "image/heif", "image/avif", "image/tiff"];
+
 const buildMediaOptions = ({ allowsVideo, isSquare }) => ({
   mediaTypes: allowsVideo ? ["images", "videos"] : ["images"],
-  quality: 0.8,
+  quality: JPEG_QUALITY,
   preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
   shouldDownloadFromNetwork: true,
   ...(isSquare && { allowsEditing: true, aspect: [1, 1] }),
 });
+
+async function convertToJpeg({ uri, name }) {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
+  image.release();
+  return toLocalFile({ uri: jpeg.uri, name: name.replace(/(\.\w+)?$/, ".jpg"), mimeType: "image/jpeg" });
+}
 
 /** The pickers report the original's size, so the size is read from their converted copy. */
 function toLocalFile({ uri, name, fileName, mimeType }) {
@@ -17,7 +30,14 @@ function toLocalFile({ uri, name, fileName, mimeType }) {
   return { uri, name: name ?? fileName ?? file.name, mimeType: mimeType ?? file.type, size: file.size };
 }
 
-const listPickedFiles = (result) => (result.canceled ? [] : result.assets.map(toLocalFile));
+async function listPickedFiles(result) {
+  const files = [];
+  // One at a time, because a decoded photo can take 200 MB of memory.
+  for (const file of result.canceled ? [] : result.assets.map(toLocalFile)) {
+    files.push(CONVERTED_MIME_TYPES.includes(file.mimeType) ? await convertToJpeg(file) : file);
+  }
+  return files;
+}
 
 export const requestCameraPermission = async () =>
   (await ImagePicker.requestCameraPermissionsAsync()).granted;
@@ -33,5 +53,6 @@ export async function pickMedia({ isMultiple = false, ...options }) {
 }
 
 export async function pickDocuments({ mimeTypes, isMultiple = false }) {
-  return listPickedFiles(await getDocumentAsync({ type: mimeTypes, multiple: isMultiple }));
+  const type = mimeTypes.includes("image/jpeg") ? [...mimeTypes, ...CONVERTED_MIME_TYPES] : mimeTypes;
+  return listPickedFiles(await getDocumentAsync({ type, multiple: isMultiple }));
 }

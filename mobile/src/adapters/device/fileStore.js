@@ -3,9 +3,11 @@ import { Directory, File, Paths } from "expo-file-system";
 
 /** @typedef {{uri: string, name: string, mimeType: string, size: number}} LocalFile */
 
-const CACHE_DIRECTORY_NAME = "files";
-// The pickers and the printer write their copies to the last three.
-const TEMPORARY_DIRECTORY_NAMES = [CACHE_DIRECTORY_NAME, "ImagePicker", "DocumentPicker", "Print"];
+const HOUR_MS = 60 * 60 * 1000;
+// Each file is in a subdirectory of its own, whose modification time gives its age.
+const DOWNLOADS = { directoryName: "downloads", maxAgeMs: 30 * 24 * HOUR_MS };
+const SINGLE_USE_FILES = { directoryName: "files", maxAgeMs: HOUR_MS };
+const LIBRARY_DIRECTORY_NAMES = ["DocumentPicker", "ImageManipulator", "ImagePicker", "Print"];
 // A name has at most 255 bytes, and a character up to 4.
 const MAX_NAME_LENGTH = 60;
 
@@ -17,8 +19,13 @@ function toStorableName(name) {
   return characters.join("");
 }
 
-function prepareCacheFile(key, name) {
-  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME, key);
+const getCacheDirectory = (...segments) => new Directory(Paths.cache, ...segments);
+
+/** Without a `cacheKey`, the file is for a single use. */
+function prepareCacheFile(name, cacheKey) {
+  const directory = cacheKey
+    ? getCacheDirectory(DOWNLOADS.directoryName, cacheKey)
+    : getCacheDirectory(SINGLE_USE_FILES.directoryName, randomUUID());
   directory.create({ intermediates: true, idempotent: true });
   return new File(directory, toStorableName(name));
 }
@@ -30,11 +37,11 @@ function deleteIfPresent(entry) {
 const toLocalFile = (file, name, mimeType) => ({ uri: file.uri, name, mimeType, size: file.size });
 
 /** Downloads at most once per `cacheKey`. A failure has the response's `status`, if one arrived. */
-export async function downloadFile({ url, headers, name, mimeType, cacheKey = randomUUID(), signal }) {
-  const file = prepareCacheFile(cacheKey, name);
+export async function downloadFile({ url, headers, name, mimeType, cacheKey, signal }) {
+  const file = prepareCacheFile(name, cacheKey);
   if (!file.exists) {
     // Android leaves a partial file after a failure, which must not count as cached.
-    const partialFile = prepareCacheFile(cacheKey, randomUUID());
+    const partialFile = new File(file.parentDirectory, randomUUID());
     await File.downloadFileAsync(url, partialFile, { headers, signal }).catch((error) => {
       deleteIfPresent(partialFile);
       // expo-file-system reports the status only in its message.
@@ -51,7 +58,7 @@ export async function downloadFile({ url, headers, name, mimeType, cacheKey = ra
 export const createStreamSource = async ({ url, headers }) => ({ uri: url, headers });
 
 export async function writeTextFile({ name, mimeType, text }) {
-  const file = prepareCacheFile(randomUUID(), name);
+  const file = prepareCacheFile(name);
   file.create();
   file.write(text);
   return toLocalFile(file, name, mimeType);
@@ -59,13 +66,31 @@ export async function writeTextFile({ name, mimeType, text }) {
 
 /** Gives the temporary file at `uri` the `name` that the share sheet will show. */
 export async function renameTemporaryFile({ uri, name, mimeType }) {
-  const file = prepareCacheFile(randomUUID(), name);
+  const file = prepareCacheFile(name);
   await new File(uri).move(file);
   return toLocalFile(file, name, mimeType);
 }
 
+/** Also deletes the downloads whose keys start with `cacheKey` and a slash. */
+export async function deleteDownload(cacheKey) {
+  deleteIfPresent(getCacheDirectory(DOWNLOADS.directoryName, cacheKey));
+}
+
+export const eraseDownloads = async () => deleteIfPresent(getCacheDirectory(DOWNLOADS.directoryName));
+
+export async function deleteExpiredFiles() {
+  for (const { directoryName, maxAgeMs } of [DOWNLOADS, SINGLE_USE_FILES]) {
+    const directory = getCacheDirectory(directoryName);
+    for (const entry of directory.exists ? directory.list() : []) {
+      if (Date.now() - entry.info().modificationTime > maxAgeMs) entry.delete();
+    }
+  }
+}
+
 export async function eraseTemporaryFiles() {
-  TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfPresent(new Directory(Paths.cache, name)));
+  for (const name of [DOWNLOADS.directoryName, SINGLE_USE_FILES.directoryName, ...LIBRARY_DIRECTORY_NAMES]) {
+    deleteIfPresent(getCacheDirectory(name));
+  }
 }
 
 // The system may purge the cache, so queued uploads are kept with the app's documents.

@@ -38,7 +38,7 @@ export default function CallStage({ call, title, onLeave }) {
 
   function closeStream() {
     setIsStreamOpen(false);
-    // expo-video makes the iOS audio session playback-only. A new call configures it for recording again.
+    // expo-video changes the iOS audio session, which can stop WebRTC's audio unit. A new call restarts it.
     call.rejoin();
   }
 

@@ -1,3 +1,5 @@
+import { focusManager } from "@tanstack/react-query";
+
 import { getAdapters } from "../../adapters/registry";
 import { createJoinLink, joinRoom, leaveRoom, sendHeartbeat } from "../../api/rooms";
 import { subscribeToSocketEvent } from "../../api/socket";
@@ -23,11 +25,12 @@ export const INITIAL_CALL_STATE = {
   isCameraDenied: false,
   isFrontCamera: true,
   isAudioOnly: false,
+  isInBackground: false,
 };
 
 const isRejection = (error) => error.status < 500 && error.code !== "internal_error";
 
-/** One visit to a room: the local media, presence on the server, and a PeerMesh. */
+/** One session in a room: the local media, presence on the server, and a PeerMesh. */
 export class Call {
   state = INITIAL_CALL_STATE;
   isClosed = false;
@@ -57,6 +60,8 @@ export class Call {
       subscribeToSocketEvent("connect", this.requestSync),
       subscribeToSocketEvent("room:changed", this.requestSync),
       subscribeToSocketEvent("room:signal", (signal) => this.enqueue(() => this.receiveSignal(signal))),
+      // Both systems take the camera from a background app, which would leave the others a frozen frame.
+      focusManager.subscribe((isFocused) => this.setMediaState({ isInBackground: !isFocused })),
       () => clearInterval(heartbeatTimer),
       () => this.mesh.reset(),
       () => webRtc.releaseMedia(localStream),
@@ -65,12 +70,16 @@ export class Call {
     this.requestSync();
   }
 
+  get isCameraActive() {
+    return this.state.isCameraOn && !this.state.isInBackground;
+  }
+
   updateState(changes) {
     if (this.isClosed) return;
     this.state = { ...this.state, ...changes };
-    const { localStream, isMicrophoneOn, isCameraOn, isAudioOnly } = this.state;
+    const { localStream, isMicrophoneOn, isAudioOnly } = this.state;
     for (const track of localStream?.getTracks() ?? []) {
-      track.enabled = track.kind === "audio" ? isMicrophoneOn : isCameraOn && !isAudioOnly;
+      track.enabled = track.kind === "audio" ? isMicrophoneOn : this.isCameraActive && !isAudioOnly;
     }
     this.onStateChange(this.state);
   }
@@ -105,10 +114,10 @@ export class Call {
   async fetchPresence() {
     if (toTimestamp(this.link.expiresAt) - getNow() < MIN_LINK_LIFETIME_MS) await this.renewLink();
     const { participantId } = this.mesh;
-    const { isMicrophoneOn, isCameraOn } = this.state;
+    const mediaState = { isMicrophoneOn: this.state.isMicrophoneOn, isCameraOn: this.isCameraActive };
     return participantId
-      ? sendHeartbeat({ participantId, isMicrophoneOn, isCameraOn })
-      : joinRoom({ token: this.link.token, isMicrophoneOn, isCameraOn });
+      ? sendHeartbeat({ participantId, ...mediaState })
+      : joinRoom({ token: this.link.token, ...mediaState });
   }
 
   async syncPresence() {
@@ -129,7 +138,7 @@ export class Call {
     await this.mesh.receiveSignal(signal);
   }
 
-  /** `changes` has `isMicrophoneOn`, `isCameraOn` or both. */
+  /** `changes` has any of `isMicrophoneOn`, `isCameraOn` and `isInBackground`. */
   setMediaState(changes) {
     this.updateState(changes);
     this.requestSync();

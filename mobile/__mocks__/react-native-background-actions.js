@@ -1,0 +1,1 @@
+export default { start: jest.fn(async () => {}), stop: jest.fn(async () => {}) };
