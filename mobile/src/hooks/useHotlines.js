@@ -1,6 +1,8 @@
 import { fetchHotline, fetchHotlines } from "../api/hotlines";
 import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../api/mutations";
+import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+import { requestConfirmation, showSaveToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
@@ -21,5 +23,13 @@ export function saveHotline(hotline, values, formContext) {
   return submitMutation({ ...mutation, title: values.name }, formContext);
 }
 
-export const deleteHotline = (hotline) =>
-  submitMutation({ ...buildDeleteMutation(resource, hotline), title: hotline.name });
+export async function deleteHotline(hotline) {
+  const title = hotline.name;
+  const isConfirmed = await requestConfirmation({
+    title,
+    message: i18n.t("hotlinesOffice:deleteMessage"),
+    confirmLabel: i18n.t("hotlinesOffice:delete"),
+    isDestructive: true,
+  });
+  if (isConfirmed) showSaveToast(await submitMutation({ ...buildDeleteMutation(resource, hotline), title }));
+}

@@ -20,7 +20,7 @@ export default function ComplianceTableRow({ row, isFirst, isLast, onPress }) {
       {isFirst && (
         <Row isSpread style={styles.headings}>
           <Typography variant="badge" color="textSecondary">
-            {t("common:roles.worker")}
+            {t("workersOffice:worker")}
           </Typography>
           <Typography variant="badge" color="textSecondary">
             {t("adminOffice:compliance.sinceLastMeeting")}

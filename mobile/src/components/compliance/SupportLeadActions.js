@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },
-  contact: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  contact: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

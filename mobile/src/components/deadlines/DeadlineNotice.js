@@ -22,7 +22,7 @@ export default function DeadlineNotice() {
         formatDueCountdown(nextDeadline.dueOn),
         openCount > 1 && t("deadlinesOffice:moreCount", { total: openCount - 1 }),
       )}
-      actionLabel={t("deadlinesOffice:title")}
+      actionLabel={t("deadlinesOffice:openList")}
       onAction={() => navigation.navigate("Deadlines")}
     />
   );

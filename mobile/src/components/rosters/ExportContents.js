@@ -22,7 +22,7 @@ export default function ExportContents({ sheetNames }) {
         {sheetNames.map((name) => (
           <ListRow
             key={name}
-            isCompact
+
             icon={SHEET_ICONS[name]}
             title={t(`exportsOffice:sheets.${name}.title`)}
             subtitle={t(`exportsOffice:sheets.${name}.message`)}

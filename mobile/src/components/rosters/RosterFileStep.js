@@ -40,7 +40,7 @@ export default function RosterFileStep({ rosterImport: { errorMessage, chooseFil
             {Object.entries(TIP_ICONS).map(([tip, icon]) => (
               <ListRow
                 key={tip}
-                isCompact
+
                 icon={icon}
                 title={t(`rostersOffice:tips.${tip}.title`)}
                 subtitle={t(`rostersOffice:tips.${tip}.message`)}

@@ -51,7 +51,7 @@ function RosterRowValues({ row: { worker, residence, meetingDueDate } }) {
       ))}
       <Row isSpread>
         <Typography variant="secondary">{t("rostersOffice:nextMeetingDue")}</Typography>
-        <Typography variant="label" color={isOverdue ? "danger" : "primary"}>
+        <Typography variant="badge" color={isOverdue ? "danger" : "primary"}>
           {meetingDueDate
             ? joinDetails(formatFullDate(meetingDueDate), isOverdue && t("workersOffice:filters.overdue"))
             : t("workersOffice:needsArrivalDate")}

@@ -8,7 +8,7 @@ import Typography from "./Typography";
 /** The inset line of a HeroPanel: one labelled value and an optional `action` element. */
 export default function HeroCallout({ icon, iconColor = "onPrimary", label, value, action }) {
   return (
-    <Row isWrapping style={styles.callout}>
+    <Row gap="sm" isWrapping style={styles.callout}>
       <Icon name={icon} size={22} color={iconColor} />
       <View style={styles.text}>
         <Typography variant="secondary" color="onPrimaryMuted">

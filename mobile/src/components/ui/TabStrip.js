@@ -1,16 +1,23 @@
 import { useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { colors, spacing } from "../../constants/theme";
+import Icon from "./Icon";
 import TabButton from "./TabButton";
 import Typography from "./Typography";
 
-/** Underlined tabs inside a screen. The selected tab scrolls into view. */
+const SCROLL_EVENT_INTERVAL_MS = 16;
+
+/** Underlined tabs inside a screen. The selected tab scrolls into view, and a chevron marks further tabs. */
 export default function TabStrip({ options, value, onChange }) {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [tabOffsets, setTabOffsets] = useState({});
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const hasTrailingOverflow = contentWidth - viewportWidth - scrollOffset > spacing.gutter;
   const selectedOffset = tabOffsets[value] ?? 0;
 
   useEffect(() => {
@@ -37,27 +44,46 @@ export default function TabStrip({ options, value, onChange }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      {options.map(renderTab)}
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={setContentWidth}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
+        contentContainerStyle={styles.content}
+      >
+        {options.map(renderTab)}
+      </ScrollView>
+      {hasTrailingOverflow && (
+        <View style={styles.overflowIndicator}>
+          <Icon name="chevron-forward" size={18} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexGrow: 0,
     marginHorizontal: -spacing.gutter,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter },
+  overflowIndicator: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: "center",
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.background,
+    pointerEvents: "none",
+  },
   tab: {
     minWidth: 48,
     minHeight: 48,

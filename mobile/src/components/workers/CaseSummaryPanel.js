@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "../../constants/theme";
 import { useActivePair } from "../../hooks/useBuddyPairs";
 import { useIsDueDatePending } from "../../hooks/useOutbox";
 import { useCurrentUser } from "../../hooks/useSession";
@@ -33,6 +35,7 @@ function MeetingCallout({ worker }) {
     <Button
       variant="onPrimary"
       label={buttonLabel}
+      style={styles.button}
       onPress={() => navigation.navigate(routeName, { workerId: worker.id })}
     />
   );
@@ -59,7 +62,7 @@ function MeetingCallout({ worker }) {
   return (
     <HeroCallout
       {...URGENCY_ICONS[getMeetingUrgency(dueDate)]}
-      label={joinDetails(label, formatDate(dueDate))}
+      label={t("workersOffice:meetingDueOn", { date: formatDate(dueDate) })}
       value={formatDueCountdown(dueDate)}
       action={recordButton}
     />
@@ -109,3 +112,5 @@ export default function CaseSummaryPanel({ worker }) {
     </HeroPanel>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });

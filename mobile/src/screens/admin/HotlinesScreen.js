@@ -6,22 +6,11 @@ import MenuButton from "../../components/layout/MenuButton";
 import Screen from "../../components/layout/Screen";
 import Button from "../../components/ui/Button";
 import StateMessage from "../../components/ui/StateMessage";
-import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
 import { deleteHotline, useHotlines } from "../../hooks/useHotlines";
 
 export default function HotlinesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useHotlines();
-
-  async function confirmDeletion(hotline) {
-    const isConfirmed = await requestConfirmation({
-      title: hotline.name,
-      message: t("hotlinesOffice:deleteMessage"),
-      confirmLabel: t("hotlinesOffice:delete"),
-      isDestructive: true,
-    });
-    if (isConfirmed) showSaveToast(await deleteHotline(hotline));
-  }
 
   function renderHotline(hotline) {
     const items = [
@@ -34,7 +23,7 @@ export default function HotlinesScreen({ navigation }) {
         label: t("hotlinesOffice:delete"),
         icon: "trash",
         tone: "danger",
-        onPress: () => confirmDeletion(hotline),
+        onPress: () => deleteHotline(hotline),
       },
     ];
     return <HotlineCard hotline={hotline} menuButton={<MenuButton title={hotline.name} items={items} />} />;

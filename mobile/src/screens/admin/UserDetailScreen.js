@@ -29,7 +29,7 @@ function UserDetail({ user }) {
     showToast(t("common:saved"));
   }
 
-  async function restoreAccess() {
+  async function reactivateAccount() {
     await reactivateUser(user.id);
     showToast(t("common:saved"));
   }
@@ -66,7 +66,7 @@ function UserDetail({ user }) {
           onPress={confirmDeactivation}
         />
       ) : (
-        <Button icon="refresh" label={t("adminOffice:users.reactivate")} onPress={restoreAccess} />
+        <Button icon="refresh" label={t("adminOffice:users.reactivate")} onPress={reactivateAccount} />
       )}
     </>
   );

@@ -38,7 +38,7 @@ function CandidateList({ initialWorker }) {
 
   const header = (
     <FormProvider {...form}>
-      <WorkerPickerField name="workers" isSingle label={t("common:roles.worker")} />
+      <WorkerPickerField name="workers" isSingle label={t("workersOffice:worker")} />
       {activePair && (
         <Notice
           tone="warning"

@@ -34,7 +34,7 @@ export default function ConsultationIntakeScreen({ navigation }) {
 
   return (
     <FormScreen form={form} title={t("helpOffice:log")} audience={t("helpOffice:audience")}>
-      <WorkerPickerField name="workers" isSingle label={t("common:roles.worker")} />
+      <WorkerPickerField name="workers" isSingle label={t("workersOffice:worker")} />
       <ChoiceField
         name="channel"
         label={t("helpOffice:channel")}

@@ -51,4 +51,6 @@ export default function InviteSheetsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ notice: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+});

@@ -23,6 +23,9 @@ export default function MeetingDetailScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { workerId, meetingId } = route.params;
   const query = useMeetingWithReport({ workerId, meetingId });
+  const formatFinding = (isFound) =>
+    t(isFound ? "interviewsOffice:findings.yes" : "interviewsOffice:findings.no");
+
   const menuItems = [
     {
       label: t("meetings:correct"),
@@ -76,13 +79,13 @@ export default function MeetingDetailScreen({ route, navigation }) {
           <MeetingInterviews meeting={meeting} />
           <RowGroup>
             <DetailRow
-              label={t("meetings:fields.issuesFound")}
-              value={t(meeting.issuesFound ? "common:yes" : "common:no")}
+              label={t("interviewsOffice:findings.issuesFound")}
+              value={formatFinding(meeting.issuesFound)}
             />
             {!meeting.reportId && (
               <DetailRow
-                label={t("meetings:fields.reportNeeded")}
-                value={t(meeting.reportNeeded ? "common:yes" : "common:no")}
+                label={t("interviewsOffice:findings.reportNeeded")}
+                value={formatFinding(meeting.reportNeeded)}
               />
             )}
             {meeting.correctionReason && (

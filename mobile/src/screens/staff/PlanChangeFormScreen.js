@@ -26,7 +26,7 @@ export default function PlanChangeFormScreen() {
       <WorkerPickerField
         name="workers"
         isSingle
-        label={t("deadlinesOffice:planChange.worker")}
+        label={t("workersOffice:worker")}
         hint={t("deadlinesOffice:planChange.workerHint")}
       />
       <DateField name="triggerDate" label={t("deadlinesOffice:triggers.support_plan_change")} />

@@ -26,14 +26,12 @@ export default function ReadinessScreen({ navigation }) {
       <CaseloadNotice />
       <RowGroup>
         <ListRow
-          isCompact
           icon="print"
           title={t("recordsOffice:documents.consultationLog")}
           subtitle={t("recordsOffice:documents.consultationLogHint")}
           onPress={() => navigation.navigate("PrintPeriod")}
         />
         <ListRow
-          isCompact
           icon="time"
           title={t("recordsOffice:timeline.title")}
           subtitle={t("recordsOffice:timeline.organisationHint")}

@@ -6,10 +6,12 @@ import Button from "../../components/ui/Button";
 import DetailRow from "../../components/ui/DetailRow";
 import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
+import ContactCard from "../../components/users/ContactCard";
 import { useWorker } from "../../hooks/useWorkers";
 import { getCountryName } from "../../utils/countries";
 import { formatEmail } from "../../utils/emails";
 import { formatFullDate } from "../../utils/formatDates";
+import { joinDetails } from "../../utils/text";
 
 export default function WorkerDetailsScreen({ route, navigation }) {
   const { t } = useTranslation();
@@ -25,27 +27,24 @@ export default function WorkerDetailsScreen({ route, navigation }) {
   return (
     <Screen
       title={t("workersOffice:details")}
-      eyebrow={query.data?.displayName}
+      eyebrow={query.data?.caseNumber}
       footer={query.data && editButton}
     >
       <ScrollBody isRefreshable>
         <QueryContent query={query}>
           {(worker) => (
             <>
-              <RowGroup>
-                <DetailRow
-                  icon="flag-outline"
-                  label={t("workersOffice:fields.nationality")}
-                  value={getCountryName(worker.nationality)}
-                />
-                <DetailRow
-                  icon="language-outline"
-                  label={t("common:language")}
-                  value={t(`common:languages.${worker.language}`)}
-                />
-                <DetailRow icon="mail-outline" label={t("common:email")} value={formatEmail(worker)} />
-                <DetailRow icon="call-outline" label={t("common:phone")} value={worker.phone} />
-              </RowGroup>
+              <ContactCard
+                person={worker}
+                subtitle={joinDetails(
+                  getCountryName(worker.nationality),
+                  t(`common:languages.${worker.language}`),
+                )}
+              >
+                {worker.unconfirmedEmail && (
+                  <DetailRow icon="mail-outline" label={t("common:email")} value={formatEmail(worker)} />
+                )}
+              </ContactCard>
               <RowGroup>
                 <DetailRow
                   icon="business-outline"
