@@ -4,6 +4,7 @@ import pickBy from "lodash/pickBy";
 
 import requestRules from "../api/requestRules.json";
 import i18n from "../i18n";
+import { getJapanToday } from "./dates";
 
 const isNumeric = (rule) => rule.type === "integer" || rule.type === "number";
 
@@ -49,3 +50,6 @@ export function validateFormValues(schemaName, values, requiredFields = []) {
   });
   return pickBy(mapValues(values, (value, name) => findViolation(value, getRule(name))));
 }
+
+/** The error message for a YYYY-MM-DD `date` after today in Japan, or false. */
+export const getFutureDateError = (date) => date > getJapanToday() && i18n.t("domain:errors.date_in_future");

@@ -80,3 +80,13 @@ export function listFollowUpItems(meeting) {
     INTERVIEW_KINDS.some((kind) => meeting[`${kind}Interview`]?.answers[item].hasProblem),
   );
 }
+
+/** The meeting's summary, followed by the details of each compliance problem in its interviews. */
+export function summarizeIssues(meeting) {
+  const problemLines = INTERVIEW_KINDS.flatMap((kind) => {
+    const answers = meeting[`${kind}Interview`]?.answers;
+    const items = listProblemItems(answers).filter((item) => COMPLIANCE_ITEMS.includes(item));
+    return items.map((item) => `${i18n.t(`domain:interviewItems.${item}`)}: ${answers[item].details}`);
+  });
+  return [meeting.summary, ...problemLines].filter(Boolean).join("\n");
+}

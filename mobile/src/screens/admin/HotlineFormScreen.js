@@ -10,14 +10,14 @@ import QueryGate from "../../components/layout/QueryGate";
 import { saveHotline, useHotline } from "../../hooks/useHotlines";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 
-const EMPTY_VALUES = { name: "", topic: "daily_life", phone: "", note: "", checkedOn: null };
+const DEFAULT_VALUES = { name: "", topic: "daily_life", phone: "", note: "", checkedOn: null };
 
 function HotlineForm({ currentHotline }) {
   const { t } = useTranslation();
   const hotline = useSnapshot(currentHotline);
   const form = useRecordForm({
     schemaName: "HotlineCreate",
-    defaultValues: { ...EMPTY_VALUES, ...pick(hotline, Object.keys(EMPTY_VALUES)) },
+    defaultValues: { ...DEFAULT_VALUES, ...pick(hotline, Object.keys(DEFAULT_VALUES)) },
     onSave: (values, formContext) => saveHotline(hotline, values, formContext),
   });
   return (

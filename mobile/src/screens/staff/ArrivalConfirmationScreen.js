@@ -8,6 +8,7 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { confirmArrival } from "../../hooks/useWorkerLifecycle";
 import { useWorker } from "../../hooks/useWorkers";
 import { getJapanToday } from "../../utils/dates";
+import { getFutureDateError } from "../../utils/formRules";
 import { needsArrivalConfirmation } from "../../utils/workerLifecycle";
 
 function ArrivalForm({ worker }) {
@@ -15,9 +16,7 @@ function ArrivalForm({ worker }) {
   const form = useRecordForm({
     schemaName: "ArrivalConfirmation",
     defaultValues: { arrivalDate: needsArrivalConfirmation(worker) ? worker.arrivalDate : getJapanToday() },
-    validate: ({ arrivalDate }) => ({
-      arrivalDate: arrivalDate > getJapanToday() && t("domain:errors.date_in_future"),
-    }),
+    validate: ({ arrivalDate }) => ({ arrivalDate: getFutureDateError(arrivalDate) }),
     onSave: (values, formContext) => confirmArrival(worker, values, formContext),
   });
   return (

@@ -15,6 +15,7 @@ import { updateDeadline, useDeadline } from "../../hooks/useDeadlines";
 import { showSaveToast } from "../../hooks/useFeedback";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { getJapanToday } from "../../utils/dates";
+import { getFutureDateError } from "../../utils/formRules";
 
 function OpenDeadlineForm({ deadline }) {
   const { t } = useTranslation();
@@ -23,9 +24,7 @@ function OpenDeadlineForm({ deadline }) {
     schemaName: "DeadlineUpdate",
     defaultValues: { closedOn: getJapanToday(), note: snapshot.note },
     getRequiredFields: () => ["closedOn"],
-    validate: ({ closedOn }) => ({
-      closedOn: closedOn > getJapanToday() && t("domain:errors.date_in_future"),
-    }),
+    validate: ({ closedOn }) => ({ closedOn: getFutureDateError(closedOn) }),
     onSave: (values, formContext) => updateDeadline(snapshot, values, formContext),
   });
   return (

@@ -11,6 +11,7 @@ import { useRecordForm } from "../../hooks/useRecordForm";
 import { endSupport } from "../../hooks/useWorkerLifecycle";
 import { useWorker } from "../../hooks/useWorkers";
 import { getJapanToday } from "../../utils/dates";
+import { getFutureDateError } from "../../utils/formRules";
 
 const REASONS = ["went_home", "placed_elsewhere", "resigned", "missing", "changed_status"];
 
@@ -19,9 +20,7 @@ function EndSupportForm({ worker, reason }) {
   const form = useRecordForm({
     schemaName: "SupportEnd",
     defaultValues: { supportEndReason: reason ?? null, supportEndedOn: getJapanToday() },
-    validate: ({ supportEndedOn }) => ({
-      supportEndedOn: supportEndedOn > getJapanToday() && t("domain:errors.date_in_future"),
-    }),
+    validate: ({ supportEndedOn }) => ({ supportEndedOn: getFutureDateError(supportEndedOn) }),
     onSave: (values, formContext) => endSupport(worker, values, formContext),
   });
   const selectedReason = useWatch({ control: form.control, name: "supportEndReason" });

@@ -14,14 +14,14 @@ import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { useWorker } from "../../hooks/useWorkers";
 
 const HOUSING_TYPES = ["company", "rented_guarantor", "other"];
-const KEYBOARD_TYPES = {
-  occupantCount: "number-pad",
-  livingAreaM2: "decimal-pad",
-  bedroomAreaM2: "decimal-pad",
-  monthlyRentYen: "number-pad",
-  monthlyChargeYen: "number-pad",
+const INPUT_MODES = {
+  occupantCount: "numeric",
+  livingAreaM2: "decimal",
+  bedroomAreaM2: "decimal",
+  monthlyRentYen: "numeric",
+  monthlyChargeYen: "numeric",
 };
-const FIELD_NAMES = ["type", "address", "movedInOn", ...Object.keys(KEYBOARD_TYPES), "isFormerInternHousing"];
+const FIELD_NAMES = ["type", "address", "movedInOn", ...Object.keys(INPUT_MODES), "isFormerInternHousing"];
 
 function HousingForm({ worker, currentHousing }) {
   const { t } = useTranslation();
@@ -52,12 +52,12 @@ function HousingForm({ worker, currentHousing }) {
         hint={t("housingOffice:hints.movedInOn")}
       />
       <SectionHeading title={t("housingOffice:standards")} />
-      {Object.entries(KEYBOARD_TYPES).map(([name, keyboardType]) => (
+      {Object.entries(INPUT_MODES).map(([name, inputMode]) => (
         <TextField
           key={name}
           name={name}
           isOptional
-          keyboardType={keyboardType}
+          inputMode={inputMode}
           label={t(`housing:fields.${name}`)}
           hint={t(`housingOffice:hints.${name}`)}
         />

@@ -11,14 +11,14 @@ import { createJobChangeCase, updateJobChangeCase, useJobChangeCase } from "../.
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { useWorker } from "../../hooks/useWorkers";
 
-const BLANK_VALUES = { reason: null, reasonDetails: "", leaveDaysGranted: 0 };
+const DEFAULT_VALUES = { reason: null, reasonDetails: "", leaveDaysGranted: 0 };
 
 function JobChangeForm({ worker, currentCase }) {
   const { t } = useTranslation();
   const jobChange = useSnapshot(currentCase);
   const form = useRecordForm({
     schemaName: "JobChangeCaseCreate",
-    defaultValues: pick(jobChange ?? BLANK_VALUES, Object.keys(BLANK_VALUES)),
+    defaultValues: pick(jobChange ?? DEFAULT_VALUES, Object.keys(DEFAULT_VALUES)),
     getRequiredFields: () => ["leaveDaysGranted"],
     onSave: (values, formContext) =>
       jobChange
@@ -40,7 +40,7 @@ function JobChangeForm({ worker, currentCase }) {
       />
       <TextField
         name="leaveDaysGranted"
-        keyboardType="number-pad"
+        inputMode="numeric"
         selectTextOnFocus
         label={t("jobChangeOffice:leaveDays")}
         hint={t("jobChangeOffice:leaveDaysHint")}

@@ -14,7 +14,7 @@ import { useWorker } from "../../hooks/useWorkers";
 
 const SEXES = ["male", "female"];
 
-function ResidenceForm({ record: currentRecord }) {
+function ResidenceForm({ currentRecord }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const record = useSnapshot(currentRecord);
@@ -75,7 +75,7 @@ export default function ResidenceFormScreen({ route }) {
       query={useResidenceRecord(route.params.workerId)}
       title={t("recordsOffice:residence.title")}
     >
-      {(record) => <ResidenceForm record={record} />}
+      {(record) => <ResidenceForm currentRecord={record} />}
     </QueryGate>
   );
 }

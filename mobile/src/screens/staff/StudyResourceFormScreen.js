@@ -9,14 +9,14 @@ import QueryGate from "../../components/layout/QueryGate";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { saveStudyResource, useStudyResource } from "../../hooks/useStudyResources";
 
-const NEW_VALUES = { kind: "class", title: "", schedule: "", place: "", url: null, notes: "" };
+const DEFAULT_VALUES = { kind: "class", title: "", schedule: "", place: "", url: null, notes: "" };
 
 function StudyResourceForm({ currentResource }) {
   const { t } = useTranslation();
   const studyResource = useSnapshot(currentResource);
   const form = useRecordForm({
     schemaName: "StudyResourceCreate",
-    defaultValues: studyResource ? pick(studyResource, Object.keys(NEW_VALUES)) : NEW_VALUES,
+    defaultValues: studyResource ? pick(studyResource, Object.keys(DEFAULT_VALUES)) : DEFAULT_VALUES,
     getRequiredFields: ({ kind }) => (kind === "link" ? ["url"] : []),
     validate: ({ url }) => ({
       url: url && !/^https?:\/\/\S+$/i.test(url) && t("lessonsOffice:study.invalidUrl"),

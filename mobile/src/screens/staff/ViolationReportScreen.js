@@ -9,30 +9,18 @@ import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
 import BreachFields from "../../components/meetings/BreachFields";
 import Notice from "../../components/ui/Notice";
-import { COMPLIANCE_ITEMS, INTERVIEW_KINDS } from "../../constants/interviews";
 import { combineQueries } from "../../hooks/useCachedQuery";
 import { useMeeting } from "../../hooks/useMeetings";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { saveViolationReport, useViolationReport } from "../../hooks/useViolationReports";
-import i18n from "../../i18n";
 import {
   clearHiddenBreachFields,
   EMPTY_BREACH_VALUES,
   listRequiredBreachFields,
 } from "../../utils/breachForm";
 import { getJapanToday } from "../../utils/dates";
-import { listProblemItems } from "../../utils/interviews";
+import { summarizeIssues } from "../../utils/interviews";
 import { getMeetingState } from "../../utils/meetings";
-
-/** The meeting's summary, followed by the details of each compliance problem in its interviews. */
-function summarizeIssues(meeting) {
-  const problemLines = INTERVIEW_KINDS.flatMap((kind) => {
-    const answers = meeting[`${kind}Interview`]?.answers;
-    const items = listProblemItems(answers).filter((item) => COMPLIANCE_ITEMS.includes(item));
-    return items.map((item) => `${i18n.t(`domain:interviewItems.${item}`)}: ${answers[item].details}`);
-  });
-  return [meeting.summary, ...problemLines].filter(Boolean).join("\n");
-}
 
 function ViolationReportForm({ meeting, currentReport }) {
   const { t } = useTranslation();

@@ -13,7 +13,7 @@ import { createWorker, updateWorker, useEmployers, useWorker } from "../../hooks
 import { FALLBACK_LANGUAGE, LANGUAGES } from "../../i18n/languages";
 import { LANGUAGE_BY_NATIONALITY, listCountryOptions } from "../../utils/countries";
 
-const EMPTY_VALUES = {
+const DEFAULT_VALUES = {
   displayName: "",
   nationality: "",
   language: "",
@@ -34,9 +34,9 @@ function WorkerForm({ currentWorker }) {
   const form = useRecordForm({
     schemaName: "WorkerCreate",
     defaultValues: {
-      ...EMPTY_VALUES,
+      ...DEFAULT_VALUES,
       employerName: user.orgName,
-      ...pick(worker, Object.keys(EMPTY_VALUES)),
+      ...pick(worker, Object.keys(DEFAULT_VALUES)),
     },
     getRequiredFields: () => ["employerName"],
     onSave: (values, formContext) =>

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import StateScreen from "../../components/layout/StateScreen";
 import ChoiceField from "../../components/form/ChoiceField";
 import DateField from "../../components/form/DateField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
+import StateScreen from "../../components/layout/StateScreen";
 import StateMessage from "../../components/ui/StateMessage";
 import { useAccompanyRequests } from "../../hooks/useAccompanyRequests";
 import { useBuddyPairs } from "../../hooks/useBuddyPairs";
@@ -15,6 +15,7 @@ import { saveVisitLog, useVisitLog } from "../../hooks/useVisitLogs";
 import { getRequestTitle, isAwaitingVisitLog, listActivePairs } from "../../utils/buddies";
 import { getJapanToday, toJapanDate } from "../../utils/dates";
 import { formatDate } from "../../utils/formatDates";
+import { getFutureDateError } from "../../utils/formRules";
 import { joinDetails } from "../../utils/text";
 
 /** What a visit can be for: an accepted request whose day has come, or a buddy without a request. */
@@ -48,7 +49,7 @@ function VisitLogForm({ pairs, requests, currentVisitLog, requestId, workerId })
       note: visitLog?.note ?? "",
     },
     getRequiredFields: () => (visitLog ? [] : ["subjectId"]),
-    validate: ({ date }) => ({ date: date > getJapanToday() && t("domain:errors.date_in_future") }),
+    validate: ({ date }) => ({ date: getFutureDateError(date) }),
     onSave({ subjectId, ...values }, formContext) {
       const subject = subjects.find(({ value }) => value === subjectId);
       return saveVisitLog(visitLog, visitLog ? values : { ...subject?.ids, ...values }, formContext);
