@@ -15,7 +15,7 @@ function recordOutboxRequests(phone) {
 async function addWorkerOffline(phone, otherFields) {
   await phone.waitUntilLoaded();
   await phone.setOffline(true);
-  await phone.tap("Add your first worker");
+  await phone.openRoute("WorkerForm");
   await saveWorkerForm(phone, "Hnin Wai", otherFields);
   await expect(phone.getByRole("button", /Hnin Wai/)).toContainText("pending sync");
 }

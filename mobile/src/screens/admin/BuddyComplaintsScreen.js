@@ -20,7 +20,17 @@ export default function BuddyComplaintsScreen({ navigation }) {
       <ListBody
         query={useBuddyComplaints(isReviewed)}
         header={<SegmentedControl options={options} value={isReviewed} onChange={setIsReviewed} />}
-        empty={<StateMessage icon="flag" message={t("helpOffice:complaints.empty")} />}
+        empty={
+          isReviewed ? (
+            <StateMessage icon="flag" tone="neutral" message={t("helpOffice:complaints.noneReviewed")} />
+          ) : (
+            <StateMessage
+              icon="checkmark-done"
+              tone="success"
+              title={t("helpOffice:complaints.noneWaiting")}
+            />
+          )
+        }
         renderRecord={(complaint) => (
           <ComplaintCard
             complaint={complaint}

@@ -77,7 +77,7 @@ export default function UserDetailScreen({ route }) {
   return (
     <Screen title={t("adminOffice:users.account")} eyebrow={t("adminOffice:console")}>
       <ScrollBody isRefreshable>
-        <QueryContent query={useUser(route.params.userId)}>
+        <QueryContent skeletonShape="detail" query={useUser(route.params.userId)}>
           {(user) => <UserDetail user={user} />}
         </QueryContent>
       </ScrollBody>

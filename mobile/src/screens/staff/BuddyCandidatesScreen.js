@@ -65,17 +65,31 @@ function CandidateList({ initialWorker }) {
       </Row>
     </FormProvider>
   );
-  const emptyMessage =
-    search || isUnpaired || matchesLanguage
-      ? t("buddyOffice:candidates.noResults")
-      : t("buddyOffice:candidates.empty");
+  function clearFilters() {
+    searchInputProps.onChange("");
+    setIsUnpaired(false);
+    setMatchesLanguage(false);
+  }
+
+  const empty =
+    search || isUnpaired || matchesLanguage ? (
+      <StateMessage
+        icon="search"
+        tone="neutral"
+        title={t("buddyOffice:candidates.noResults")}
+        actionLabel={t("common:seeAll")}
+        onAction={clearFilters}
+      />
+    ) : (
+      <StateMessage icon="heart" message={t("buddyOffice:candidates.empty")} />
+    );
 
   return (
     <Screen title={t("buddyOffice:candidates.title")}>
       <ListBody
         query={query}
         header={header}
-        empty={<StateMessage icon="search" tone="neutral" message={emptyMessage} />}
+        empty={empty}
         renderRecord={(candidate) => (
           <CandidateCard candidate={candidate} onPropose={() => proposeCandidate(candidate)} />
         )}
@@ -87,7 +101,11 @@ function CandidateList({ initialWorker }) {
 export default function BuddyCandidatesScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useWorker(route.params?.workerId)} title={t("buddyOffice:candidates.title")}>
+    <QueryGate
+      skeletonShape="cards"
+      query={useWorker(route.params?.workerId)}
+      title={t("buddyOffice:candidates.title")}
+    >
       {(worker) => <CandidateList initialWorker={worker} />}
     </QueryGate>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
-import ScrollBody from "../../components/layout/ScrollBody";
+import StateScreen from "../../components/layout/StateScreen";
 import DocumentPreview from "../../components/printing/DocumentPreview";
 import InviteSheetsForm from "../../components/rosters/InviteSheetsForm";
 import Notice from "../../components/ui/Notice";
@@ -30,20 +30,18 @@ export default function InviteSheetsScreen({ navigation }) {
   }
 
   const emptyScreen = (
-    <Screen title={title}>
-      <ScrollBody>
-        <StateMessage
-          icon="qr-code"
-          title={t("inviteSheetsOffice:empty.title")}
-          message={t("inviteSheetsOffice:empty.message")}
-          actionLabel={t("rostersOffice:importExisting")}
-          onAction={() => navigation.replace("RosterImport")}
-        />
-      </ScrollBody>
-    </Screen>
+    <StateScreen title={title}>
+      <StateMessage
+        icon="qr-code"
+        title={t("inviteSheetsOffice:empty.title")}
+        message={t("inviteSheetsOffice:empty.message")}
+        actionLabel={t("rostersOffice:importExisting")}
+        onAction={() => navigation.replace("RosterImport")}
+      />
+    </StateScreen>
   );
   return (
-    <QueryGate query={countsQuery} title={title}>
+    <QueryGate skeletonShape="form" query={countsQuery} title={title}>
       {(counts) =>
         counts.notSignedIn > 0 ? <InviteSheetsForm counts={counts} onCreated={setSheets} /> : emptyScreen
       }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import FormScreen from "../../components/form/FormScreen";
+import ConnectionGate from "../../components/layout/ConnectionGate";
 import PeriodFields from "../../components/records/PeriodFields";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import { useWorker } from "../../hooks/useWorkers";
@@ -27,14 +28,16 @@ export default function PrintPeriodScreen({ route, navigation }) {
   });
 
   return (
-    <FormScreen
-      form={form}
-      title={title}
-      eyebrow={worker?.displayName}
-      submitLabel={t("recordsOffice:period.preview")}
-      audience={t("recordsOffice:period.confidential")}
-    >
-      <PeriodFields />
-    </FormScreen>
+    <ConnectionGate title={title}>
+      <FormScreen
+        form={form}
+        title={title}
+        eyebrow={worker?.displayName}
+        submitLabel={t("recordsOffice:period.preview")}
+        audience={t("recordsOffice:period.confidential")}
+      >
+        <PeriodFields />
+      </FormScreen>
+    </ConnectionGate>
   );
 }

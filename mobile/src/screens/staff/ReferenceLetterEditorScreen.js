@@ -72,7 +72,7 @@ export default function ReferenceLetterEditorScreen({ route }) {
   const workerQuery = useWorker(caseQuery.data?.workerId);
   const query = combineQueries([workerQuery, caseQuery], (worker, currentCase) => ({ worker, currentCase }));
   return (
-    <QueryGate query={query} title={t("jobChange:letter.title")}>
+    <QueryGate skeletonShape="form" query={query} title={t("jobChange:letter.title")}>
       {(formProps) => <LetterForm {...formProps} />}
     </QueryGate>
   );

@@ -31,7 +31,7 @@ export default function WorkerDetailsScreen({ route, navigation }) {
       footer={query.data && editButton}
     >
       <ScrollBody isRefreshable>
-        <QueryContent query={query}>
+        <QueryContent skeletonShape="detail" query={query}>
           {(worker) => (
             <>
               <ContactCard
