@@ -45,7 +45,7 @@ const VARIANTS = {
   burmese: { scenes: WORKER_SCENES, language: "my", viewport: SMALL_VIEWPORT },
   nepali: { scenes: WORKER_SCENES, language: "ne", viewport: SMALL_VIEWPORT },
   vietnamese: { scenes: WORKER_SCENES, language: "vi", viewport: SMALL_VIEWPORT },
-  "large-text": { scenes: selectScenes("auth", "supporter"), fontScale: 2 },
+  "large-text": { scenes: selectScenes("auth", "worker", "supporter"), fontScale: 2 },
   "large-text-japanese": { scenes: selectScenes("auth", "supporter"), fontScale: 2, language: "ja" },
   loading: {
     scenes: DATA_SCENES,

@@ -1,5 +1,5 @@
 import { findWorkerId } from "../support/api";
-import { findCase, STAFF, WORKER } from "../support/sceneParams";
+import { findCase, STAFF, SUPPORTER, WORKER } from "../support/sceneParams";
 
 const JOB_SEEKER = "minh@example.com";
 
@@ -17,6 +17,13 @@ const findDocument = (kind) => async (user) => {
   const documents = await user.getItems(`/attachments?parentType=document&parentId=${workerId}`);
   return { attachmentId: documents.find((document) => document.kind === kind).id, canEdit: true };
 };
+
+async function findWorksheet(teacher) {
+  const lessons = await teacher.getItems("/lessons?period=upcoming");
+  const lesson = lessons.find(({ title }) => title === "Shopping and prices");
+  const [{ id }] = await teacher.getItems(`/attachments?parentType=lesson&parentId=${lesson.id}`);
+  return { attachmentId: id, canEdit: true };
+}
 
 async function findDutyOverride(staff) {
   const workerId = await findWorkerId(staff, "Sukardi");
@@ -78,5 +85,11 @@ export default [
     login: WORKER,
     route: "AttachmentViewer",
     getParams: findDocument("image"),
+  },
+  {
+    name: "supporter-attachment-photo",
+    login: SUPPORTER,
+    route: "AttachmentViewer",
+    getParams: findWorksheet,
   },
 ];

@@ -25,7 +25,7 @@ export function showLanguageMenu() {
     title: i18n.t("common:language"),
     items: INTERFACE_LANGUAGES.map((language) => ({
       label: LANGUAGE_ENDONYMS[language],
-      icon: language === i18n.language ? "radio-button-on" : "radio-button-off",
+
       isSelected: language === i18n.language,
       onPress: () => changeLanguage(language),
     })),

@@ -32,16 +32,26 @@ function Tab({ route, isSelected, onPress }) {
 }
 
 export default function TabBar({ state, navigation, insets, routes }) {
+  const tabs = routes.map((route, index) => (
+    <Tab
+      key={route.name}
+      route={route}
+      isSelected={state.index === index}
+      onPress={() => navigation.navigate(route.name)}
+    />
+  ));
+  const raisedIndex = routes.findIndex((route) => route.isRaised);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      {routes.map((route, index) => (
-        <Tab
-          key={route.name}
-          route={route}
-          isSelected={state.index === index}
-          onPress={() => navigation.navigate(route.name)}
-        />
-      ))}
+      {raisedIndex === -1 ? (
+        tabs
+      ) : (
+        <>
+          <View style={styles.side}>{tabs.slice(0, raisedIndex)}</View>
+          <View>{tabs[raisedIndex]}</View>
+          <View style={styles.side}>{tabs.slice(raisedIndex + 1)}</View>
+        </>
+      )}
     </View>
   );
 }
@@ -54,6 +64,8 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.tabBar,
     backgroundColor: colors.primaryDark,
   },
+  // Equal sides keep the raised tab centred, whatever the length of the labels.
+  side: { flex: 1, flexDirection: "row" },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -66,7 +78,7 @@ const styles = StyleSheet.create({
   raisedButton: {
     width: 60,
     height: 60,
-    marginTop: -36,
+    marginTop: -35,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 3,

@@ -26,7 +26,7 @@ export const requestConfirmation = async (options) => Boolean(await openDialog(o
 /**
  * Shows a menu and runs the chosen item's `onPress` once the sheet has closed. Falsy items are skipped.
  *
- * @param {{title: string, items: {label: string, icon: string, tone?: string, isSelected?: boolean,
+ * @param {{title: string, items: {label: string, icon?: string, tone?: string, isSelected?: boolean,
  *   onPress: Function}[]}} options
  */
 export async function showMenu({ title, items }) {

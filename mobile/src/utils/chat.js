@@ -10,8 +10,11 @@ export function getMessageText({ kind, body, phraseKey }) {
 
 export const getThreadTitle = (thread) => thread.peer?.displayName ?? i18n.t("chat:supportTeam");
 
-export function getThreadCaption({ kind, peer }) {
-  if (kind === "direct") return i18n.t(`common:roles.${peer.role}`);
+export function getThreadCaption({ kind, peer, isClosed }, user) {
+  if (kind === "direct") {
+    const isBuddy = !isClosed && ![user.role, peer.role].includes("staff");
+    return i18n.t(isBuddy ? "chat:buddy" : `common:roles.${peer.role}`);
+  }
   return peer ? i18n.t("chatOffice:caseThread") : i18n.t("chat:allStaff");
 }
 

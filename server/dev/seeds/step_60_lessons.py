@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
+from dev.sample_files import attach_file, draw_scan
 from dev.seeding import DevLogin, get_relative_time, get_user_by_name
 from otonari.core.clock import get_now
 from otonari.core.runtime import Transaction
@@ -21,6 +22,7 @@ class LessonSeed(NamedTuple):
 
 
 LAN = "Nguyễn Thị Lan"
+TITLE_WITH_WORKSHEET = "Shopping and prices"
 
 STUDY_RESOURCES = [
     {
@@ -58,7 +60,7 @@ def list_lesson_seeds() -> list[LessonSeed]:
             LessonSeed(title, get_relative_time(day_offset, 19), 45, "Kazuko Tanaka", 5, names, series_id)
             for title, day_offset, names in (
                 ("Introducing yourself", -4, [LAN, *pair]),
-                ("Shopping and prices", 3, [LAN, "Aung Kyaw Moe"]),
+                (TITLE_WITH_WORKSHEET, 3, [LAN, "Aung Kyaw Moe"]),
                 ("Asking the way", 10, []),
             )
         ),
@@ -66,6 +68,7 @@ def list_lesson_seeds() -> list[LessonSeed]:
 
 
 async def seed_lesson(transaction: Transaction, org_id: UUID | None, seed: LessonSeed) -> None:
+    teacher = await get_user_by_name(transaction, seed.teacher_name)
     lesson = Lesson(
         org_id=org_id,
         series_id=seed.series_id,
@@ -73,12 +76,14 @@ async def seed_lesson(transaction: Transaction, org_id: UUID | None, seed: Lesso
         notes="For beginners. Use earphones if you can.",
         starts_at=seed.starts_at,
         duration_min=seed.duration_min,
-        teacher_id=(await get_user_by_name(transaction, seed.teacher_name)).id,
+        teacher_id=teacher.id,
         capacity=seed.capacity,
         enrollment_count=len(seed.worker_names),
     )
     transaction.add(lesson)
     await transaction.flush()
+    if seed.title == TITLE_WITH_WORKSHEET:
+        await attach_file(transaction, teacher, "lesson", lesson.id, "Worksheet.jpg", draw_scan(seed.title))
     for name in seed.worker_names:
         worker = await get_user_by_name(transaction, name)
         has_attended = lesson.has_ended and name != seed.worker_names[-1]

@@ -69,7 +69,7 @@ export default function MessageComposer({ threadId, onSend }) {
         />
         <IconButton
           icon="send"
-          variant={canSend ? "primary" : "outline"}
+          variant="primary"
           label={t("chat:send")}
           hasHaptics
           disabled={!canSend}

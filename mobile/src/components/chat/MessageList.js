@@ -3,6 +3,7 @@ import { setStringAsync as writeClipboard } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import AudienceNotice from "../ui/AudienceNotice";
 import { spacing } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useConnection";
 import { showMenu, showToast } from "../../hooks/useFeedback";
@@ -29,7 +30,7 @@ function HistoryStart({ thread, history }) {
       />
     );
   }
-  return <Notice tone="neutral" icon="eye-outline" message={getThreadAudience(thread)} />;
+  return <AudienceNotice message={getThreadAudience(thread)} />;
 }
 
 /** `history` comes from useMessageHistory and has data; `outgoing` comes from useOutgoingMessages. */

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
+import { useCurrentUser } from "../../hooks/useSession";
 import { getMessageText, getThreadCaption, getThreadTitle } from "../../utils/chat";
 import { countDaysUntil, toJapanTime } from "../../utils/dates";
 import { formatDay } from "../../utils/formatDates";
@@ -16,6 +17,7 @@ const formatListTime = (dateTime) =>
 
 export default function ThreadCard({ thread }) {
   const navigation = useNavigation();
+  const user = useCurrentUser();
   const { peer, lastMessage, unreadCount } = thread;
   return (
     <Card onPress={() => navigation.navigate("Thread", { threadId: thread.id })}>
@@ -28,7 +30,7 @@ export default function ThreadCard({ thread }) {
         <View style={styles.expanded}>
           <Row gap="sm" isSpread style={styles.caption}>
             <Typography variant="badge" color="primary">
-              {getThreadCaption(thread)}
+              {getThreadCaption(thread, user)}
             </Typography>
             {lastMessage && (
               <Typography variant="secondary">{formatListTime(lastMessage.createdAt)}</Typography>

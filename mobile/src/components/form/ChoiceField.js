@@ -17,6 +17,7 @@ export default function ChoiceField({ name, options, isMultiple, ...fieldProps }
             <Chip
               key={String(option.value)}
               role={isMultiple ? "checkbox" : "radio"}
+              isFormInput
               label={option.label}
               icon={isMultiple && isSelected ? "checkmark" : option.icon}
               isSelected={isSelected}

@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import AudienceNotice from "../ui/AudienceNotice";
 import { pageContentStyle } from "../../constants/layout";
 import { spacing } from "../../constants/theme";
 import Screen from "../layout/Screen";
@@ -64,7 +65,7 @@ export default function FormScreen({
               />
             )}
             <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
-            {audience && <Notice tone="neutral" icon="eye-outline" message={audience} />}
+            {audience && <AudienceNotice message={audience} />}
           </View>
         </KeyboardAwareScrollView>
         <KeyboardStickyView offset={{ opened: insets.bottom }}>

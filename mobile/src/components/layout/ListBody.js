@@ -9,29 +9,34 @@ import QueryStatus from "../ui/QueryStatus";
 
 /**
  * The virtualised content of a Screen, for a useRecordList `query`. It loads further pages on scroll and
- * shows the loading and error states, or the `empty` element, below `header`.
+ * shows the loading and error states, or the `empty` element, below `header`. A null `onRefresh` disables
+ * pull to refresh.
  */
 export default function ListBody({ query, header, empty, renderRecord, onRefresh = refetchVisibleQueries }) {
   const [refresh, isRefreshing] = useAsyncAction(onRefresh);
+  const hasHeader = header || query.error || !query.data?.length;
   return (
     <FlatList
       data={query.data ?? []}
       keyExtractor={(record) => record.id}
       renderItem={({ item, index }) => renderRecord(item, index)}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {header}
-          <QueryStatus query={query} skeletonShape="cards" />
-          {query.data?.length === 0 && empty}
-        </View>
+        hasHeader ? (
+          <View style={styles.header}>
+            {header}
+            <QueryStatus query={query} skeletonShape="cards" />
+            {query.data?.length === 0 && empty}
+          </View>
+        ) : null
       }
       ListFooterComponent={query.hasNextPage && !query.error ? <Skeleton shape="cards" rowCount={1} /> : null}
       onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={onRefresh && refresh}
       initialNumToRender={8}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={pageContentStyle}
     />
   );

@@ -1,9 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
 
-import { pageContentStyle } from "../../constants/layout";
-import { spacing } from "../../constants/theme";
+import ListBody from "../layout/ListBody";
 import { useFavouritePhrases } from "../../hooks/useFavouritePhrases";
 import { useIsJapaneseVoiceMissing } from "../../hooks/useSpeech";
 import { listPhrases, PHRASE_SITUATIONS } from "../../utils/phrases";
@@ -31,35 +29,30 @@ export default function PhraseList({ header }) {
   }
 
   return (
-    <FlatList
-      data={listPhrases({ filter, search, favouriteIds })}
-      renderItem={({ item: phrase }) => (
+    <ListBody
+      query={{ data: listPhrases({ filter, search, favouriteIds }) }}
+      onRefresh={null}
+      renderRecord={(phrase) => (
         <PhraseCard
           phrase={phrase}
           isFavourite={favouriteIds.includes(phrase.id)}
           onToggleFavourite={() => toggleFavourite(phrase.id)}
         />
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
+      header={
+        <>
           {header}
           <SearchInput label={t("phrases:search")} value={search} onChange={setSearch} />
           <FilterBar options={filterOptions} value={search ? null : filter} onChange={selectFilter} />
           {isVoiceMissing && <Notice tone="warning" icon="volume-mute" message={t("phrases:noVoice")} />}
-        </View>
+        </>
       }
-      ListEmptyComponent={
+      empty={
         <StateMessage
           icon={search ? "search" : "star"}
           message={t(search ? "phrases:noResults" : "phrases:noFavourites")}
         />
       }
-      initialNumToRender={5}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={pageContentStyle}
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -8,8 +8,16 @@ import Typography from "./Typography";
 
 const HIT_SLOP = 4;
 
-/** `role` is "radio", "checkbox" or "button". */
-export default function Chip({ label, icon, trailingIcon, isSelected = false, role = "radio", onPress }) {
+/** `role` is "radio", "checkbox" or "button". `isFormInput` gives the chip the outline of an input. */
+export default function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected = false,
+  role = "radio",
+  isFormInput,
+  onPress,
+}) {
   const color = isSelected ? "onPrimary" : "textSecondary";
   const minHeight = useScale().touchTarget - 2 * HIT_SLOP;
   return (
@@ -19,7 +27,7 @@ export default function Chip({ label, icon, trailingIcon, isSelected = false, ro
       hitSlop={HIT_SLOP}
       hasHaptics
       onPress={onPress}
-      style={[styles.chip, { minHeight }, isSelected && styles.selected]}
+      style={[styles.chip, { minHeight }, isFormInput && styles.formInput, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Typography variant="label" color={color}>
@@ -43,5 +51,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  formInput: { borderColor: colors.inputBorder },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 });

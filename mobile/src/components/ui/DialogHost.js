@@ -3,6 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView } from "react-native";
 
+import Icon from "./Icon";
 import { closeDialog, getDialogRequest, isDialogVisible$ } from "../../store/dialog";
 import Button from "./Button";
 import ListRow from "./ListRow";
@@ -41,7 +42,7 @@ export default function DialogHost() {
             icon={item.icon}
             tone={item.tone}
             title={item.label}
-            trailing={null}
+            trailing={item.isSelected ? <Icon name="checkmark-circle" size={24} color="primary" /> : null}
             onPress={() => finishDialog(item)}
           />
         ))}

@@ -19,14 +19,27 @@ const VARIANTS = {
 };
 
 /** `label` is read by screen readers. */
-export default function IconButton({ icon, label, variant = "outline", badgeCount, ...touchableProps }) {
+export default function IconButton({
+  icon,
+  label,
+  variant = "outline",
+  badgeCount,
+  disabled,
+  ...touchableProps
+}) {
   const { color, ...variantStyle } = VARIANTS[variant];
   const { touchTarget } = useScale();
   return (
     <Touchable
       {...touchableProps}
       aria-label={label}
-      style={[styles.button, { width: touchTarget, height: touchTarget }, variantStyle]}
+      disabled={disabled}
+      style={[
+        styles.button,
+        { width: touchTarget, height: touchTarget },
+        variantStyle,
+        disabled && styles.disabled,
+      ]}
     >
       <Icon name={icon} size={22} color={color} />
       <CountBadge count={badgeCount} style={styles.badge} />
@@ -36,5 +49,6 @@ export default function IconButton({ icon, label, variant = "outline", badgeCoun
 
 const styles = StyleSheet.create({
   button: { alignItems: "center", justifyContent: "center", borderRadius: radii.control },
+  disabled: { opacity: 0.45 },
   badge: { position: "absolute", top: -4, right: -4 },
 });

@@ -58,7 +58,14 @@ function PlaceholderForm({ rowCount = 4 }) {
   ));
 }
 
+function PlaceholderMessages({ rowCount = 5 }) {
+  return times(rowCount, (index) => (
+    <View key={index} style={[styles.bubble, index % 2 === 1 && styles.ownBubble]} />
+  ));
+}
+
 const SHAPES = {
+  messages: PlaceholderMessages,
   cards: PlaceholderCards,
   rows: PlaceholderRows,
   detail: PlaceholderDetail,
@@ -85,6 +92,8 @@ const styles = StyleSheet.create({
   title: { width: "70%", backgroundColor: colors.border },
   subtitle: { width: "45%", backgroundColor: colors.surfaceMuted },
   tag: { width: 88, height: 26, borderRadius: radii.round, backgroundColor: colors.surfaceMuted },
+  bubble: { width: "65%", height: 56, borderRadius: radii.card, backgroundColor: colors.border },
+  ownBubble: { width: "50%", height: 48, alignSelf: "flex-end" },
   field: { gap: spacing.md, paddingVertical: spacing.xs },
   label: { width: "35%", backgroundColor: colors.border },
   input: {

@@ -25,7 +25,6 @@ export default function WorkerFilterBar({ filters, onChange }) {
       items: [undefined, ...employerNames].map((employerName) => ({
         label: employerName ?? t("lifecycleOffice:allEmployers"),
         isSelected: employerName === filters.employerName,
-        icon: employerName === filters.employerName ? "radio-button-on" : "radio-button-off",
         onPress: () => onChange({ employerName }),
       })),
     });

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import AudienceNotice from "../../components/ui/AudienceNotice";
 import ConnectionGate from "../../components/layout/ConnectionGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import ExportContents from "../../components/rosters/ExportContents";
 import Button from "../../components/ui/Button";
-import Notice from "../../components/ui/Notice";
 import { exportWorkbook } from "../../hooks/useExports";
 
 export default function ComplianceExportScreen() {
@@ -17,7 +17,7 @@ export default function ComplianceExportScreen() {
       <Screen title={title} footer={footer}>
         <ScrollBody>
           <ExportContents sheetNames={["compliance"]} />
-          <Notice tone="neutral" icon="eye-outline" message={t("exportsOffice:audience")} />
+          <AudienceNotice message={t("exportsOffice:audience")} />
         </ScrollBody>
       </Screen>
     </ConnectionGate>

@@ -32,7 +32,10 @@ function RequestDetails({ request }) {
       <SummaryCard
         icon={getRequestIcon(request)}
         title={getRequestTitle(request)}
-        subtitle={joinDetails(request.workerName, request.supporterName)}
+        subtitle={joinDetails(
+          role !== "worker" && request.workerName,
+          role !== "supporter" && request.supporterName,
+        )}
       >
         <RequestStatusTag request={request} />
         {note ? <Typography selectable>{note}</Typography> : null}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import FileActions from "../../components/attachments/FileActions";
 import AttachmentMenuButton from "../../components/attachments/AttachmentMenuButton";
 import DocumentFileView from "../../components/attachments/DocumentFileView";
 import VideoPreview from "../../components/attachments/VideoPreview";
@@ -8,13 +9,10 @@ import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import FailedChanges from "../../components/outbox/FailedChanges";
-import Button from "../../components/ui/Button";
-import ButtonRow from "../../components/ui/ButtonRow";
 import QueryStatus from "../../components/ui/QueryStatus";
 import StateMessage from "../../components/ui/StateMessage";
 import { loadAttachmentFile, useContentSource } from "../../hooks/useAttachmentFiles";
 import { useAttachment } from "../../hooks/useAttachments";
-import { saveFile, shareFile } from "../../hooks/useFiles";
 import { useIsAwaitingCreation } from "../../hooks/useOutbox";
 import { formatFileSize } from "../../utils/files";
 import { formatDate } from "../../utils/formatDates";
@@ -30,25 +28,6 @@ function AttachmentPreview({ attachment }) {
     <ScrollBody>
       <QueryStatus query={query} skeletonRowCount={1} />
     </ScrollBody>
-  );
-}
-
-function FileActions({ attachment }) {
-  const { t } = useTranslation();
-  return (
-    <ButtonRow>
-      <Button
-        variant="outline"
-        icon="download-outline"
-        label={t("common:save")}
-        onPress={() => loadAttachmentFile(attachment).then(saveFile)}
-      />
-      <Button
-        icon="share-outline"
-        label={t("files:share")}
-        onPress={() => loadAttachmentFile(attachment).then(shareFile)}
-      />
-    </ButtonRow>
   );
 }
 
@@ -84,7 +63,7 @@ export default function AttachmentViewerScreen({ route }) {
           title={attachment.fileName}
           eyebrow={joinDetails(formatDate(attachment.createdAt), formatFileSize(attachment.sizeBytes))}
           headerAction={canEdit && <AttachmentMenuButton attachment={attachment} isQueued={isQueued} />}
-          footer={!isQueued && <FileActions attachment={attachment} />}
+          footer={!isQueued && <FileActions loadFile={() => loadAttachmentFile(attachment)} />}
         >
           {renderBody(attachment)}
         </Screen>

@@ -40,6 +40,7 @@ function ReplyForm({ consultation }) {
       <TextField
         name="message"
         multiline
+        autoFocus
         label={t("help:message")}
         hint={user.role === "staff" ? staffHint : t("help:anyLanguage")}
       />

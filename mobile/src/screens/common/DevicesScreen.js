@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import { useTranslation } from "react-i18next";
 
 import ListBody from "../../components/layout/ListBody";
@@ -45,10 +46,12 @@ function DeviceRow({ device }) {
 
 export default function DevicesScreen() {
   const { t } = useTranslation();
+  const query = useDevices();
+  const devices = query.data && sortBy(query.data, (device) => !device.isCurrent);
   return (
     <Screen title={t("profile:devices.title")}>
       <ListBody
-        query={useDevices()}
+        query={{ ...query, data: devices }}
         header={<Notice icon="shield-checkmark" message={t("profile:devices.hint")} />}
         renderRecord={(device) => <DeviceRow device={device} />}
       />

@@ -55,7 +55,8 @@ function EventForm({ currentEvent, date, title }) {
 export default function EventFormScreen({ route }) {
   const { t } = useTranslation();
   const { eventId, date } = route.params ?? {};
-  const title = eventId ? t("eventsOffice:edit") : t("eventsOffice:new");
+  const createTitle = useCurrentUser().role === "staff" ? t("eventsOffice:new") : t("eventsOffice:propose");
+  const title = eventId ? t("eventsOffice:edit") : createTitle;
   return (
     <QueryGate skeletonShape="form" query={useLocalEvent(eventId)} title={title}>
       {(event) => <EventForm currentEvent={event} date={date} title={title} />}

@@ -80,7 +80,7 @@ export default function InterviewDetailScreen({ route }) {
   return (
     <Screen
       title={isStaff ? t(`interviewsOffice:titles.${kind}`) : t("interviews:myAnswers")}
-      eyebrow={query.data?.workerName}
+      eyebrow={isStaff && query.data?.workerName}
     >
       <ScrollBody isRefreshable>
         <QueryContent query={query}>

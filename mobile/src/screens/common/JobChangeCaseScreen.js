@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useCurrentUser } from "../../hooks/useSession";
 import JobChangeDetails from "../../components/jobChange/JobChangeDetails";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
@@ -8,9 +9,10 @@ import { useJobChangeCase } from "../../hooks/useJobChangeCases";
 
 export default function JobChangeCaseScreen({ route }) {
   const { t } = useTranslation();
+  const isStaff = useCurrentUser().role === "staff";
   const query = useJobChangeCase(route.params.caseId);
   return (
-    <Screen title={t("duties:workerNames.job_change")} eyebrow={query.data?.workerName}>
+    <Screen title={t("duties:workerNames.job_change")} eyebrow={isStaff && query.data?.workerName}>
       <ScrollBody isRefreshable>
         <QueryContent query={query} skeletonShape="detail">
           {(jobChange) => <JobChangeDetails jobChange={jobChange} />}

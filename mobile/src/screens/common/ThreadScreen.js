@@ -17,6 +17,7 @@ import { useMessageHistory } from "../../hooks/useMessageHistory";
 import { useOutgoingMessages } from "../../hooks/useOutgoingMessages";
 import { useIsSocketConnected } from "../../hooks/useSocket";
 import { useThread } from "../../hooks/useThreads";
+import { useCurrentUser } from "../../hooks/useSession";
 import { getThreadCaption, getThreadTitle } from "../../utils/chat";
 
 function ThreadFooter({ thread, history, onSend }) {
@@ -34,6 +35,7 @@ function ThreadFooter({ thread, history, onSend }) {
 
 function Conversation({ thread }) {
   const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
   const listRef = useRef(null);
   const history = useMessageHistory(thread.id);
   const outgoing = useOutgoingMessages(thread.id, history.data?.messages);
@@ -47,14 +49,14 @@ function Conversation({ thread }) {
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.screen}>
       <Screen
         title={getThreadTitle(thread)}
-        eyebrow={getThreadCaption(thread)}
+        eyebrow={getThreadCaption(thread, user)}
         footer={history.data && <ThreadFooter thread={thread} history={history} onSend={sendMessage} />}
       >
         {history.data ? (
           <MessageList ref={listRef} thread={thread} history={history} outgoing={outgoing} />
         ) : (
           <ScrollBody>
-            <QueryStatus query={history} />
+            <QueryStatus query={history} skeletonShape="messages" />
           </ScrollBody>
         )}
       </Screen>
@@ -66,7 +68,7 @@ function Conversation({ thread }) {
 export default function ThreadScreen({ route }) {
   const { t } = useTranslation();
   return (
-    <QueryGate query={useThread(route.params)} title={t("chat:title")}>
+    <QueryGate skeletonShape="messages" query={useThread(route.params)} title={t("chat:title")}>
       {(thread) => <Conversation thread={thread} />}
     </QueryGate>
   );

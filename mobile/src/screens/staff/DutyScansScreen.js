@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import AudienceNotice from "../../components/ui/AudienceNotice";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
-import Notice from "../../components/ui/Notice";
 import { useWorker } from "../../hooks/useWorkers";
 
 /** The evidence of a duty that was completed earlier. */
@@ -20,7 +20,7 @@ export default function DutyScansScreen({ route }) {
           title={t("filesOffice:scans.title")}
           emptyMessage={t("filesOffice:scans.hint")}
         />
-        <Notice tone="neutral" icon="eye-outline" message={t("common:audience.workerAndStaff")} />
+        <AudienceNotice message={t("common:audience.workerAndStaff")} />
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import QueryStatus from "../../components/ui/QueryStatus";
 import NextVisitCallout from "../../components/buddies/NextVisitCallout";
 import PendingResponseList from "../../components/buddies/PendingResponseList";
 import RequestSection from "../../components/buddies/RequestSection";
@@ -31,7 +32,8 @@ export default function SupporterHomeScreen({ navigation }) {
     pairs,
     requests,
   }));
-  const tasks = listUpcomingTasks(useWorkerTasks().data ?? []);
+  const tasksQuery = useWorkerTasks();
+  const tasks = listUpcomingTasks(tasksQuery.data ?? []);
   const acceptedRequests = sortByDate(requestsQuery.data ?? []).filter(({ status }) => status === "accepted");
   const upcomingRequests = acceptedRequests.filter(({ date }) => countDaysUntil(date) >= 0);
   const pastRequests = acceptedRequests.filter(({ date }) => countDaysUntil(date) < 0);
@@ -65,6 +67,7 @@ export default function SupporterHomeScreen({ navigation }) {
         <UnreadMessagesCard />
         <RequestSection title={t("buddyOffice:home.toLog")} requests={pastRequests} showsWorker />
         <RequestSection title={t("home:comingUp")} requests={upcomingRequests} showsWorker />
+        {!pendingQuery.error && tasksQuery.error && <QueryStatus query={tasksQuery} isInline />}
         {tasks.length > 0 && (
           <>
             <SectionHeading title={t("buddyOffice:home.tasks")} />

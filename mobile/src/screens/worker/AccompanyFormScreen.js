@@ -22,7 +22,8 @@ function AccompanyForm({ pair }) {
   const form = useRecordForm({
     schemaName: "AccompanyRequestCreate",
     defaultValues: {
-      purposeKey: null,
+      // An empty purposeKey selects no option, whereas null selects "other".
+      purposeKey: "",
       purpose: "",
       date: buildJapanDateTime(addDaysToDate(getJapanToday(), 2), "10:00"),
       meetingPoint: "",

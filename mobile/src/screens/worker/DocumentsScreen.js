@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import AudienceNotice from "../../components/ui/AudienceNotice";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
-import Notice from "../../components/ui/Notice";
 import { useCurrentUser } from "../../hooks/useSession";
 
 export default function DocumentsScreen() {
@@ -19,7 +19,7 @@ export default function DocumentsScreen() {
           title={t("files:documents.heading")}
           emptyMessage={t("files:documents.empty")}
         />
-        <Notice tone="neutral" icon="eye-outline" message={t("files:documents.audience")} />
+        <AudienceNotice message={t("files:documents.audience")} />
       </ScrollBody>
     </Screen>
   );

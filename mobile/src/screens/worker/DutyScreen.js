@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import WorkerHousing from "../../components/housing/WorkerHousing";
 import WorkerJobChange from "../../components/jobChange/WorkerJobChange";
@@ -8,11 +9,8 @@ import ScrollBody from "../../components/layout/ScrollBody";
 import DutyStatusTag from "../../components/tasks/DutyStatusTag";
 import TaskRow from "../../components/tasks/TaskRow";
 import Button from "../../components/ui/Button";
-import Card from "../../components/ui/Card";
-import IconTile from "../../components/ui/IconTile";
 import Notice from "../../components/ui/Notice";
 import QueryContent from "../../components/ui/QueryContent";
-import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
 import Typography from "../../components/ui/Typography";
 import { DUTY_ICONS } from "../../constants/duties";
@@ -44,15 +42,17 @@ export default function DutyScreen({ route, navigation }) {
       );
     return (
       <>
-        <Card>
-          <Row isSpread>
-            <IconTile icon={DUTY_ICONS[category]} tone={category} size={56} />
-            <DutyStatusTag status={status} />
-          </Row>
+        <SummaryCard
+          icon={DUTY_ICONS[category]}
+          tone={category}
+          title={t(`duties:workerNames.${category}`)}
+          subtitle={t("duties:checklist.free")}
+        >
+          <DutyStatusTag status={status} />
           <Typography>{t(`duties:descriptions.${category}`)}</Typography>
           {override && <Notice tone="neutral" message={overrideText} />}
           {status === "not_started" && <Notice message={t("duties:notArranged")} />}
-        </Card>
+        </SummaryCard>
         {tasks.length > 0 && (
           <RowGroup>
             {tasks.map((task) => (
@@ -78,7 +78,7 @@ export default function DutyScreen({ route, navigation }) {
   }
 
   return (
-    <Screen title={t(`duties:workerNames.${category}`)} eyebrow={t("duties:checklist.title")}>
+    <Screen title={t("duties:checklist.title")}>
       <ScrollBody isRefreshable>
         <QueryContent query={query} skeletonShape="detail">
           {renderDuty}

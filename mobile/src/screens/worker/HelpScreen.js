@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import chunk from "lodash/chunk";
 import { useTranslation } from "react-i18next";
 
 import ConsultationStatusTag from "../../components/consultations/ConsultationStatusTag";
@@ -68,9 +67,7 @@ export default function HelpScreen({ navigation }) {
           consultations={consultations.filter(({ status }) => status !== "resolved")}
         />
         <SectionHeading title={t("help:chooseTopic")} />
-        {chunk(topicShortcuts, 2).map((shortcuts) => (
-          <ShortcutGrid key={shortcuts[0].label} shortcuts={shortcuts} />
-        ))}
+        <ShortcutGrid shortcuts={topicShortcuts} />
         <QueryStatus query={query} isInline skeletonRowCount={1} />
         <ConsultationSection
           title={t("help:earlierRequests")}
