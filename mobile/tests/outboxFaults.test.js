@@ -10,7 +10,7 @@ function throwNetworkError() {
   throw Object.assign(new Error("Network Error"), { isAxiosError: true });
 }
 
-/** An idempotent server that suffers one of `faults` per request. Returns the values that it commits. */
+/** An idempotent server that injects one of `faults` per request. Returns the values that it commits. */
 function startFaultyServer(faults) {
   const remainingFaults = [...faults];
   const valuesByKey = new Map();

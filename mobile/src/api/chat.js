@@ -1,5 +1,5 @@
-import { postFile } from "./attachments";
 import { apiClient } from "./client";
+import { postFile } from "./files";
 import { emitWithAcknowledgement } from "./socket";
 
 /** @typedef {import("./schema").components["schemas"]} Schemas */

@@ -5,7 +5,7 @@ import i18n from "../i18n";
 import { connection$ } from "../store/connection";
 import { getSessionUserId, session$ } from "../store/session";
 import { recordServerTime } from "../store/settings";
-import { ApiError } from "../utils/errors";
+import { ApiError, createNetworkError } from "../utils/errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const TIMEOUT_CODES = ["ECONNABORTED", "ETIMEDOUT"];
@@ -40,7 +40,7 @@ function handleFailure(error) {
   }
   if (!error.response?.status) {
     connection$.isServerReachable.set(false);
-    throw new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
+    throw createNetworkError();
   }
   inspectResponse(error.response);
   const { status, data } = error.response;

@@ -1,8 +1,12 @@
 import { getAdapters } from "../adapters/registry";
 import i18n from "../i18n";
 import { session$ } from "../store/session";
-import { ApiError } from "../utils/errors";
+import { ApiError, createNetworkError } from "../utils/errors";
 import { apiClient } from "./client";
+
+const UPLOAD_BASE_TIMEOUT_MS = 60_000;
+// 128 kbit/s, the speed of a data plan that has reached its cap.
+const MIN_UPLOAD_BYTES_PER_MS = 16;
 
 let downloadController = new AbortController();
 
@@ -16,7 +20,7 @@ function buildFileRequest(path) {
 }
 
 function convertDownloadError({ status }) {
-  if (!status) return new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
+  if (!status) return createNetworkError();
   const message = i18n.t(status >= 500 ? "common:errors.server" : "files:errors.unavailable");
   return new ApiError({ status, code: "download_failed", message });
 }
@@ -54,4 +58,9 @@ export async function buildFileForm(file) {
   form.append("fileName", file.name);
   form.append("file", await getAdapters().fileStore.createFormPart(file));
   return form;
+}
+
+export async function postFile(path, file, config) {
+  const timeout = UPLOAD_BASE_TIMEOUT_MS + Math.ceil(file.size / MIN_UPLOAD_BYTES_PER_MS);
+  return apiClient.post(path, await buildFileForm(file), { ...config, timeout });
 }

@@ -15,7 +15,7 @@ import { apiClient } from "./client";
  * @property {string} path
  * @property {object} [body]
  * @property {string[]} parentIds Records whose failed entries make this one wait.
- * @property {string} title What the list of unsent changes calls it.
+ * @property {string} title Its label in the list of unsent changes.
  * @property {string} [subtitle]
  * @property {object} [preview] Fields that the server will derive, shown until it responds.
  */
@@ -39,7 +39,7 @@ export function buildCreateMutation(resource, values) {
 /** Sends the `values` that differ from `record`, with the base values that detect a concurrent edit. */
 export function buildUpdateMutation(resource, record, values) {
   const changes = pickBy(values, (value, name) => !isEqual(value, record[name]));
-  // A status follows the server's transition table instead, and a time has many equal spellings.
+  // A status follows the server's transition table instead, and a time has several equivalent encodings.
   const comparedFields = pickBy(changes, (_value, name) => name in record && !/^status$|At$/.test(name));
   return {
     resource,
@@ -49,6 +49,13 @@ export function buildUpdateMutation(resource, record, values) {
     body: { ...changes, baseValues: mapValues(comparedFields, (_value, name) => record[name]) },
     parentIds: listParentIds(record),
   };
+}
+
+/** Updates `record`, or creates one if it is null or undefined. Only a creation sends `parentValues`. */
+export function buildSaveMutation(resource, record, values, parentValues) {
+  return record
+    ? buildUpdateMutation(resource, record, values)
+    : buildCreateMutation(resource, { ...values, ...parentValues });
 }
 
 export function buildDeleteMutation(resource, record) {

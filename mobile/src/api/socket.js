@@ -2,10 +2,9 @@ import { observable } from "@legendapp/state";
 import { io } from "socket.io-client";
 
 import { getAdapters } from "../adapters/registry";
-import i18n from "../i18n";
 import { connection$ } from "../store/connection";
 import { session$ } from "../store/session";
-import { ApiError } from "../utils/errors";
+import { ApiError, createNetworkError } from "../utils/errors";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 const RECONNECT_DELAY_MS = 5000;
@@ -76,13 +75,12 @@ export function openSocket() {
 
 /** Resolves to the acknowledgement's data, or rejects with an ApiError. */
 export async function emitWithAcknowledgement(event, payload) {
-  const networkError = new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
   // A socket notices a lost network only at its next heartbeat.
-  if (!currentSocket?.connected || !connection$.hasNetwork.peek()) throw networkError;
+  if (!currentSocket?.connected || !connection$.hasNetwork.peek()) throw createNetworkError();
   const response = await currentSocket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
     .emitWithAck(event, payload)
-    .catch(() => Promise.reject(networkError));
+    .catch(() => Promise.reject(createNetworkError()));
   if (response.error) throw new ApiError({ status: 400, ...response.error });
   return response.data;
 }

@@ -1,10 +1,11 @@
 import { fetchAccompanyRequest, fetchAccompanyRequests } from "../api/buddies";
 import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
+import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
+import { showSaveToast } from "../store/toast";
 import { getRequestTitle } from "../utils/buddies";
 import { getCurrentDateTime } from "../utils/dates";
-import { requestConfirmation, showSaveToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 import { useCurrentUser } from "./useSession";

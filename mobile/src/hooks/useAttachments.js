@@ -9,14 +9,12 @@ import { discardOutboxEntry, submitMutation } from "../store/outboxActions";
 import { flushOutbox } from "../store/outboxSender";
 import { getSessionUserId } from "../store/session";
 import { activeUpload$, isUpload } from "../store/uploads";
-import { getNow } from "../utils/clock";
+import { getCurrentDateTime } from "../utils/dates";
 import { getFileKind } from "../utils/files";
 import { applyPendingMutations } from "../utils/pendingMutations";
 import { useResourceEntries } from "./useOutbox";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
-
-export { uploadAttachment } from "../api/attachments";
 
 const resource = "attachments";
 
@@ -68,7 +66,7 @@ export async function enqueueUpload({ file, subtitle, ...values }) {
       contentType: file.mimeType,
       sizeBytes: file.size,
       uploadedById: userId,
-      createdAt: getNow().toISOString(),
+      createdAt: getCurrentDateTime(),
     },
   });
   flushOutbox();

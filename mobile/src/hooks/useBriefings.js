@@ -1,11 +1,11 @@
 import { fetchBriefings } from "../api/briefings";
-import { buildActionMutation, buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildActionMutation, buildSaveMutation } from "../api/mutations";
 import { TOPICS_BY_KIND } from "../constants/briefings";
-import { useCurrentUser } from "./useSession";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { combineQueries } from "./useCachedQuery";
 import { useRecordList } from "./useRecordList";
+import { useCurrentUser } from "./useSession";
 
 const resource = "briefings";
 
@@ -31,9 +31,7 @@ export function useIsSignatureDue({ id: taskId, workerId, category }) {
 /** Updates `briefing`, or creates one for `task` if it is null. */
 export function saveBriefing({ task, briefing }, { explainerName, ...values }, formContext) {
   const { workerId, workerName, category: kind } = task;
-  const mutation = briefing
-    ? buildUpdateMutation(resource, briefing, values)
-    : buildCreateMutation(resource, { ...values, taskId: task.id });
+  const mutation = buildSaveMutation(resource, briefing, values, { taskId: task.id });
   const preview = { workerId, workerName, kind, explainerName };
   return submitMutation(
     { ...mutation, title: i18n.t(`briefings:titles.${kind}`), subtitle: workerName, preview },

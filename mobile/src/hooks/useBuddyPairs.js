@@ -3,9 +3,10 @@ import pickBy from "lodash/pickBy";
 
 import { createBuddyPair, fetchBuddyCandidates, fetchBuddyPairs, updateBuddyPair } from "../api/buddies";
 import i18n from "../i18n";
+import { requestConfirmation } from "../store/dialog";
 import { refetchAfterWrite } from "../store/onlineWrites";
+import { showToast } from "../store/toast";
 import { listActivePairs } from "../utils/buddies";
-import { requestConfirmation, showToast } from "./useFeedback";
 import { useRecordList } from "./useRecordList";
 
 const resource = "buddy-pairs";

@@ -16,7 +16,7 @@ export const useIsOnline = () => useSelector(isOnline$);
 // A new network is assumed to reach the server until a request fails.
 const handleNetworkChange = (hasNetwork) => connection$.assign({ hasNetwork, isServerReachable: true });
 
-/** Keeps the connection state and TanStack Query's managers in step with the device. Mounted once. */
+/** Synchronises the connection state and TanStack Query's managers with the device. Mounted once. */
 export function useConnectionMonitor() {
   const isOnline = useIsOnline();
   const hasNetwork = useSelector(connection$.hasNetwork);

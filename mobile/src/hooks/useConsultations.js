@@ -8,10 +8,11 @@ import {
 import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+import { showErrorToast } from "../store/toast";
+import { getTopicName } from "../utils/consultations";
 import { getCurrentDateTime } from "../utils/dates";
 import { enqueueUpload } from "./useAttachments";
 import { useCachedQuery } from "./useCachedQuery";
-import { showErrorToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
@@ -48,7 +49,7 @@ export const useConsultation = (consultationId) =>
 export const useConsultationCounts = () =>
   useCachedQuery({ queryKey: [resource, "counts"], queryFn: fetchConsultationCounts });
 
-/** Always refetched, because a form states these names as a promise of privacy. */
+/** Always refetched, because a form shows these names as the consultation's only readers. */
 export const useConsultationReaders = (workerId) =>
   useRecordList(defineReaderList(workerId), { staleTime: 0 });
 
@@ -59,7 +60,7 @@ export async function createConsultation(worker, { photos = [], ...values }, for
   const mutation = {
     ...buildCreateMutation(resource, { ...values, workerId: worker.id }),
     title,
-    subtitle: i18n.t(`domain:consultationTopics.${values.topic}`),
+    subtitle: getTopicName(values.topic),
     preview: {
       status: "open",
       workerName: worker.displayName,

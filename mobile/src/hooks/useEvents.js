@@ -4,15 +4,16 @@ import pickBy from "lodash/pickBy";
 import { fetchEvent, fetchEvents } from "../api/events";
 import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
+import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
+import { showSaveToast } from "../store/toast";
 import { getJapanToday, toJapanDate } from "../utils/dates";
-import { requestConfirmation, showSaveToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
 const resource = "events";
 
-export function defineEventList({ dateFrom, dateTo, kind }) {
+function defineEventList({ dateFrom, dateTo, kind }) {
   function matchesRecord(event) {
     const date = toJapanDate(event.date);
     return date >= dateFrom && (!dateTo || date <= dateTo) && (!kind || event.kind === kind);
@@ -46,7 +47,7 @@ export function createEvent(author, values, formContext) {
 }
 
 export function updateEvent(event, values, formContext) {
-  // A time has many equal spellings, so it cannot serve as a base value.
+  // A time has several equivalent encodings, so it cannot serve as a base value.
   const mutation = omit(buildUpdateMutation(resource, event, values), "body.baseValues.date");
   return submitMutation({ ...mutation, title: event.title }, formContext);
 }

@@ -2,7 +2,7 @@ import xor from "lodash/xor";
 import { useEffect, useState } from "react";
 
 import { buildUserKey, readJson, writeJson } from "../store/storage";
-import { showErrorToast } from "./useFeedback";
+import { showErrorToast } from "../store/toast";
 import { useCurrentUser } from "./useSession";
 
 /** The user's favourite phrase ids. They are stored on the phone only, until sign-out. */

@@ -1,8 +1,9 @@
 import { getAdapters } from "../adapters/registry";
 import { DEFAULT_FILE_KINDS, FILE_KINDS } from "../constants/files";
 import i18n from "../i18n";
+import { requestConfirmation, showMenu } from "../store/dialog";
+import { showToast } from "../store/toast";
 import { checkFileSize } from "../utils/files";
-import { requestConfirmation, showMenu, showToast } from "./useFeedback";
 
 export { buildFileForm, downloadFile } from "../api/files";
 

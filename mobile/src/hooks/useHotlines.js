@@ -1,5 +1,5 @@
 import { fetchHotline, fetchHotlines } from "../api/hotlines";
-import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../api/mutations";
+import { buildDeleteMutation, buildSaveMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { requestConfirmation, showSaveToast } from "./useFeedback";
@@ -17,9 +17,7 @@ export const useHotline = (hotlineId) =>
 
 /** Updates `hotline`, or creates one if it is null. */
 export function saveHotline(hotline, values, formContext) {
-  const mutation = hotline
-    ? buildUpdateMutation(resource, hotline, values)
-    : buildCreateMutation(resource, values);
+  const mutation = buildSaveMutation(resource, hotline, values);
   return submitMutation({ ...mutation, title: values.name }, formContext);
 }
 

@@ -2,7 +2,7 @@ import { fetchJobChangeCase, fetchJobChangeCases } from "../api/jobChangeCases";
 import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
-import { getNow } from "../utils/clock";
+import { getCurrentDateTime } from "../utils/dates";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
@@ -31,7 +31,7 @@ export function createJobChangeCase(worker, values, formContext) {
     candidates: [],
     completedProcedures: [],
     referenceLetterHtml: "",
-    createdAt: getNow().toISOString(),
+    createdAt: getCurrentDateTime(),
   };
   return submitMutation({ ...mutation, ...describeCase(worker.displayName), preview }, formContext);
 }

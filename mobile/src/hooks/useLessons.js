@@ -3,13 +3,14 @@ import sortBy from "lodash/sortBy";
 import { createEnrollment, deleteEnrollment, fetchLesson, fetchLessons } from "../api/lessons";
 import { buildActionMutation, buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
+import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
 import { invalidateResources } from "../store/queryClient";
 import { cacheMutationResponse } from "../store/recordCache";
+import { showSaveToast } from "../store/toast";
 import { toTimestamp } from "../utils/dates";
 import { formatDate } from "../utils/formatDates";
 import { getLessonTitle } from "../utils/lessons";
-import { requestConfirmation, showSaveToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -1,7 +1,7 @@
 import isEmpty from "lodash/isEmpty";
 import pickBy from "lodash/pickBy";
 
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildSaveMutation } from "../api/mutations";
 import { fetchOrganisation, fetchOrganisations } from "../api/organisations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
@@ -21,9 +21,7 @@ export const useOrganisation = (orgId) =>
   useRecord({ resource, recordId: orgId, fetchRecord: fetchOrganisation });
 
 export function saveOrganisation(organisation, values, formContext) {
-  const mutation = organisation
-    ? buildUpdateMutation(resource, organisation, values)
-    : buildCreateMutation(resource, values);
+  const mutation = buildSaveMutation(resource, organisation, values);
   return submitMutation(
     { ...mutation, title: i18n.t("adminOffice:organisation"), subtitle: values.name },
     formContext,

@@ -5,8 +5,8 @@ import { emitMessage, uploadPhotoMessage } from "../api/chat";
 import { deleteDraft, getDraft, saveDraft } from "../store/drafts";
 import { receiveMessage } from "../store/messageHistory";
 import { getSessionUserId } from "../store/session";
+import { showErrorToast } from "../store/toast";
 import { getCurrentDateTime } from "../utils/dates";
-import { showErrorToast } from "./useFeedback";
 
 /** useState whose value is also stored as a draft. An empty string or list deletes the draft. */
 export function useDraftState(draftKey, emptyValue) {

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { uploadAttachment } from "../api/attachments";
 import { deleteProfilePhoto, fetchProfilePhotoId } from "../api/profilePhotos";
 import { refetchAfterWrite } from "../store/onlineWrites";
-import { uploadAttachment } from "./useAttachments";
 import { chooseFiles } from "./useFiles";
 
 const resource = "profile-photos";

@@ -1,8 +1,16 @@
+import { prefetchQuery } from "../store/prefetch";
 import { findListedRecord } from "../store/recordCache";
 import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
 import { useCachedQuery } from "./useCachedQuery";
 import { useIsAwaitingCreation, useResourceEntries } from "./useOutbox";
+
+function buildQueryOptions({ resource, recordId, fetchRecord }) {
+  return { queryKey: [resource, "detail", recordId], queryFn: () => fetchRecord(recordId) };
+}
+
+/** Fetches one record into the offline cache. Takes the argument of useRecord. */
+export const prefetchRecord = (definition) => prefetchQuery(buildQueryOptions(definition));
 
 /**
  * One record with the outbox's unsent changes applied. A cached list supplies it at once, also offline.
@@ -12,8 +20,7 @@ export function useRecord({ resource, recordId, fetchRecord }) {
   const entries = useResourceEntries(resource).filter((entry) => entry.recordId === recordId);
   const isUnsent = useIsAwaitingCreation([recordId]);
   const query = useCachedQuery({
-    queryKey: [resource, "detail", recordId],
-    queryFn: () => fetchRecord(recordId),
+    ...buildQueryOptions({ resource, recordId, fetchRecord }),
     enabled: Boolean(recordId) && !isUnsent,
   });
   if (!recordId) return { ...query, data: null };

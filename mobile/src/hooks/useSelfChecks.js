@@ -1,4 +1,4 @@
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildSaveMutation } from "../api/mutations";
 import { fetchSelfChecks } from "../api/selfChecks";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
@@ -18,9 +18,7 @@ export function useSelfChecks(workerId, meetingId = null) {
 
 /** Updates `selfCheck`, or creates one if it is undefined. */
 export function saveSelfCheck({ workerId, selfCheck }, values, formContext) {
-  const mutation = selfCheck
-    ? buildUpdateMutation(resource, selfCheck, values)
-    : buildCreateMutation(resource, values);
+  const mutation = buildSaveMutation(resource, selfCheck, values);
   return submitMutation(
     { ...mutation, title: i18n.t("interviews:selfCheck.title"), preview: { workerId } },
     formContext,

@@ -1,8 +1,9 @@
-import { buildCreateMutation, buildDeleteMutation, buildUpdateMutation } from "../api/mutations";
+import { buildDeleteMutation, buildSaveMutation } from "../api/mutations";
 import { fetchStudyResource, fetchStudyResources } from "../api/studyResources";
 import i18n from "../i18n";
+import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
-import { requestConfirmation, showSaveToast } from "./useFeedback";
+import { showSaveToast } from "../store/toast";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
@@ -17,9 +18,7 @@ export const useStudyResource = (recordId) =>
 
 /** Creates a record if `studyResource` is null. */
 export function saveStudyResource(studyResource, values, formContext) {
-  const mutation = studyResource
-    ? buildUpdateMutation(resource, studyResource, values)
-    : buildCreateMutation(resource, values);
+  const mutation = buildSaveMutation(resource, studyResource, values);
   return submitMutation({ ...mutation, title: values.title }, formContext);
 }
 

@@ -1,4 +1,4 @@
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildSaveMutation } from "../api/mutations";
 import { fetchViolationReport, fetchViolationReports } from "../api/violationReports";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
@@ -18,9 +18,7 @@ export const useViolationReport = (reportId) =>
 
 /** Updates `report`, or creates one for `meeting` if `report` is null. */
 export function saveViolationReport({ meeting, report }, values, formContext) {
-  const mutation = report
-    ? buildUpdateMutation(resource, report, values)
-    : buildCreateMutation(resource, { ...values, meetingId: meeting.id });
+  const mutation = buildSaveMutation(resource, report, values, { meetingId: meeting.id });
   const description = { title: i18n.t("meetings:report.title"), subtitle: meeting.workerName };
   return submitMutation(
     { ...mutation, ...description, preview: { workerId: meeting.workerId } },

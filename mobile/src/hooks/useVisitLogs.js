@@ -1,5 +1,5 @@
 import { fetchVisitLog, fetchVisitLogs } from "../api/buddies";
-import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
+import { buildSaveMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { formatDate } from "../utils/formatDates";
@@ -22,9 +22,7 @@ export const useVisitLog = (visitLogId) =>
 
 /** Updates `visitLog`, or creates one if it is null. */
 export function saveVisitLog(visitLog, values, formContext) {
-  const mutation = visitLog
-    ? buildUpdateMutation(resource, visitLog, values)
-    : buildCreateMutation(resource, values);
+  const mutation = buildSaveMutation(resource, visitLog, values);
   return submitMutation(
     { ...mutation, title: i18n.t("buddyOffice:visit.log"), subtitle: formatDate(values.date) },
     formContext,

@@ -6,9 +6,8 @@ import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import { fetchEmployers, fetchWorker, fetchWorkerCounts, fetchWorkers } from "../api/workers";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
-import { prefetchQuery } from "../store/prefetch";
 import { useCachedQuery } from "./useCachedQuery";
-import { useRecord } from "./useRecord";
+import { prefetchRecord, useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 
 export { createWorkerInvite } from "../api/workers";
@@ -17,7 +16,7 @@ const resource = "workers";
 
 export function defineWorkerList(filters) {
   const params = pickBy(filters, (value, name) => value && !(name === "filter" && value === "all"));
-  // Only the server evaluates filters, so a worker it has not numbered yet appears in the full list alone.
+  // Only the server evaluates filters, so a worker without a `caseNumber` appears in the full list alone.
   const matchesRecord = (worker) => isEmpty(params) || Boolean(worker.syncStatus && worker.caseNumber);
   return { resource, fetchPage: fetchWorkers, params, matchesRecord };
 }
@@ -31,12 +30,8 @@ export function useWorkers(filters) {
 
 export const useWorker = (workerId) => useRecord({ resource, recordId: workerId, fetchRecord: fetchWorker });
 
-export function prefetchWorker(workerId) {
-  return prefetchQuery({
-    queryKey: [resource, "detail", workerId],
-    queryFn: () => fetchWorker(workerId),
-  });
-}
+export const prefetchWorker = (workerId) =>
+  prefetchRecord({ resource, recordId: workerId, fetchRecord: fetchWorker });
 
 export const useWorkerCounts = () =>
   useCachedQuery({ queryKey: [resource, "counts"], queryFn: fetchWorkerCounts });

@@ -1,4 +1,4 @@
-// What forms and the list of unsent changes do with the outbox.
+// The outbox operations that forms and the list of unsent changes call.
 import omit from "lodash/omit";
 
 import { ApiError } from "../utils/errors";

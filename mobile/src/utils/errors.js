@@ -11,6 +11,9 @@ export class ApiError extends UserFacingError {
   }
 }
 
+export const createNetworkError = () =>
+  new ApiError({ code: "network_error", message: i18n.t("common:errors.network") });
+
 export const isNetworkError = (error) => error?.code === "network_error";
 
 /** Whether the server has withdrawn a record, so that its cached copy must not be shown. */

@@ -1,5 +1,5 @@
-import { MAX_VIDEO_BITS_PER_SECOND } from "../../constants/calls";
 import { getAdapters } from "../../adapters/registry";
+import { MAX_VIDEO_BITS_PER_SECOND } from "../../constants/calls";
 
 const CONNECT_TIMEOUT_MS = 15_000;
 const CONNECTING_STATES = ["new", "connecting"];
