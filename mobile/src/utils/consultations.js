@@ -12,3 +12,7 @@ export const listStatementTexts = (topic, statementKeys) =>
 /** The first chosen statement, or else the topic. */
 export const getConsultationTitle = ({ topic, statementKeys }) =>
   listStatementTexts(topic, statementKeys)[0] ?? getTopicName(topic);
+
+/** A pending share clears `soleReaderId` before the server clears the flag. */
+export const hasNoReader = ({ soleReaderId, isSoleReaderInactive }) =>
+  Boolean(soleReaderId && isSoleReaderInactive);

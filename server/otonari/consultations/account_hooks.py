@@ -6,6 +6,7 @@ from otonari.consultations.schemas import ConsultationReplyResponse, Consultatio
 from otonari.core.runtime import Transaction
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify_per_row
+from otonari.realtime.service import emit_resource_changed
 from otonari.users.hooks import UserDataExport, export_records
 from otonari.users.models import Role, User
 
@@ -24,6 +25,7 @@ async def release_user(transaction: Transaction, actor: User, user: User) -> Non
         params={"consultationId": Consultation.id},
     )
     await notify_per_row(transaction, worker_ids, content)
+    emit_resource_changed(transaction, worker_ids, "consultations")
 
 
 async def export_user_data(transaction: Transaction, user: User) -> UserDataExport:

@@ -2,13 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
-from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Index, exists
+from sqlalchemy.orm import Mapped, column_property, declared_attr, mapped_column
 
 from otonari.cases.confidential import ConfidentialRecord
 from otonari.core.clock import get_now
 from otonari.core.orm import Record
-from otonari.users.models import map_display_name
+from otonari.users.models import User, map_display_name
 
 
 class ConsultationTopic(StrEnum):
@@ -61,6 +61,13 @@ class Consultation(ConfidentialRecord):
     @classmethod
     def sole_reader_name(cls) -> Mapped[str | None]:
         return map_display_name(cls.sole_reader_id)
+
+    @declared_attr
+    @classmethod
+    def is_sole_reader_inactive(cls) -> Mapped[bool]:
+        users = User.__table__.alias()
+        is_inactive = exists().where(users.c.id == cls.sole_reader_id, ~users.c.is_active)
+        return column_property(is_inactive.correlate_except(users), expire_on_flush=False)
 
 
 class ConsultationReply(Record):

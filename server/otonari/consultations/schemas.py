@@ -57,6 +57,7 @@ class ConsultationResponse(ResponseSchema):
     received_at: datetime
     sole_reader_id: UUID | None
     sole_reader_name: DisplayName | None
+    is_sole_reader_inactive: bool
     status: ConsultationStatus
     result: str
     referred_to: str

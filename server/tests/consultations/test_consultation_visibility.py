@@ -91,6 +91,24 @@ async def test_worker_is_notified_when_the_sole_reader_leaves(
     assert await count_visible(staff) == [0]
 
 
+async def test_response_flags_an_inactive_sole_reader(assigned_staff, worker, private_consultation):
+    await assigned_staff.delete("/me")
+
+    [consultation] = await worker.get_items("/consultations")
+    assert (private_consultation["isSoleReaderInactive"], consultation["isSoleReaderInactive"]) == (
+        False,
+        True,
+    )
+
+
+async def test_sharing_clears_the_inactive_sole_reader_flag(assigned_staff, worker, private_consultation):
+    await assigned_staff.delete("/me")
+
+    shared = await worker.patch_json(f"/consultations/{private_consultation['id']}", {"soleReaderId": None})
+
+    assert shared["isSoleReaderInactive"] is False
+
+
 async def test_reassignment_moves_the_access(staff, assigned_staff, other_staff, worker):
     await create_consultation(worker)
 

@@ -53,6 +53,14 @@ async def test_worker_narrows_the_readers_afterwards(staff, assigned_staff, work
     assert await count_self_checks(worker, staff, assigned_staff) == [1, 0]
 
 
+async def test_worker_is_notified_when_the_sole_reader_leaves(staff, assigned_staff, worker):
+    await create_self_check(staff, worker, soleReaderId=assigned_staff.id)
+
+    await assigned_staff.delete("/me")
+
+    assert len(await list_notifications(worker, "self_check_reader_left")) == 1
+
+
 async def test_other_staff_cannot_be_the_sole_reader(staff, other_staff, worker):
     await make_meeting_due(staff, worker)
 

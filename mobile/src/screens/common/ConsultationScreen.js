@@ -20,7 +20,7 @@ import { CONSULTATION_TOPIC_STYLES } from "../../constants/community";
 import { updateConsultation, useConsultation } from "../../hooks/useConsultations";
 import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
 import { useCurrentUser } from "../../hooks/useSession";
-import { getTopicName } from "../../utils/consultations";
+import { getTopicName, hasNoReader } from "../../utils/consultations";
 import { formatDateTime } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 
@@ -40,25 +40,25 @@ function ConsultationSummary({ consultation }) {
   );
 }
 
+async function shareConsultation(consultation, t) {
+  const isConfirmed = await requestConfirmation({
+    title: t("help:share"),
+    message: t("help:readers.unknown"),
+    confirmLabel: t("help:share"),
+  });
+  if (isConfirmed) showSaveToast(await updateConsultation(consultation, { soleReaderId: null }));
+}
+
 function SoleReaderNotice({ consultation, canShare }) {
   const { t } = useTranslation();
-
-  async function shareConsultation() {
-    const isConfirmed = await requestConfirmation({
-      title: t("help:share"),
-      message: t("help:readers.unknown"),
-      confirmLabel: t("help:share"),
-    });
-    if (isConfirmed) showSaveToast(await updateConsultation(consultation, { soleReaderId: null }));
-  }
-
+  if (hasNoReader(consultation)) return <Notice tone="warning" message={t("help:readers.left")} />;
   return (
     <Notice
       tone="neutral"
       icon="lock-closed"
       message={t("help:readers.only", { name: consultation.soleReaderName })}
       actionLabel={t("help:share")}
-      onAction={canShare ? shareConsultation : undefined}
+      onAction={canShare ? () => shareConsultation(consultation, t) : undefined}
     />
   );
 }
@@ -85,22 +85,29 @@ export default function ConsultationScreen({ navigation, route }) {
   const isStaff = useCurrentUser().role === "staff";
   const query = useConsultation(consultationId);
 
-  const footer = (
-    <ButtonRow>
-      {isStaff && (
+  function renderFooter(consultation) {
+    if (hasNoReader(consultation)) {
+      return (
+        <Button icon="people" label={t("help:share")} onPress={() => shareConsultation(consultation, t)} />
+      );
+    }
+    return (
+      <ButtonRow>
+        {isStaff && (
+          <Button
+            variant="outline"
+            label={t("helpOffice:recordResult")}
+            onPress={() => navigation.navigate("ConsultationResult", { consultationId })}
+          />
+        )}
         <Button
-          variant="outline"
-          label={t("helpOffice:recordResult")}
-          onPress={() => navigation.navigate("ConsultationResult", { consultationId })}
+          icon="arrow-undo"
+          label={t("help:reply")}
+          onPress={() => navigation.navigate("ConsultationReply", { consultationId })}
         />
-      )}
-      <Button
-        icon="arrow-undo"
-        label={t("help:reply")}
-        onPress={() => navigation.navigate("ConsultationReply", { consultationId })}
-      />
-    </ButtonRow>
-  );
+      </ButtonRow>
+    );
+  }
 
   function renderMenu({ workerId, workerName }) {
     const items = [
@@ -125,7 +132,7 @@ export default function ConsultationScreen({ navigation, route }) {
           title={t("help:request")}
           eyebrow={isStaff && consultation.workerName}
           headerAction={isStaff ? renderMenu(consultation) : undefined}
-          footer={footer}
+          footer={renderFooter(consultation)}
         >
           <ScrollBody isRefreshable>
             <QueryStatus query={query} />
