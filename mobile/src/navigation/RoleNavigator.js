@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createDrawerNavigator } from "@react-navigation/drawer";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useCurrentUser } from "../hooks/useSession";
@@ -28,9 +29,15 @@ function TabNavigator() {
 }
 
 function DrawerNavigator() {
+  const { t } = useTranslation();
   return (
     <Drawer.Navigator
-      screenOptions={{ headerShown: false, drawerType: "front", drawerStyle: styles.drawer }}
+      screenOptions={{
+        headerShown: false,
+        drawerType: "front",
+        drawerStyle: styles.drawer,
+        overlayAccessibilityLabel: t("common:close"),
+      }}
       drawerContent={(props) => <DrawerMenu {...props} />}
     >
       <Drawer.Screen name="Tabs" component={TabNavigator} />

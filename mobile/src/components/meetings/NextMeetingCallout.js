@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { changeTaskStatus } from "../../hooks/useTasks";
-import { formatDate, formatDateTime } from "../../utils/formatDates";
+import { formatDateTime } from "../../utils/formatDates";
+import { formatMeetingDueDate } from "../../utils/meetings";
 import Button from "../ui/Button";
 import HeroCallout from "../ui/HeroCallout";
 import IconButton from "../ui/IconButton";
@@ -11,7 +12,7 @@ import IconButton from "../ui/IconButton";
 export default function NextMeetingCallout({ booking, dueDate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dueText = dueDate ? t("meetings:dueBy", { date: formatDate(dueDate) }) : t("meetings:notBooked");
+  const dueText = dueDate ? formatMeetingDueDate(dueDate, "meetings:dueBy") : t("meetings:notBooked");
   const action =
     booking?.status === "planned" ? (
       <Button

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { formatDate } from "../../utils/formatDates";
@@ -10,6 +10,7 @@ import Notice from "../ui/Notice";
 export default function CaseNotices({ worker }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isMeetingsTab = useRoute().params.tab === "meetings";
   const needsInvite = worker.isActive && !worker.firstSignedInAt && worker.employmentStatus !== "departed";
   return (
     <>
@@ -21,6 +22,15 @@ export default function CaseNotices({ worker }) {
           message={t("lifecycleOffice:arrival.prompt", { date: formatDate(worker.arrivalDate) })}
           actionLabel={t("lifecycleOffice:arrival.title")}
           onAction={() => navigation.navigate("ArrivalConfirmation", { workerId: worker.id })}
+        />
+      )}
+      {worker.pendingReportCount > 0 && !isMeetingsTab && (
+        <Notice
+          tone="warning"
+          icon="flag"
+          message={t("lifecycleOffice:reportPending")}
+          actionLabel={t("common:view")}
+          onAction={() => navigation.setParams({ tab: "meetings" })}
         />
       )}
       {worker.isActive === false && <Notice tone="neutral" message={t("lifecycleOffice:accountDeleted")} />}

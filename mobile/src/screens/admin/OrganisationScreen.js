@@ -23,13 +23,15 @@ function OrganisationDetail({ organisation }) {
   const totals = useComplianceTotals(orgId).data;
   const staffQuery = useOrganisationStaff(orgId);
   const needsLeadChoice = !organisation.supportLeadId && staffQuery.data?.some((member) => member.isActive);
+  // The empty state has the only action that an organisation without staff needs.
+  const isEmpty = staffQuery.data?.length === 0;
   const openForm = () => navigation.navigate("OrganisationForm", { orgId });
   const openInviteForm = () => navigation.navigate("InviteForm", { role: "staff", orgId });
 
   const header = (
     <>
       <FailedChanges recordId={orgId} />
-      {!organisation.supportLeadId && (
+      {!isEmpty && !organisation.supportLeadId && (
         <Notice
           tone="warning"
           message={t("adminOffice:organisations.noLeadMessage")}
@@ -37,12 +39,12 @@ function OrganisationDetail({ organisation }) {
           onAction={needsLeadChoice ? openForm : openInviteForm}
         />
       )}
-      {staffQuery.data?.length !== 0 && <ComplianceTotalsPanel totals={totals} />}
+      {!isEmpty && <ComplianceTotalsPanel totals={totals} />}
       <ReportCountsNotice totals={totals} />
       <SectionHeading
         title={t("common:roles.staff")}
         actionLabel={t("adminOffice:organisations.inviteStaff")}
-        onAction={openInviteForm}
+        onAction={isEmpty ? undefined : openInviteForm}
       />
     </>
   );

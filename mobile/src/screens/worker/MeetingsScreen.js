@@ -14,6 +14,7 @@ import { useWorkerMeetings } from "../../hooks/useMeetings";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useWorker } from "../../hooks/useWorkers";
 import { formatDate } from "../../utils/formatDates";
+import { formatMeetingDueDate } from "../../utils/meetings";
 
 export default function MeetingsScreen() {
   const { t } = useTranslation();
@@ -23,7 +24,7 @@ export default function MeetingsScreen() {
   const dueDate = worker?.meetingDueDate;
   const query = useWorkerMeetings(user.id);
   const notBookedMessage = dueDate
-    ? t("meetings:willBeArranged", { date: formatDate(dueDate) })
+    ? formatMeetingDueDate(dueDate, "meetings:willBeArranged")
     : t(worker?.supportEndedOn ? "home:supportEnded" : "meetings:notBooked");
 
   const header = (
