@@ -1,29 +1,35 @@
-import { randomUUID } from "node:crypto";
-
-import { createUser, generateEmail, getRelativeDate, readEmailCode } from "./support/api";
+import {
+  createAdmin,
+  generateEmail,
+  generateUniqueName,
+  getRelativeDate,
+  readEmailCode,
+} from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { drawSignature, openCase } from "./support/steps";
+import {
+  answerQuestion,
+  createInviteCode,
+  drawSignature,
+  FILL_REMAINING,
+  openCase,
+  signInWithInvite,
+} from "./support/steps";
 
-const FILL_REMAINING = "Mark the rest “No problem”";
+// The year is backdated. A meeting 82 days ago puts today inside the next one's 14-day warning period.
+const GUIDANCE_DAY_OFFSET = -380;
+const ARRIVAL_DAY_OFFSET = -340;
+const PAST_MEETING_DAY_OFFSETS = [-254, -168, -82];
 
 async function tapButtons(phone, ...names) {
   for (const name of names) await phone.tap(name);
-}
-
-async function signInWithNewInvite(phone, issuerPhone) {
-  await issuerPhone.tap("Create invite code");
-  await phone.tap("Invite code", "tab");
-  await phone
-    .getByRole("textbox", "Invite code")
-    .fill(await issuerPhone.getText(/^\w{4}-\w{4}-\w{4}$/).textContent());
-  await phone.tap("Sign in");
 }
 
 const tapNotification = (phone, text) =>
   phone.getByRole("button", "Notification").filter({ hasText: text }).click();
 
 test("a new organisation supports one worker from contract to departure", async ({ openPhone }) => {
-  const admin = await createUser({ role: "admin", displayName: "Mio Ueda" });
+  test.slow();
+  const admin = await createAdmin();
   const [adminPhone, staffPhone, workerPhone] = await Promise.all([
     openPhone(admin),
     openPhone(),
@@ -34,11 +40,11 @@ test("a new organisation supports one worker from contract to departure", async 
   await test.step("the admin creates the organisation and invites its support lead", async () => {
     await adminPhone.tap(/Organisations/, "tab");
     await adminPhone.tap("Add");
-    await adminPhone.fillField("Organisation name", `Uwajima Pearls ${randomUUID().slice(0, 8)}`);
+    await adminPhone.fillField("Organisation name", generateUniqueName("Uwajima Pearls"));
     await tapButtons(adminPhone, "Save", "Invite the support lead");
     await adminPhone.fillField("Name", "Ken Doi");
     await adminPhone.tap("English", "radio");
-    await signInWithNewInvite(staffPhone, adminPhone);
+    await signInWithInvite(staffPhone, await createInviteCode(adminPhone));
     await adminPhone.page.close();
   });
 
@@ -53,7 +59,7 @@ test("a new organisation supports one worker from contract to departure", async 
     await staffPhone.tap("Save");
     await openCase(staffPhone, "Sukardi");
     await staffPhone.tap("Invite");
-    await signInWithNewInvite(workerPhone, staffPhone);
+    await signInWithInvite(workerPhone, await createInviteCode(staffPhone));
     await staffPhone.tap("Back");
     await tapButtons(workerPhone, "Add email", "Send my code");
     await workerPhone.getField("6-digit code").waitFor();
@@ -68,7 +74,7 @@ test("a new organisation supports one worker from contract to departure", async 
     await tapNotification(workerPhone, "Pre-arrival guidance");
     await workerPhone.tap("I will attend");
     await tapButtons(staffPhone, /Pre-arrival guidance.*Confirmed/, "Create the record");
-    await staffPhone.fillField("Date", getRelativeDate(-100));
+    await staffPhone.fillField("Date", getRelativeDate(GUIDANCE_DAY_OFFSET));
     await staffPhone.fillField("End", "13:00");
     await tapButtons(staffPhone, "All topics were explained", "Save");
     await tapNotification(workerPhone, "A record needs your signature");
@@ -93,26 +99,34 @@ test("a new organisation supports one worker from contract to departure", async 
     await tapButtons(staffPhone, /Airport pickup/, "Mark done", "Back");
     await staffPhone.getByRole("tab", "Tasks").waitFor();
     await tapButtons(staffPhone, "More actions", "Confirm arrival");
-    // An arrival 82 days ago puts the first meeting inside its 14-day warning period.
-    await staffPhone.fillField("Arrival date", getRelativeDate(-82));
+    await staffPhone.fillField("Arrival date", getRelativeDate(ARRIVAL_DAY_OFFSET));
     await staffPhone.tap("Confirm arrival");
     await expect(staffPhone.getText(/^Employed since/)).toBeVisible();
-    await staffPhone.tap("Back");
   });
 
-  await test.step("a flagged self-check leads to a meeting and a breach report", async () => {
+  await test.step("three quarterly meetings without issues clear the overdue flag", async () => {
+    await expect(staffPhone.getText(/days overdue$/).first()).toBeVisible();
+    for (const dayOffset of PAST_MEETING_DAY_OFFSETS) {
+      await staffPhone.tap("Record");
+      await staffPhone.fillField("Date", getRelativeDate(dayOffset));
+      await tapButtons(staffPhone, /Worker interview/, FILL_REMAINING);
+      await staffPhone.getByRole("tab", /Worker 18/).waitFor();
+      await tapButtons(staffPhone, FILL_REMAINING, "Save");
+      await staffPhone.getByRole("heading", "Meeting record").waitFor();
+      await staffPhone.tap("Back");
+    }
+    await staffPhone.tap("Back");
+    await expect(staffPhone.getByRole("button", /Sukardi/)).toContainText(/Due in \d+ days/);
+  });
+
+  await test.step("a flagged self-check leads to the fourth meeting and a breach report", async () => {
     await workerPhone.tap(/Before your meeting/);
-    await workerPhone.page
-      .getByTestId("question-working_hours")
-      .getByRole("radio", { name: "No", exact: true })
-      .click();
+    await answerQuestion(workerPhone, "working_hours", "No", "I work late every day.");
     await workerPhone.tap("Send answers");
     await tapNotification(staffPhone, "self-check");
     await expect(staffPhone.getByRole("heading", "Worker’s self-check")).toBeVisible();
     await tapButtons(staffPhone, "Record", /Worker interview/, FILL_REMAINING);
-    const question = staffPhone.page.getByTestId("question-working_hours");
-    await question.getByRole("radio", { name: "Problem", exact: true }).click();
-    await question.getByRole("textbox").fill("Two hours of unpaid overtime a day");
+    await answerQuestion(staffPhone, "working_hours", "Problem", "Two hours of unpaid overtime a day");
     await staffPhone.tap(/Supervisor/, "tab");
     await tapButtons(staffPhone, FILL_REMAINING, "Save", "Labour Standards Inspection Office");
     await staffPhone.tap(/Breach of standards/, "checkbox");
@@ -122,6 +136,12 @@ test("a new organisation supports one worker from contract to departure", async 
     await expect(staffPhone.getText("Closed: report to file").last()).toBeVisible();
     await expect(staffPhone.getText("A report is needed")).toHaveCount(0);
     await staffPhone.tap("Back");
+  });
+
+  await test.step("the worker reads all four meetings", async () => {
+    await workerPhone.tap(/Next meeting/);
+    await expect(workerPhone.getByRole("button", "My answers")).toHaveCount(4);
+    await workerPhone.tap("Back");
   });
 
   await test.step("the worker follows the job change from Home", async () => {
@@ -137,7 +157,7 @@ test("a new organisation supports one worker from contract to departure", async 
     await expect(workerPhone.getByRole("button", /Changing jobs/)).toContainText("Done");
   });
 
-  await test.step("ending support offers the send-off and opens its deadline", async () => {
+  await test.step("ending support offers the departure task and opens its deadline", async () => {
     await tapButtons(staffPhone, "More actions", "End support");
     await staffPhone.tap("Went home", "radio");
     await staffPhone.tap("Arrange");
@@ -146,6 +166,10 @@ test("a new organisation supports one worker from contract to departure", async 
     await staffPhone.getText("Support ended").last().waitFor();
     await workerPhone.tap("Home", "tab");
     await expect(workerPhone.getText("Your support has ended")).toBeVisible();
+    await workerPhone.tap("Buddy", "tab");
+    await workerPhone.getByRole("heading", "Buddy").waitFor();
+    await expect(workerPhone.getText("Your support has ended").last()).toBeVisible();
+    await expect(workerPhone.getByRole("button", "Ask for a buddy")).toHaveCount(0);
     await tapButtons(staffPhone, "Back", "Deadlines");
     await expect(staffPhone.getByRole("button", /Notify Immigration of a breach/)).toBeVisible();
     await expect(staffPhone.getByRole("button", /that the contract ended/)).toBeVisible();

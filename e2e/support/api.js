@@ -30,6 +30,9 @@ export const anonymous = createApiClient();
 
 export const generateEmail = () => `${randomUUID()}@example.com`;
 
+/** For records in lists that parallel tests share: organisations and supporters. */
+export const generateUniqueName = (prefix) => `${prefix} ${randomUUID().slice(0, 8)}`;
+
 export const getRelativeTime = (dayOffset) => new Date(Date.now() + dayOffset * DAY_MS).toISOString();
 
 /** The Japan date `dayOffset` days from today. The sv-SE locale formats as YYYY-MM-DD. */
@@ -48,6 +51,8 @@ export async function createUser(fields) {
   await admin.post("/invites", { email, language: "en", ...fields });
   return signInAs(email);
 }
+
+export const createAdmin = () => createUser({ role: "admin", displayName: "Mio Ueda" });
 
 /** Creates an organisation and returns its support lead. */
 export async function createStaff(fields) {

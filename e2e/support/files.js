@@ -7,12 +7,15 @@ export const PHOTO = {
   buffer: readFileSync(path.resolve(__dirname, "../../mobile/assets/logo.png")),
 };
 
-/** Taps "Add a file" and picks `file`, a Playwright `{name, mimeType, buffer}`. */
+/** Taps a button that opens the file picker, and picks `file`, a Playwright `{name, mimeType, buffer}`. */
+export async function tapAndChooseFile(phone, buttonName, file) {
+  const [fileChooser] = await Promise.all([phone.page.waitForEvent("filechooser"), phone.tap(buttonName)]);
+  await fileChooser.setFiles(file);
+}
+
 export async function addFile(phone, file) {
   await phone.tap("Add a file");
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("Choose a file");
-  await (await fileChooser).setFiles(file);
+  await tapAndChooseFile(phone, "Choose a file", file);
 }
 
 /** Taps a button that saves or shares a file, and returns the file's `name` and `content`. */

@@ -1,8 +1,7 @@
+import { tapAndChooseFile } from "./files";
+
 /** Taps the button named `buttonLabel` and chooses a CSV file that holds `lines`. */
-export async function chooseRosterFile(phone, lines, buttonLabel = "Choose a file") {
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap(buttonLabel);
-  await (
-    await fileChooser
-  ).setFiles({ name: "外国人名簿.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) });
+export function chooseRosterFile(phone, lines, buttonLabel = "Choose a file") {
+  const file = { name: "外国人名簿.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) };
+  return tapAndChooseFile(phone, buttonLabel, file);
 }

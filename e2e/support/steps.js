@@ -1,6 +1,28 @@
 // Steps through the interface that several spec files share.
 import { readEmailCode } from "./api";
 
+export const INVITE_CODE_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
+export const FILL_REMAINING = "Mark the rest “No problem”";
+
+export const getQuestion = (phone, item) => phone.page.getByTestId(`question-${item}`);
+
+export async function answerQuestion(phone, item, answer, details) {
+  await getQuestion(phone, item).getByRole("radio", { name: answer, exact: true }).click();
+  await getQuestion(phone, item).getByRole("textbox").fill(details);
+}
+
+/** Returns the code that the open invite screen issues. */
+export async function createInviteCode(phone) {
+  await phone.tap("Create invite code");
+  return phone.getText(INVITE_CODE_PATTERN).textContent();
+}
+
+export async function signInWithInvite(phone, inviteCode) {
+  await phone.tap("Invite code", "tab");
+  await phone.getByRole("textbox", "Invite code").fill(inviteCode);
+  await phone.tap("Sign in");
+}
+
 export async function requestEmailCode(phone, email) {
   await phone.fillField("Email address", email);
   await phone.tap("Send my code");
