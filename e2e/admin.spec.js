@@ -1,19 +1,23 @@
-import { randomUUID } from "node:crypto";
-
-import { anonymous, createUser, createWorkerRecord, getRelativeDate, getRelativeTime } from "./support/api";
+import {
+  anonymous,
+  createAdmin,
+  createUser,
+  createWorkerRecord,
+  generateUniqueName,
+  getRelativeDate,
+  getRelativeTime,
+} from "./support/api";
 import { expect, test } from "./support/fixtures";
-
-const createAdmin = () => createUser({ role: "admin", displayName: "Mio Ueda" });
-
-// An admin's lists span every organisation, including those of other tests.
-const makeUnique = (name) => `${name} ${randomUUID().slice(0, 8)}`;
+import { createInviteCode } from "./support/steps";
 
 test("acceptance 2: a worker whose last meeting was 93 days ago is overdue in the Admin Console", async ({
   openPhone,
   staff,
 }) => {
   const admin = await createAdmin();
-  const { name: orgName } = await admin.patch(`/organisations/${staff.orgId}`, { name: makeUnique("Iyo") });
+  const { name: orgName } = await admin.patch(`/organisations/${staff.orgId}`, {
+    name: generateUniqueName("Iyo"),
+  });
   const worker = await createWorkerRecord(staff, { arrivalDate: getRelativeDate(-200) });
   await staff.post("/meetings", { workerId: worker.id, heldAt: getRelativeTime(-93), attendees: ["worker"] });
   const phone = await openPhone(admin);
@@ -32,7 +36,7 @@ test("acceptance 2: a worker whose last meeting was 93 days ago is overdue in th
 test("an admin sets up an organisation whose first staff member becomes its support lead", async ({
   openPhone,
 }) => {
-  const orgName = makeUnique("Uwajima Pearls");
+  const orgName = generateUniqueName("Uwajima Pearls");
   const phone = await openPhone(await createAdmin());
   await phone.tap(/Organisations/, "tab");
   await phone.tap("Add");
@@ -42,8 +46,7 @@ test("an admin sets up an organisation whose first staff member becomes its supp
   await phone.tap("Invite the support lead");
   await expect(phone.getText(/a supervisor gets no staff account/)).toBeVisible();
   await phone.fillField("Name", "Ken Doi");
-  await phone.tap("Create invite code");
-  const code = await phone.getText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  const code = await createInviteCode(phone);
   await phone.tap("Done");
 
   await expect(phone.getByRole("button", /^Ken Doi/)).toContainText("Support lead");
@@ -51,7 +54,7 @@ test("an admin sets up an organisation whose first staff member becomes its supp
 });
 
 test("a new supporter waits until an admin approves them", async ({ openPhone }) => {
-  const supporter = await createUser({ role: "supporter", displayName: makeUnique("Abe") });
+  const supporter = await createUser({ role: "supporter", displayName: generateUniqueName("Abe") });
   const supporterPhone = await openPhone(supporter);
   await supporterPhone.tap("Fill in area and languages");
   await supporterPhone.fillField("Area", "Toon");

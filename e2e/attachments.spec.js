@@ -2,7 +2,7 @@ import { createTask, getRelativeDate } from "./support/api";
 import { addFile, PHOTO, tapAndDownload } from "./support/files";
 import { expect, test } from "./support/fixtures";
 
-test("a photo added offline survives a restart, and staff then view and save it", async ({
+test("a photo added offline persists across a restart, and staff then view and save it", async ({
   openPhone,
   staff,
   worker,
@@ -22,7 +22,7 @@ test("a photo added offline survives a restart, and staff then view and save it"
   expect((await tapAndDownload(staffPhone, "Save")).content.toString("latin1", 1, 4)).toBe("PNG");
 });
 
-test("a disguised file is rejected with the reason and can be discarded", async ({
+test("a file whose content does not match its extension is rejected and can be discarded", async ({
   openPhone,
   staff,
   worker,

@@ -22,7 +22,7 @@ test("three participants exchange audio and video until they leave", async ({ op
     await expectFullMesh();
   });
 
-  await test.step("one drops without leaving, and rejoins", async () => {
+  await test.step("one disconnects without leaving, and rejoins", async () => {
     await workerPhone.page.reload();
     await workerPhone.waitUntilLoaded();
     await joinLessonRoom(workerPhone, lesson);

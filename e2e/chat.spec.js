@@ -1,9 +1,6 @@
-import path from "node:path";
-
 import { createWorker } from "./support/api";
+import { PHOTO, tapAndChooseFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
-
-const PHOTO_PATH = path.resolve(__dirname, "../mobile/assets/icon.png");
 
 async function openThread(openPhone, user, peer, options) {
   const phone = await openPhone(user, options);
@@ -18,7 +15,7 @@ async function sendMessage(phone, text) {
   await phone.tap("Send");
 }
 
-/** Phone options under which the server's socket frames that contain `text` are lost. */
+/** Phone options under which the server's socket frames that contain `text` are dropped. */
 const dropServerFrames = (text) => ({
   beforeStart: (page) =>
     page.routeWebSocket(/socket\.io/, (socket) =>
@@ -54,16 +51,14 @@ test("each side reads a quick phrase in its own language", async ({ openPhone, s
 test("a photo reaches the peer", async ({ openPhone, staff, worker }) => {
   const staffPhone = await openThread(openPhone, staff, worker);
   const workerPhone = await openThread(openPhone, worker, staff);
-  const fileChooser = workerPhone.page.waitForEvent("filechooser");
 
   await workerPhone.tap("Photo");
-  await workerPhone.tap(/Choose/);
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await tapAndChooseFile(workerPhone, /Choose/, PHOTO);
 
   await expect(staffPhone.getByRole("img", "Photo")).toBeVisible();
 });
 
-test("a failed message survives a restart, and its retry makes one message", async ({
+test("a failed message persists across a restart, and its retry creates one message", async ({
   openPhone,
   staff,
   worker,

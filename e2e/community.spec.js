@@ -1,7 +1,12 @@
-import { randomUUID } from "node:crypto";
-
-import { anonymous, createTask, createUser, getRelativeTime, signInAs } from "./support/api";
-import { PHOTO } from "./support/files";
+import {
+  anonymous,
+  createTask,
+  createUser,
+  generateUniqueName,
+  getRelativeTime,
+  signInAs,
+} from "./support/api";
+import { PHOTO, tapAndChooseFile } from "./support/files";
 import { expect, test as baseTest } from "./support/fixtures";
 
 async function createSupporter(displayName) {
@@ -12,7 +17,7 @@ async function createSupporter(displayName) {
   return supporter;
 }
 
-async function askSupporter(phone, supporter) {
+async function proposePairing(phone, supporter) {
   await phone.tap("Choose a supporter");
   await phone.fillField("Search by name or area", supporter.displayName);
   await phone.tap(`Ask · ${supporter.displayName}`);
@@ -20,7 +25,7 @@ async function askSupporter(phone, supporter) {
 
 const test = baseTest.extend({
   /** An approved supporter whose name is unique, because all organisations share the supporters. */
-  supporter: async ({}, use) => use(await createSupporter(`Supporter ${randomUUID().slice(0, 8)}`)),
+  supporter: async ({}, use) => use(await createSupporter(generateUniqueName("Supporter"))),
 
   /** The active buddy of `worker`. */
   buddy: async ({ staff, worker }, use) => {
@@ -43,7 +48,7 @@ test("acceptance 6: pairing a second supporter is blocked", async ({
   await phone.tap("Buddies", "tab");
   await phone.tap(/Sukardi/);
 
-  await askSupporter(phone, supporter);
+  await proposePairing(phone, supporter);
 
   await expect(phone.getText(/This worker already has an active buddy/)).toBeVisible();
   expect(await worker.getItems("/buddy-pairs")).toMatchObject([{ supporterId: buddy.id, status: "active" }]);
@@ -73,7 +78,7 @@ test("acceptance 8: an accepted request notifies the worker and reads accepted",
 test("a supporter accepts a pairing and logs a visit", async ({ openPhone, staff, worker, supporter }) => {
   const staffPhone = await openPhone(staff);
   await staffPhone.openRoute("BuddyPairing", { workerId: worker.id });
-  await askSupporter(staffPhone, supporter);
+  await proposePairing(staffPhone, supporter);
   const supporterPhone = await openPhone(supporter);
 
   await supporterPhone.tap("Accept");
@@ -85,7 +90,7 @@ test("a supporter accepts a pairing and logs a visit", async ({ openPhone, staff
   await expect(staffPhone.getText("We walked to the market.")).toBeVisible();
 });
 
-test("a help request sent offline is answered and closed by staff", async ({ openPhone, staff, worker }) => {
+test("staff reply to and resolve a consultation created offline", async ({ openPhone, staff, worker }) => {
   const workerPhone = await openPhone(worker);
   await workerPhone.tap("Help", "tab");
   await workerPhone.tap("Pay");
@@ -109,18 +114,16 @@ test("a help request sent offline is answered and closed by staff", async ({ ope
   await expect(workerPhone.getText("The difference was paid.")).toBeVisible();
 });
 
-test("a photo added to a help request reaches staff", async ({ openPhone, staff, worker }) => {
+test("staff can list the photo attached to a consultation", async ({ openPhone, staff, worker }) => {
   const phone = await openPhone(worker);
   await phone.openRoute("HelpForm", { topic: "documents", statementKey: "letter" });
 
   await phone.tap("Add a photo");
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("Choose from photos");
-  await (await fileChooser).setFiles(PHOTO);
+  await tapAndChooseFile(phone, "Choose from photos", PHOTO);
   await phone.getByRole("button", "Remove photo").waitFor();
   await phone.tap("Send");
 
-  await phone.getText("Waiting").waitFor();
+  await expect.poll(() => staff.getItems("/consultations")).toHaveLength(1);
   const [{ id }] = await staff.getItems("/consultations");
   await expect
     .poll(() => staff.getItems(`/attachments?parentType=consultation&parentId=${id}`))
@@ -144,7 +147,7 @@ test("a worker asks to attend the event that their buddy proposed", async ({ ope
   await expect(workerPhone.getByRole("button", "I want to go")).toHaveCount(0);
 });
 
-test("without a buddy, wanting to attend an event becomes a help request", async ({
+test("without a buddy, a request to attend an event creates a consultation", async ({
   openPhone,
   staff,
   worker,

@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 
-test("staff record a crowded home, and the worker sees it from the checklist", async ({
+test("housing below the minimum area saves with a warning and appears on the worker's checklist", async ({
   openPhone,
   staff,
   worker,

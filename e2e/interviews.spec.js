@@ -1,17 +1,7 @@
-import { readFile } from "node:fs/promises";
-
 import { createStaff, createWorker, createWorkerRecord, getRelativeDate } from "./support/api";
+import { tapAndDownload } from "./support/files";
 import { expect, test } from "./support/fixtures";
-import { openCase } from "./support/steps";
-
-const FILL_REMAINING = "Mark the rest “No problem”";
-
-const getQuestion = (phone, item) => phone.page.getByTestId(`question-${item}`);
-
-async function answerQuestion(phone, item, answer, details) {
-  await getQuestion(phone, item).getByRole("radio", { name: answer, exact: true }).click();
-  await getQuestion(phone, item).getByRole("textbox").fill(details);
-}
+import { answerQuestion, FILL_REMAINING, getQuestion, openCase } from "./support/steps";
 
 /** Returns a function that reads how many taps and text edits the page has received since this call. */
 async function trackUserInput({ page }) {
@@ -25,8 +15,7 @@ async function trackUserInput({ page }) {
 
 /** Taps `buttonName` and returns the HTML that a phone converts to the shared PDF. */
 async function shareDocument(phone, buttonName) {
-  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap(buttonName)]);
-  return readFile(await download.path(), "utf8");
+  return String((await tapAndDownload(phone, buttonName)).content);
 }
 
 async function openInterview(phone, workerName, interviewName) {
@@ -57,7 +46,7 @@ test("a no-problem meeting with both interviews and its PDF takes 7 taps and no 
   ]);
 });
 
-test("working hours flagged in a self-check reach the deadline and the printed record", async ({
+test("a working-hours problem flagged in a self-check results in a deadline and a printed record", async ({
   openPhone,
 }) => {
   test.slow();
@@ -73,7 +62,7 @@ test("working hours flagged in a self-check reach the deadline and the printed r
     await expect(workerPhone.getByRole("button", /Answered/)).not.toContainText("pending sync");
   });
 
-  await test.step("the officer sees it in Japanese, and the bulk action skips it", async () => {
+  await test.step("assigned staff see it in Japanese, and the bulk action skips it", async () => {
     await phone.tap(/Sukardi/);
     await phone.tap("記録");
     await phone.tap(/本人との面談/);
@@ -84,7 +73,7 @@ test("working hours flagged in a self-check reach the deadline and the printed r
     );
   });
 
-  await test.step("the officer records both interviews and a breach", async () => {
+  await test.step("assigned staff record both interviews and a breach", async () => {
     await answerQuestion(phone, "working_hours", "問題あり", "毎日2時間の残業");
     await phone.tap(/監督者/, "tab");
     await phone.tap("次へ：待遇");
@@ -102,7 +91,7 @@ test("working hours flagged in a self-check reach the deadline and the printed r
       .toContainEqual(expect.objectContaining({ kind: "breach", dueOn: getRelativeDate(14) }));
   });
 
-  await test.step("the printed record has it all, except the confidential self-check", async () => {
+  await test.step("the printed record has the interviews and the breach, but not the self-check", async () => {
     await phone.tap("印刷");
     const html = await shareDocument(phone, "PDFを共有");
     for (const text of ["毎日2時間の残業", "繁忙期に残業を指示した", "外国人在留支援センター"]) {

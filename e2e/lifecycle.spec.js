@@ -34,7 +34,7 @@ test("arrival and the end of support are recorded offline and sent in order", as
     });
 });
 
-test("cases assigned to a colleague leave My workers", async ({ openPhone, staff }) => {
+test("My workers excludes cases reassigned to another staff member", async ({ openPhone, staff }) => {
   await createUser({ role: "staff", displayName: "Ken Doi", orgId: staff.orgId });
   for (const displayName of ["Sukardi", "Wahyudi", "Hnin Wai"])
     await createWorkerRecord(staff, { displayName });

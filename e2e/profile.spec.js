@@ -1,6 +1,5 @@
-import { readFile } from "node:fs/promises";
-
 import { anonymous, generateEmail, getRelativeTime, readEmailCode } from "./support/api";
+import { PHOTO, tapAndChooseFile, tapAndDownload } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { openCase, signInWithEmail } from "./support/steps";
 
@@ -57,9 +56,9 @@ test("a changed email is confirmed by a code and appears in the downloaded data"
   await phone.fillField("6-digit code", await readEmailCode(email));
   await phone.tap("Save");
   await expect(phone.getText(email)).toBeVisible();
-  const [download] = await Promise.all([phone.page.waitForEvent("download"), phone.tap("Download my data")]);
+  const { content } = await tapAndDownload(phone, "Download my data");
 
-  expect(JSON.parse(await readFile(await download.path())).account.email).toBe(email);
+  expect(JSON.parse(content).account.email).toBe(email);
 });
 
 test("staff see the photo that a worker chooses", async ({ openPhone, staff, worker }) => {
@@ -67,11 +66,7 @@ test("staff see the photo that a worker chooses", async ({ openPhone, staff, wor
   await openProfile(workerPhone);
 
   await workerPhone.tap("Photo");
-  const [chooser] = await Promise.all([
-    workerPhone.page.waitForEvent("filechooser"),
-    workerPhone.tap("Choose from photos"),
-  ]);
-  await chooser.setFiles("mobile/assets/icon.png");
+  await tapAndChooseFile(workerPhone, "Choose from photos", PHOTO);
   await expect.poll(() => worker.getItems(`/profile-photos?userIds=${worker.id}`)).toHaveLength(1);
 
   const staffPhone = await openPhone(staff);

@@ -1,6 +1,8 @@
 import { createWorkerRecord, getRelativeDate } from "./support/api";
+import { tapAndChooseFile, tapAndDownload } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { chooseRosterFile } from "./support/rosters";
+import { INVITE_CODE_PATTERN } from "./support/steps";
 
 async function openImport(openPhone, staff, lines) {
   const phone = await openPhone(staff);
@@ -29,7 +31,7 @@ test("an imported worker signs in by scanning their invite sheet", async ({ open
   await staffPhone.tap("Create invite sheets");
   const inviteCode = await staffPhone.page
     .frameLocator("iframe")
-    .getByText(/^\w{4}-\w{4}-\w{4}$/)
+    .getByText(INVITE_CODE_PATTERN)
     .textContent();
   const workerPhone = await openPhone();
 
@@ -41,7 +43,7 @@ test("an imported worker signs in by scanning their invite sheet", async ({ open
   await expect(workerPhone.getByRole("heading", "Rina Wati")).toBeVisible();
 });
 
-test("staff match an unknown column, settle the date order and confirm a namesake", async ({
+test("staff map an unknown column, select the date order and confirm a duplicate row", async ({
   openPhone,
   staff,
 }) => {
@@ -62,7 +64,7 @@ test("staff match an unknown column, settle the date order and confirm a namesak
   expect(await staff.getItems("/workers")).toMatchObject([expectedWorker, expectedWorker]);
 });
 
-test("a file of the wrong kind is refused with what to do", async ({ openPhone, staff }) => {
+test("an unsupported file type is rejected with the accepted formats", async ({ openPhone, staff }) => {
   const phone = await openImport(openPhone, staff, ["%PDF-1.7"]);
 
   await expect(phone.getText(/Save the roster as \.xlsx or CSV UTF-8/)).toBeVisible();
@@ -74,13 +76,14 @@ test("an exported workbook is recognised by the import", async ({ openPhone, sta
   await phone.tap("Menu");
   await phone.tap("Export to Excel");
   await phone.tap("Export");
-  const download = phone.page.waitForEvent("download");
-  await phone.tap("Save to this phone");
+  const { name, content } = await tapAndDownload(phone, "Save to this phone");
 
   await phone.openRoute("RosterImport");
-  const fileChooser = phone.page.waitForEvent("filechooser");
-  await phone.tap("Choose a file");
-  await (await fileChooser).setFiles(await (await download).path());
+  await tapAndChooseFile(phone, "Choose a file", {
+    name,
+    mimeType: "application/octet-stream",
+    buffer: content,
+  });
   await phone.tap("Check the rows");
 
   await expect(phone.getText(/^Already registered as W-0001/)).toBeVisible();

@@ -1,6 +1,12 @@
 import { createWorkerRecord, readEmailCode } from "./support/api";
 import { expect, test } from "./support/fixtures";
-import { requestEmailCode, signInWithEmail, signOut } from "./support/steps";
+import {
+  createInviteCode,
+  requestEmailCode,
+  signInWithEmail,
+  signInWithInvite,
+  signOut,
+} from "./support/steps";
 
 test("staff sign in with an emailed code and reach the dashboard", async ({ openPhone, staff }) => {
   const phone = await openPhone();
@@ -10,7 +16,10 @@ test("staff sign in with an emailed code and reach the dashboard", async ({ open
   await expect(phone.getByRole("heading", "Workers")).toBeVisible();
 });
 
-test("a wrong code shows a retry message, and the right one still works", async ({ openPhone, staff }) => {
+test("an invalid code shows a retry message, and the valid code still signs in", async ({
+  openPhone,
+  staff,
+}) => {
   const phone = await openPhone();
   await requestEmailCode(phone, staff.email);
 
@@ -28,13 +37,10 @@ test("a worker without an email signs in with the invite that staff show", async
   const staffPhone = await openPhone(staff);
   await staffPhone.tap(/Sukardi/);
   await staffPhone.tap("Invite");
-  await staffPhone.tap("Create invite code");
-  const inviteCode = await staffPhone.getText(/^\w{4}-\w{4}-\w{4}$/).textContent();
+  const inviteCode = await createInviteCode(staffPhone);
   const workerPhone = await openPhone();
 
-  await workerPhone.tap("Invite code", "tab");
-  await workerPhone.fillField("Invite code", inviteCode.toLowerCase());
-  await workerPhone.tap("Sign in");
+  await signInWithInvite(workerPhone, inviteCode.toLowerCase());
 
   await expect(workerPhone.getByRole("heading", "Sukardi")).toBeVisible();
 });

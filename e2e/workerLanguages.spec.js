@@ -1,5 +1,6 @@
 import { anonymous, createTask, createWorker } from "./support/api";
 import { findEnglishText, listDisplayedText } from "./support/englishText";
+import { tapAndChooseFile } from "./support/files";
 import { expect } from "./support/fixtures";
 import { createTranslator, test } from "./support/scenePlayer";
 import { selectScenes } from "./support/scenes";
@@ -53,8 +54,8 @@ for (const [languageName, language] of Object.entries(LANGUAGES)) {
       expect(findEnglishText([subject, body], language)).toEqual([]);
 
       const [code] = body.match(/\d{6}/);
-      const wrongCode = code.replace(/\d/, (digit) => (Number(digit) + 1) % 10);
-      await submitCode(phone, wrongCode, t);
+      const invalidCode = code.replace(/\d/, (digit) => (Number(digit) + 1) % 10);
+      await submitCode(phone, invalidCode, t);
       await phone.getByRole("alert").waitFor();
       await expectNoEnglish(phone);
 
@@ -70,11 +71,8 @@ for (const [languageName, language] of Object.entries(LANGUAGES)) {
       await phone.openRoute("Documents");
 
       await phone.tap(t("files:add"));
-      const fileChooser = phone.page.waitForEvent("filechooser");
-      await phone.tap(t("files:sources.document"));
-      await (
-        await fileChooser
-      ).setFiles({ name: "1.pdf", mimeType: "application/pdf", buffer: Buffer.alloc(64) });
+      const invalidPdf = { name: "1.pdf", mimeType: "application/pdf", buffer: Buffer.alloc(64) };
+      await tapAndChooseFile(phone, t("files:sources.document"), invalidPdf);
 
       await phone.getByRole("button", new RegExp(`${t("common:view")}$`)).click();
       await phone.getByRole("alert").waitFor();
