@@ -1,4 +1,5 @@
 import { createTask, getRelativeDate } from "./support/api";
+import { tapAndChooseFile } from "./support/files";
 import { expect, test } from "./support/fixtures";
 import { drawSignature } from "./support/steps";
 
@@ -51,11 +52,7 @@ test("a photo of the signed sheet locks the orientation record", async ({ openPh
   const photo = { name: "sheet.png", mimeType: "image/png", buffer: await phone.page.screenshot() };
 
   await phone.tap(/^Add/);
-  const [fileChooser] = await Promise.all([
-    phone.page.waitForEvent("filechooser"),
-    phone.tap("Take a photo"),
-  ]);
-  await fileChooser.setFiles(photo);
+  await tapAndChooseFile(phone, "Take a photo", photo);
   await expect(phone.getByRole("button", /sheet\./)).toContainText("Aya Ito");
   await phone.tap("Save and lock the record");
 

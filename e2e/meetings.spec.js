@@ -22,6 +22,22 @@ test("acceptance 3: a meeting with issues stays open until its report is saved",
   await expect.poll(getMeetingStatus).toBe("closed");
 });
 
+test("a case with a pending report links to its meeting", async ({ openPhone, staff, worker }) => {
+  const meeting = {
+    workerId: worker.id,
+    heldAt: getRelativeTime(-1),
+    attendees: ["worker"],
+    issuesFound: true,
+  };
+  await staff.post("/meetings", meeting);
+  const phone = await openPhone(staff);
+  await openCase(phone, "Sukardi");
+
+  await phone.tap("View");
+
+  await expect(phone.getByRole("button", /Open: needs a report/)).toBeVisible();
+});
+
 test("voiding the only meeting restores the due date that counts from arrival", async ({
   openPhone,
   staff,

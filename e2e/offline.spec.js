@@ -47,7 +47,7 @@ test("acceptance 7: a task marked done offline reaches a second device after rec
   await expect(getTaskRow(secondPhone)).toContainText("Done");
 });
 
-test("a worker, meeting and report saved offline survive a restart and arrive once, in order", async ({
+test("a worker, meeting and report saved offline persist across a restart and arrive once, in order", async ({
   openPhone,
   staff,
 }) => {
@@ -70,7 +70,7 @@ test("a worker, meeting and report saved offline survive a restart and arrive on
   expect(await staff.getItems("/meetings")).toMatchObject([{ workerName: "Hnin Wai", status: "closed" }]);
 });
 
-test("a response lost after the commit makes no duplicate", async ({ openPhone, staff }) => {
+test("a response dropped after the commit creates no duplicate", async ({ openPhone, staff }) => {
   const phone = await openPhone(staff);
   await phone.tap("Add your first worker");
   let hasDroppedResponse = false;
@@ -140,7 +140,7 @@ test("signing out erases everything stored for the user", async ({ openPhone, st
   await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).not.toContain(staff.id);
 });
 
-test("after a change of account nothing of the earlier user is shown or sent", async ({
+test("after switching accounts the previous user's data is neither shown nor sent", async ({
   openPhone,
   staff,
   worker,
@@ -158,7 +158,7 @@ test("after a change of account nothing of the earlier user is shown or sent", a
   expect(await staff.getItems("/workers")).toMatchObject([{ id: worker.id }]);
 });
 
-test("unsent changes outlive an expired session and are sent after the next sign-in", async ({
+test("outbox entries persist after a session expires and are sent after the next sign-in", async ({
   openPhone,
   staff,
 }) => {

@@ -43,7 +43,7 @@ test("the schedule lists a deadline on its due date", async ({ openPhone, staff 
   await expect(phone.getByRole("button", /^Notify Immigration.*Due today/)).toBeVisible();
 });
 
-test("a readiness line opens the form that removes it", async ({ openPhone, staff, worker }) => {
+test("a readiness gap opens the form that resolves it", async ({ openPhone, staff, worker }) => {
   await staff.patch(`/workers/${worker.id}/residence`, {
     cardName: "SUKARDI",
     birthDate: "1999-04-02",
@@ -78,7 +78,7 @@ test("a ledger is previewed, and its printing appears on the timeline", async ({
   await expect(phone.getText("Support ledger opened for printing")).toHaveCount(1);
 });
 
-test("the support lead is warned of an officer with ten employers", async ({ openPhone, staff }) => {
+test("the support lead is warned of a caseload of ten employers", async ({ openPhone, staff }) => {
   for (const employerName of "ABCDEFGHIJ") await createWorkerRecord(staff, { employerName });
   const phone = await openPhone(staff);
 

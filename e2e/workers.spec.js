@@ -30,7 +30,7 @@ test("a rejected value is explained beside its field, and the form keeps the inp
   await expect(phone.getField("Name")).toHaveValue("Nguyễn Văn An");
 });
 
-test("a half-filled form survives a restart", async ({ openPhone, staff }) => {
+test("a form draft persists across a restart", async ({ openPhone, staff }) => {
   const phone = await openPhone(staff);
   await phone.tap("Add your first worker");
   await phone.fillField("Name", "Nguyễn Văn An");
