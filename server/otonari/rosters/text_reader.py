@@ -2,12 +2,10 @@
 
 import csv
 import io
-import math
 from collections.abc import Iterator
 
-import charset_normalizer
-
 from otonari.core.errors import InvalidValueError
+from otonari.rosters.encodings import decode_text
 from otonari.rosters.tables import (
     MAX_COLUMN_COUNT,
     Table,
@@ -17,19 +15,9 @@ from otonari.rosters.tables import (
     score_header,
 )
 
-# In order of preference: accented UTF-8 is often valid CP932 too. UTF-16 needs its byte order mark.
-ENCODINGS = ["utf_16", "utf_8", "cp932"]
 DELIMITERS = ",\t;|，"
 # Below csv.field_size_limit(), so reading the sample cannot fail.
 SAMPLE_LENGTH = 20_000
-
-
-def decode_text(content: bytes) -> str:
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
-    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    if match is None or "\x00" in str(match):
-        raise InvalidValueError("roster_unknown_encoding", field="file")
-    return str(match)
 
 
 def detect_delimiter(text: str) -> str:

@@ -20,10 +20,20 @@ async def test_text_encodings(staff, encoding):
     assert await preview_workers(staff, ROSTER.encode(encoding)) == EXPECTED_WORKERS
 
 
-async def test_accented_utf8_is_not_read_as_cp932(staff):
-    workers = await preview_workers(staff, "name,nationality\nZoë Bélanger-Façîö,FR\n")
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [
+        ("Zoë Bélanger-Façîö", "utf-8"),
+        ("Hélène Renée", "cp1252"),
+        ("NIÑO O’Brien", "cp1252"),
+        ("Maria Peña", "cp1252"),
+        ("山田", "cp932"),
+    ],
+)
+async def test_name_that_is_valid_in_several_encodings_is_read_as_written(staff, name, encoding):
+    workers = await preview_workers(staff, f"name,nationality\n{name},FR\n".encode(encoding))
 
-    assert workers == [("Zoë Bélanger-Façîö", "FR", None)]
+    assert workers == [(name, "FR", None)]
 
 
 @pytest.mark.parametrize("delimiter", ["\t", ";", "|", " , "])

@@ -38,9 +38,6 @@ def replace_sheet_xml(sheet_xml):
         ),
         pytest.param(b"%PDF-1.7", "roster_unsupported_format", id="PDF"),
         pytest.param(
-            "name,nationality\nJosé Peña,PH\n".encode("cp1252"), "roster_unknown_encoding", id="cp1252"
-        ),
-        pytest.param(
             'name,nationality,notes\nRina,ID,"open\nBudi,ID,\n', "roster_unbalanced_quote", id="quote"
         ),
     ],
@@ -49,6 +46,23 @@ async def test_unreadable_file_is_rejected_with_its_cause(staff, content, expect
     response = await send_roster(staff, PREVIEW_PATH, content)
 
     assert get_rejection(response) == (422, expected_code)
+
+
+@pytest.mark.parametrize(
+    ("name", "encoding"),
+    [("王芳", "gbk"), ("Đinh Thi\u0323 Lan", "cp1258"), ("สมชาย", "cp874"), ("Rina", "utf-16-le")],
+)
+async def test_unsupported_encoding_is_rejected(staff, name, encoding):
+    response = await send_roster(staff, PREVIEW_PATH, f"name,nationality\n{name},ID\n".encode(encoding))
+
+    assert get_rejection(response) == (422, "roster_unknown_encoding")
+
+
+async def test_text_that_is_plausible_in_two_encodings_is_rejected(staff):
+    # As Windows-1252, the bytes of this name are "’Â".
+    response = await send_roster(staff, PREVIEW_PATH, "name,nationality\n陳,CN\n".encode("cp932"))
+
+    assert get_rejection(response) == (422, "roster_unknown_encoding")
 
 
 async def test_file_over_the_size_limit_is_rejected(staff):
