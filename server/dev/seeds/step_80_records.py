@@ -9,7 +9,7 @@ from otonari.deadlines.queries import IS_OPEN, select_visible_deadlines
 from otonari.deadlines.schemas import DeadlineCreate, DeadlineUpdate
 from otonari.residence.models import Sex
 from otonari.residence.schemas import ResidenceRecordUpdate
-from otonari.residence.service import add_residence_record
+from otonari.residence.service import insert_residence_records
 from otonari.users.models import User
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
@@ -49,11 +49,13 @@ async def seed_records(transaction: Transaction) -> None:
         statement = select_visible_workers(staff).where(
             Worker.employment_status != EmploymentStatus.PRE_ENTRY
         )
-        for index, worker in enumerate(await transaction.scalars(statement.order_by(Worker.case_number))):
-            if worker.user.display_name not in NAMES_WITHOUT_RECORD:
-                add_residence_record(
-                    transaction, staff, worker, build_residence_body(worker.user.display_name, index)
-                )
+        workers = await transaction.scalars(statement.order_by(Worker.case_number))
+        bodies_by_worker = {
+            worker: build_residence_body(worker.user.display_name, index)
+            for index, worker in enumerate(workers)
+            if worker.user.display_name not in NAMES_WITHOUT_RECORD
+        }
+        await insert_residence_records(transaction, staff, bodies_by_worker)
         plan_change = DeadlineCreate(
             trigger_date=get_relative_date(-40), note="Added online Japanese lessons."
         )

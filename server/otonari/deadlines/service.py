@@ -1,6 +1,7 @@
 """Creates deadlines from their events. Any service may call this one, so it imports no feature service."""
 
 from datetime import date
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -8,6 +9,7 @@ from sqlalchemy import select
 from otonari.audit.service import record_audit_event
 from otonari.core.clock import get_japan_today
 from otonari.core.runtime import Transaction
+from otonari.core.updates import apply_changes
 from otonari.deadlines.dates import calculate_filing_window
 from otonari.deadlines.models import Deadline, DeadlineKind
 from otonari.organisations.models import Organisation
@@ -28,17 +30,26 @@ RECURRING_KINDS = (
 DeadlineOwner = Worker | Organisation
 
 
-def set_trigger_date(deadline: Deadline, trigger_date: date) -> None:
-    deadline.trigger_date = trigger_date
-    deadline.opens_on, deadline.due_on = calculate_filing_window(deadline.kind, trigger_date)
-    deadline.next_reminder_on = deadline.opens_on
+def calculate_deadline_dates(kind: DeadlineKind, trigger_date: date) -> dict[str, date]:
+    opens_on, due_on = calculate_filing_window(kind, trigger_date)
+    return {
+        "trigger_date": trigger_date,
+        "opens_on": opens_on,
+        "due_on": due_on,
+        "next_reminder_on": opens_on,
+    }
+
+
+def build_deadline_values(
+    kind: DeadlineKind, owner: DeadlineOwner, source_id: UUID, trigger_date: date
+) -> dict[str, Any]:
+    org_id, worker_id = (owner.org_id, owner.id) if isinstance(owner, Worker) else (owner.id, None)
+    values = {"id": uuid4(), "org_id": org_id, "worker_id": worker_id, "kind": kind, "source_id": source_id}
+    return {**values, **calculate_deadline_dates(kind, trigger_date)}
 
 
 def build_deadline(kind: DeadlineKind, owner: DeadlineOwner, source_id: UUID, trigger_date: date) -> Deadline:
-    org_id, worker_id = (owner.org_id, owner.id) if isinstance(owner, Worker) else (owner.id, None)
-    deadline = Deadline(id=uuid4(), org_id=org_id, worker_id=worker_id, kind=kind, source_id=source_id)
-    set_trigger_date(deadline, trigger_date)
-    return deadline
+    return Deadline(**build_deadline_values(kind, owner, source_id, trigger_date))
 
 
 def publish_deadline_change(
@@ -96,7 +107,7 @@ async def sync_deadline(
             await transaction.delete(open_deadline)
             publish_deadline_change(transaction, actor, open_deadline, "deadline_withdrawn")
     elif open_deadline:
-        set_trigger_date(open_deadline, trigger_date)
+        apply_changes(open_deadline, calculate_deadline_dates(kind, trigger_date))
         publish_deadline_change(transaction, actor, open_deadline, "deadline_updated")
     else:
         add_deadline(transaction, actor, build_deadline(kind, owner, source_id, trigger_date))

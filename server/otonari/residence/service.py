@@ -1,14 +1,17 @@
+from collections.abc import Mapping
 from uuid import UUID, uuid4
 
-from otonari.audit.service import record_audit_event
+from otonari.audit.models import AuditEvent
+from otonari.audit.service import build_audit_values
 from otonari.cases.service import publish_case_change
+from otonari.core.bulk import insert_rows
 from otonari.core.errors import ConflictError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.core.validation import check_not_in_future
-from otonari.deadlines.models import DeadlineKind
-from otonari.deadlines.service import build_deadline, sync_deadline
+from otonari.deadlines.models import Deadline, DeadlineKind
+from otonari.deadlines.service import build_deadline_values, sync_deadline
 from otonari.residence.card_numbers import decrypt_card_number, encrypt_card_number, mask_card_number
 from otonari.residence.models import ResidenceRecord
 from otonari.residence.queries import select_residence_record
@@ -19,15 +22,12 @@ from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
 
 
-def build_empty_record(worker: Worker) -> ResidenceRecord:
-    return ResidenceRecord(id=uuid4(), worker_id=worker.id, org_id=worker.org_id)
-
-
 async def get_residence_record(transaction: Transaction, worker: Worker) -> ResidenceRecord:
     """Return the stored record, or an unsaved empty one. After account deletion no screen may show it."""
     if worker.user.deleted_at:
         raise ConflictError("residence_record_restricted")
-    return await transaction.scalar(select_residence_record(worker.id)) or build_empty_record(worker)
+    record = await transaction.scalar(select_residence_record(worker.id))
+    return record or ResidenceRecord(id=uuid4(), worker_id=worker.id, org_id=worker.org_id)
 
 
 def build_residence_response(settings: Settings, record: ResidenceRecord) -> ResidenceRecordResponse:
@@ -53,20 +53,35 @@ def apply_residence_changes(
     return changed_fields
 
 
-def add_residence_record(
-    transaction: Transaction, staff: User, worker: Worker, body: ResidenceRecordUpdate
+async def insert_residence_records(
+    transaction: Transaction, staff: User, bodies_by_worker: Mapping[Worker, ResidenceRecordUpdate]
 ) -> None:
-    """Add the first record of a new, flushed `worker`. It runs no query, so imports can batch inserts."""
-    record = build_empty_record(worker)
-    changed_fields = apply_residence_changes(transaction.runtime.settings, record, body)
-    if not changed_fields:
-        return
-    transaction.add(record)
-    record_audit_event(transaction, staff, "residence_updated", record.id, worker.id, fields=changed_fields)
-    if record.card_expiry_date:
-        transaction.add(
-            build_deadline(DeadlineKind.RESIDENCE_RENEWAL, worker, worker.id, record.card_expiry_date)
+    """Insert the first record of each flushed worker, with its audit event and its renewal deadline."""
+    records, audit_events, deadlines = [], [], []
+    for worker, body in bodies_by_worker.items():
+        record_id = uuid4()
+        records.append(
+            {
+                **body.get_values("base_values", "card_number"),
+                "id": record_id,
+                "worker_id": worker.id,
+                "org_id": worker.org_id,
+                "encrypted_card_number": encrypt_card_number(transaction.runtime.settings, body.card_number),
+            }
         )
+        fields = list(body.get_changes())
+        audit_events.append(
+            build_audit_values(staff, "residence_updated", record_id, worker.id, fields=fields)
+        )
+        if body.card_expiry_date:
+            deadlines.append(
+                build_deadline_values(
+                    DeadlineKind.RESIDENCE_RENEWAL, worker, worker.id, body.card_expiry_date
+                )
+            )
+    await insert_rows(transaction, ResidenceRecord, records)
+    await insert_rows(transaction, AuditEvent, audit_events)
+    await insert_rows(transaction, Deadline, deadlines)
 
 
 async def update_residence_record(

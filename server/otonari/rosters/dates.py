@@ -67,7 +67,8 @@ def parse_year(token: str) -> int:
 def list_candidate_dates(tokens: list[str]) -> dict[DateOrder, date]:
     """Return the date that three numeric `tokens` denote in each order that gives a valid one."""
     candidates = {}
-    for order in DateOrder:
+    starts_with_year = bool(tokens) and len(tokens[0]) == 4
+    for order in [DateOrder.YEAR_FIRST] if starts_with_year else DateOrder:
         with suppress(ValueError, OverflowError):
             parts = dict(zip(order.value, tokens, strict=True))
             candidates[order] = date(parse_year(parts["y"]), int(parts["m"]), int(parts["d"]))

@@ -4,7 +4,9 @@ from uuid import UUID
 from sqlalchemy import func, insert, literal, select
 from sqlalchemy.dialects.postgresql import array
 
-from otonari.audit.service import record_audit_event
+from otonari.audit.models import AuditEvent
+from otonari.audit.service import build_audit_values, record_audit_event
+from otonari.core.bulk import insert_rows
 from otonari.core.errors import InvalidValueError
 from otonari.core.i18n import translate
 from otonari.core.runtime import Transaction
@@ -12,7 +14,7 @@ from otonari.deadlines.service import AFFECTED_RESOURCES as DEADLINE_RESOURCES
 from otonari.duty_overrides.models import DutyOverride, DutyOverrideKind
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
-from otonari.residence.service import add_residence_record
+from otonari.residence.service import insert_residence_records
 from otonari.rosters.classification import classify_rows
 from otonari.rosters.models import RosterFingerprint
 from otonari.rosters.rows import Roster, RosterRow
@@ -72,12 +74,16 @@ async def insert_workers(transaction: Transaction, staff: User, rows: list[Roste
     workers = [build_worker(staff, body, number) for body, number in zip(bodies, case_numbers, strict=True)]
     transaction.add_all(workers)
     await transaction.flush()
-    for worker, row in zip(workers, rows, strict=True):
-        transaction.add(RosterFingerprint(worker_id=worker.id, fingerprint=row.fingerprint))
-        record_audit_event(transaction, staff, "worker_imported", worker.id, worker.id)
-        if row.residence:
-            add_residence_record(transaction, staff, worker, row.residence)
-    await transaction.flush()
+    rows_by_worker = dict(zip(workers, rows, strict=True))
+    fingerprints = [
+        {"worker_id": worker.id, "fingerprint": row.fingerprint} for worker, row in rows_by_worker.items()
+    ]
+    await insert_rows(transaction, RosterFingerprint, fingerprints)
+    audit_events = [build_audit_values(staff, "worker_imported", worker.id, worker.id) for worker in workers]
+    await insert_rows(transaction, AuditEvent, audit_events)
+    await insert_residence_records(
+        transaction, staff, {worker: row.residence for worker, row in rows_by_worker.items() if row.residence}
+    )
     return [worker.id for worker in workers]
 
 

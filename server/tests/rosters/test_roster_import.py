@@ -1,3 +1,5 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
 from otonari.core.errors import UnavailableError
@@ -71,6 +73,14 @@ async def test_import_stores_the_residence_record(staff):
     assert {name: record[name] for name in expected} == expected
 
 
+async def test_import_audits_the_worker_and_the_residence_record(staff):
+    worker = await import_one_worker(staff, RESIDENCE_ROSTER)
+
+    events = await staff.get_items("/audit-events", workerId=worker["id"])
+
+    assert {event["action"] for event in events} == {"worker_imported", "residence_updated"}
+
+
 async def test_card_expiry_opens_a_renewal_deadline(staff):
     worker = await import_one_worker(staff, RESIDENCE_ROSTER)
 
@@ -86,11 +96,9 @@ async def test_row_with_an_error_is_skipped_even_if_confirmed(staff):
 
 
 async def test_failure_in_a_later_batch_stores_no_row(staff, monkeypatch):
-    def fail_to_add_record(*arguments):
-        raise UnavailableError("internal_error")
-
+    insert_records = AsyncMock(side_effect=[None, UnavailableError("internal_error")])
     monkeypatch.setattr(service, "INSERT_BATCH_SIZE", 1)
-    monkeypatch.setattr(service, "add_residence_record", fail_to_add_record)
+    monkeypatch.setattr(service, "insert_residence_records", insert_records)
 
     response = await send_roster(staff, "/roster-imports", "name,nationality,sex\nBudi,ID,\nRina,ID,F\n")
 
