@@ -11,7 +11,8 @@ from otonari.core.runtime import open_transaction
 from otonari.rosters.headers import RosterField
 from tests.support.clients import get_invalid_fields
 from tests.support.factory import generate_email
-from tests.support.records import create_report, create_task, create_worker_record
+from tests.support.interviews import build_interview_body
+from tests.support.records import create_meeting, create_report, create_task, create_worker_record
 from tests.support.rosters import (
     download_export,
     import_roster,
@@ -99,6 +100,20 @@ async def test_meeting_row_includes_its_report(staff, worker):
     [row] = read_sheet(await export_records(staff), "Meetings")
 
     assert (row["Case number"], row["Issues found"], row["Reported to"]) == ("W-0001", "Yes", "Labour office")
+
+
+@pytest.mark.parametrize(
+    ("problem_items", "expected_text"),
+    [((), "No problems"), (("leave", "pay"), "Monthly pay: About pay\nHolidays and leave: About leave")],
+)
+async def test_meeting_row_lists_the_interview_problems_in_form_order(
+    staff, worker, problem_items, expected_text
+):
+    await create_meeting(staff, worker.id, workerInterview=build_interview_body(*problem_items))
+
+    [row] = read_sheet(await export_records(staff), "Meetings")
+
+    assert (row["Worker\u2019s interview"], row["Supervisor\u2019s interview"]) == (expected_text, None)
 
 
 async def test_deadline_row_names_its_worker(staff):
