@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 
 from otonari.accompany_requests.models import AccompanyRequest, AccompanyStatus
 from otonari.cases.service import publish_case_change
@@ -11,12 +11,13 @@ from otonari.notifications.service import NotificationContent, notify_per_row
 from otonari.organisations.models import Organisation
 from otonari.scheduler.service import EVERY_FIVE_MINUTES, ScheduledJob
 from otonari.workers.models import Worker
+from otonari.workers.queries import RESPONSIBLE_STAFF_ID
 
 RESPONSE_TIMEOUT = timedelta(hours=24)
 
 
 async def escalate_unanswered_requests(transaction: Transaction) -> None:
-    """Pass each request that has been pending for RESPONSE_TIMEOUT to the worker's assigned staff member."""
+    """Escalate each request that has been pending for RESPONSE_TIMEOUT to the responsible staff member."""
     now = get_now()
     is_pending = AccompanyRequest.status == AccompanyStatus.PENDING
     escalated_requests = await transaction.scalars(
@@ -33,7 +34,7 @@ async def escalate_unanswered_requests(transaction: Transaction) -> None:
         publish_case_change(transaction, None, request, "accompany_escalated", ["accompany-requests"])
 
     recipient_rows = (
-        select(func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id))
+        select(RESPONSIBLE_STAFF_ID)
         .select_from(AccompanyRequest)
         .join(Worker, Worker.id == AccompanyRequest.worker_id)
         .join(Organisation, Organisation.id == AccompanyRequest.org_id)

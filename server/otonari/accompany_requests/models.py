@@ -58,7 +58,7 @@ class AccompanyRequest(SupporterRecord):
     date: Mapped[datetime]
     meeting_point: Mapped[str] = mapped_column(default="")
     status: Mapped[AccompanyStatus] = mapped_column(default=AccompanyStatus.PENDING)
-    # When staff were told that the supporter had not responded.
+    # When staff were notified that the supporter had not responded.
     escalated_at: Mapped[datetime | None]
 
     event_title: Mapped[str | None] = column_property(

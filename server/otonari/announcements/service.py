@@ -18,7 +18,7 @@ from otonari.notifications.service import NotificationContent, mark_notification
 from otonari.notifications.text import TextKey, truncate_preview
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 from otonari.workers.models import Worker
 
 NOTIFICATION_KIND = "announcement_received"
@@ -65,7 +65,7 @@ async def create_announcement(
 
     record_audit_event(transaction, staff, "announcement_sent", body.id)
     recipient_ids = queries.select_recipient_ids(body.id)
-    staff_ids = select_active_staff(staff.org_id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(staff.org_id)
     emit_resource_changed(transaction, recipient_ids.union(staff_ids), "announcements", "threads")
     await notify(transaction, recipient_ids, content)
     return announcement

@@ -1,4 +1,4 @@
-"""The HTTP side of uploads and downloads."""
+"""Multipart upload parsing and file responses."""
 
 from collections.abc import AsyncIterator, Collection
 from contextlib import asynccontextmanager
@@ -6,7 +6,7 @@ from pathlib import Path
 
 from fastapi import Request
 from fastapi.responses import FileResponse
-from starlette.datastructures import UploadFile
+from starlette.datastructures import FormData, UploadFile
 from starlette.requests import ClientDisconnect
 
 from otonari.attachments.file_types import check_file_size, get_size_limit_bytes
@@ -35,10 +35,9 @@ DOWNLOAD_HEADERS = {
 
 
 @asynccontextmanager
-async def receive_upload(request: Request, kinds: Collection[FileKind]) -> AsyncIterator[UploadFile]:
-    """Stream the `file` part to a temporary file, which is deleted on exit."""
-    check_file_size(int(request.headers.get("content-length", 0)) - MULTIPART_OVERHEAD_BYTES, *kinds)
-    set_body_limit(request, get_size_limit_bytes(*kinds) + MULTIPART_OVERHEAD_BYTES)
+async def receive_file_form(request: Request, limit_bytes: int) -> AsyncIterator[tuple[UploadFile, FormData]]:
+    """Stream the `file` part to a temporary file, which is deleted on exit. Yield it and the whole form."""
+    set_body_limit(request, limit_bytes + MULTIPART_OVERHEAD_BYTES)
     try:
         form = await request.form(max_files=1, max_fields=4)
     except (ClientDisconnect, ValueError) as error:
@@ -47,11 +46,23 @@ async def receive_upload(request: Request, kinds: Collection[FileKind]) -> Async
         upload = form.get("file")
         if not isinstance(upload, UploadFile):
             raise InvalidValueError("value_required", field="file")
+        yield upload, form
+    finally:
+        await form.close()
+
+
+def get_declared_file_size(request: Request) -> int:
+    """A lower bound, in bytes, that is known before the body is read."""
+    return int(request.headers.get("content-length", 0)) - MULTIPART_OVERHEAD_BYTES
+
+
+@asynccontextmanager
+async def receive_upload(request: Request, kinds: Collection[FileKind]) -> AsyncIterator[UploadFile]:
+    check_file_size(get_declared_file_size(request), *kinds)
+    async with receive_file_form(request, get_size_limit_bytes(*kinds)) as (upload, form):
         # React Native percent-encodes the name of a file part.
         upload.filename = str(form.get("fileName") or upload.filename)
         yield upload
-    finally:
-        await form.close()
 
 
 def build_file_response(path: Path, content_type: str, file_name: str | None = None) -> FileResponse:

@@ -1,4 +1,4 @@
-"""What the writes of pairs, accompaniment requests and visit logs share."""
+"""Locking and change events shared by pairs, accompaniment requests and visit logs."""
 
 from uuid import UUID
 
@@ -13,7 +13,7 @@ from otonari.users.models import User
 def publish_supporter_change(
     transaction: Transaction, actor: User | None, record: SupporterRecord, action: str, *resources: str
 ) -> None:
-    """Like publish_case_change, and reach the record's supporter too."""
+    """Like publish_case_change, and also emit to the record's supporter."""
     publish_case_change(transaction, actor, record, action, resources)
     emit_resource_changed(transaction, [record.supporter_id], *resources)
 

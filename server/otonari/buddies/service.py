@@ -54,7 +54,7 @@ async def accept_pair(transaction: Transaction, user: User, pair_id: UUID) -> No
     pair = await get_record(transaction, select_visible_pairs(user), pair_id)
     if user.id != pair.supporter_id:
         raise ForbiddenError("forbidden")
-    # The worker is locked before the pair, because the winning acceptance ends the other proposals.
+    # The worker is locked before the pair, because the first acceptance ends the other proposals.
     worker = await lock_record(transaction, select(Worker), pair.worker_id)
     pair = await lock_record(transaction, select_visible_pairs(user), pair_id)
     if pair.status == PairStatus.ACTIVE:

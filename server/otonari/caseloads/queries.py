@@ -2,7 +2,7 @@ from typing import Any
 
 from sqlalchemy import Select, func, select
 
-from otonari.legal import MAX_EMPLOYERS_PER_OFFICER, MAX_WORKERS_PER_OFFICER
+from otonari.legal import MAX_EMPLOYERS_PER_STAFF_MEMBER, MAX_WORKERS_PER_STAFF_MEMBER
 from otonari.organisations.models import Organisation
 from otonari.users.models import Role, User
 from otonari.workers.models import EmploymentStatus, Worker
@@ -29,7 +29,9 @@ def select_excessive_caseloads(user: User) -> Select[*tuple[Any, ...]]:
             employer_count.label("employer_count"),
         )
         .group_by(groups.c.assigned_staff_id)
-        .having((worker_count > MAX_WORKERS_PER_OFFICER) | (employer_count > MAX_EMPLOYERS_PER_OFFICER))
+        .having(
+            (worker_count > MAX_WORKERS_PER_STAFF_MEMBER) | (employer_count > MAX_EMPLOYERS_PER_STAFF_MEMBER)
+        )
         .subquery()
     )
     return (

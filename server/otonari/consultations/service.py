@@ -22,7 +22,7 @@ from otonari.core.errors import ForbiddenError, InvalidValueError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
-from otonari.core.validation import check_not_in_future
+from otonari.core.validation import check_not_in_future, remove_duplicates
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
 from otonari.realtime.service import emit_resource_changed
@@ -75,7 +75,7 @@ async def create_consultation(transaction: Transaction, user: User, body: Consul
         org_id=worker.org_id,
         channel=body.channel or ConsultationChannel.APP,
         received_at=body.received_at or get_now(),
-        statement_keys=list(dict.fromkeys(body.statement_keys)),
+        statement_keys=remove_duplicates(body.statement_keys),
     )
     if not has_known_statements(consultation):
         raise InvalidValueError("bad_request", field="statement_keys")

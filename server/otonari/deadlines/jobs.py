@@ -14,13 +14,13 @@ from otonari.deadlines.dates import (
 from otonari.deadlines.models import Deadline, DeadlineKind
 from otonari.deadlines.queries import IS_OPEN
 from otonari.deadlines.service import add_deadline, build_deadline
-from otonari.notifications.meeting_alerts import OFFICER_ID
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify_per_row
 from otonari.notifications.text import TextKey
 from otonari.organisations.models import Organisation
 from otonari.scheduler.service import DAILY, ScheduledJob
 from otonari.workers.models import Worker
+from otonari.workers.queries import RESPONSIBLE_STAFF_ID, build_supported_condition
 
 AFTER_MIDNIGHT = "5 0 * * *"
 
@@ -32,10 +32,9 @@ async def open_annual_notifications(transaction: Transaction) -> None:
     _, due_on = calculate_filing_window(kind, year_end)
     if today > due_on:
         return
+    year_start = year_end - relativedelta(years=1) + relativedelta(days=1)
     had_worker = exists().where(
-        Worker.org_id == Organisation.id,
-        Worker.arrival_date <= year_end,
-        Worker.support_ended_on.is_(None) | (Worker.support_ended_on > year_end - relativedelta(years=1)),
+        Worker.org_id == Organisation.id, build_supported_condition(year_start, year_end)
     )
     has_deadline = exists().where(
         Deadline.org_id == Organisation.id, Deadline.kind == kind, Deadline.due_on == due_on
@@ -73,16 +72,16 @@ async def notify_recipient(
 
 
 async def send_deadline_reminders(transaction: Transaction) -> None:
-    """Remind the worker's officer. An overdue deadline also alerts the support lead."""
+    """Remind the responsible staff member. An overdue deadline also alerts the support lead."""
     today = get_japan_today()
     needs_reminder = IS_OPEN & (Deadline.next_reminder_on <= today)
     needs_escalation = (
-        needs_reminder & (Deadline.due_on < today) & (Organisation.support_lead_id != OFFICER_ID)
+        needs_reminder & (Deadline.due_on < today) & (Organisation.support_lead_id != RESPONSIBLE_STAFF_ID)
     )
     statement = select(Deadline).where(needs_reminder).with_for_update(of=Deadline)
     deadlines = (await transaction.scalars(statement)).all()
     for kind, has_worker in {(deadline.kind, bool(deadline.worker_id)) for deadline in deadlines}:
-        await notify_recipient(transaction, kind, has_worker, OFFICER_ID, needs_reminder)
+        await notify_recipient(transaction, kind, has_worker, RESPONSIBLE_STAFF_ID, needs_reminder)
         await notify_recipient(transaction, kind, has_worker, Organisation.support_lead_id, needs_escalation)
     for deadline in deadlines:
         deadline.next_reminder_on = calculate_next_reminder_date(deadline.due_on, today)

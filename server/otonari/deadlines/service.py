@@ -15,7 +15,7 @@ from otonari.deadlines.models import Deadline, DeadlineKind
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 from otonari.workers.models import Worker
 
 # The app caches the calendar under "tasks".
@@ -24,6 +24,7 @@ AFFECTED_RESOURCES = ("deadlines", "readiness", "tasks")
 RECURRING_KINDS = (
     DeadlineKind.ADDRESS_REGISTRATION,
     DeadlineKind.CONTRACT_END,
+    DeadlineKind.EMPLOYMENT_DIFFICULTY,
     DeadlineKind.RESIDENCE_RENEWAL,
 )
 
@@ -65,7 +66,7 @@ def publish_deadline_change(
         due_on=deadline.due_on,
         closed_on=deadline.closed_on,
     )
-    staff_ids = select_active_staff(deadline.org_id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(deadline.org_id)
     emit_resource_changed(transaction, staff_ids, *AFFECTED_RESOURCES)
 
 

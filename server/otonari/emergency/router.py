@@ -14,9 +14,9 @@ router = APIRouter(prefix="/emergency-card", tags=["emergency"])
 @router.get("")
 async def get_emergency_card(user: WorkerUser, transaction: RequestTransaction) -> EmergencyCardResponse:
     address = await transaction.scalar(select(HousingRecord.address).where(HousingRecord.id == user.id))
-    officer = await transaction.scalar(
+    assigned_staff = await transaction.scalar(
         select(User)
         .join(Worker, Worker.assigned_staff_id == User.id)
         .where(Worker.id == user.id, User.is_active)
     )
-    return EmergencyCardResponse(address=address, officer=officer)
+    return EmergencyCardResponse(address=address, assigned_staff=assigned_staff)

@@ -1,7 +1,7 @@
 from otonari.core.schemas import ResponseSchema
 
 
-class OfficerContactResponse(ResponseSchema):
+class StaffContactResponse(ResponseSchema):
     display_name: str
     phone: str | None
     email: str | None
@@ -9,4 +9,4 @@ class OfficerContactResponse(ResponseSchema):
 
 class EmergencyCardResponse(ResponseSchema):
     address: str | None
-    officer: OfficerContactResponse | None
+    assigned_staff: StaffContactResponse | None

@@ -20,7 +20,8 @@ from otonari.meetings.models import Meeting, MeetingStatus
 from otonari.settings import Settings
 from otonari.tasks.models import DutyCategory, SupportTask, TaskStatus
 from otonari.users.models import User
-from otonari.workers.models import EmploymentStatus, Worker
+from otonari.workers.models import Worker
+from otonari.workers.queries import build_supported_condition
 
 IDENTITY_COLUMN_KEYS = (
     "display_name",
@@ -36,7 +37,7 @@ DUTIES = [category for category in DutyCategory if category != DutyCategory.MEET
 
 
 def select_assigned_staff_name(day: date) -> ColumnElement[Any]:
-    """Who was assigned at the end of `day`: the one whom the next change replaced, else the current one."""
+    """The assignee at the end of `day`: previous_staff_id of the next reassignment, else the current one."""
     day_end = get_japan_day_end(day)
     next_change = (
         select(cast(AuditEvent.details["previous_staff_id"].astext, Uuid))
@@ -52,7 +53,7 @@ def select_assigned_staff_name(day: date) -> ColumnElement[Any]:
     staff_id = case((next_change.exists(), next_change.scalar_subquery()), else_=Worker.assigned_staff_id)
     staff = aliased(User)
     name = select(staff.display_name).where(staff.id == staff_id).scalar_subquery()
-    # Nothing is known about a worker who was registered after `day`.
+    # NULL for a worker who was registered after `day`.
     return case((User.created_at <= day_end, name))
 
 
@@ -88,12 +89,9 @@ def select_annual_rows(staff: User, period: PeriodQuery) -> Select[*tuple[Any, .
         Meeting.status != MeetingStatus.VOIDED,
         build_period_condition(Meeting.held_at, period),
     )
-    has_started = func.coalesce(
-        Worker.arrival_date <= period.date_to, Worker.employment_status != EmploymentStatus.PRE_ENTRY
-    )
     return (
         select_workers_with_residence(staff)
-        .where(has_started, Worker.support_ended_on.is_(None) | (Worker.support_ended_on >= period.date_from))
+        .where(build_supported_condition(period.date_from, period.date_to))
         .add_columns(
             select_assigned_staff_name(period.date_to).label("year_end_staff_name"),
             meeting_count.label("meeting_count"),

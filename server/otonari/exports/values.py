@@ -1,4 +1,4 @@
-"""Turns stored codes into the words of the request's language."""
+"""Formats stored codes as labels in the request's language."""
 
 from functools import cache
 

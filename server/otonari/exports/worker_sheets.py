@@ -58,7 +58,7 @@ def build_roster_columns(settings: Settings) -> Columns:
 
 
 def define_worker_sheets(settings: Settings, staff: User) -> list[Sheet]:
-    """Former workers have their own sheet, so that importing the first one does not revive them."""
+    """Former workers have their own sheet, so that importing the first one does not recreate them."""
     statement = select_workers_with_residence(staff)
     columns: Columns = {
         "case_number": lambda row: row.Worker.case_number,

@@ -12,13 +12,9 @@ from otonari.hotlines.schemas import HotlineCreate, HotlineUpdate
 from otonari.users.models import User
 
 
-def check_hotline(hotline: Hotline) -> None:
-    check_not_in_future(hotline.checked_on, field="checked_on")
-
-
 async def create_hotline(transaction: Transaction, admin: User, body: HotlineCreate) -> None:
     hotline = Hotline(**body.get_values())
-    check_hotline(hotline)
+    check_not_in_future(body.checked_on, field="checked_on")
     transaction.add(hotline)
     record_audit_event(transaction, admin, "hotline_created", hotline.id)
 
@@ -29,7 +25,7 @@ async def update_hotline(
     hotline = await lock_record(transaction, select(Hotline), hotline_id)
     check_edit_conflict(hotline, body)
     changed_fields = apply_changes(hotline, body.get_changes())
-    check_hotline(hotline)
+    check_not_in_future(body.checked_on, field="checked_on")
     record_audit_event(transaction, admin, "hotline_updated", hotline_id, fields=changed_fields)
 
 

@@ -24,7 +24,7 @@ def find_area_warning(
 ) -> HousingWarning | None:
     if area_m2 is None or area_m2 >= minimum_m2 * occupant_count:
         return None
-    # Rounded down, so that 7.46 is not reported as the 7.5 that it misses.
+    # Rounded down, so that 7.46 is not reported as equal to the minimum of 7.5.
     value = math.floor(Decimal(str(area_m2)) * 10 / occupant_count) / 10
     return HousingWarning(code=code, value=value, limit=minimum_m2)
 

@@ -42,5 +42,5 @@ class JobChangeCase(CaseRecord):
     completed_procedures: Mapped[list[str]] = mapped_column(default=list)
     status: Mapped[JobChangeStatus]
     closed_at: Mapped[datetime | None]
-    # The worker's status when the case opened, which they get back when it ends.
+    # The worker's status when the case opened, which is restored when it ends.
     previous_employment_status: Mapped[EmploymentStatus]

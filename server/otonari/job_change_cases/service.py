@@ -1,7 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
-
 from otonari.cases.service import publish_case_change
 from otonari.core.clock import get_japan_today, get_now
 from otonari.core.errors import ConflictError
@@ -11,7 +9,7 @@ from otonari.core.updates import apply_changes, check_edit_conflict
 from otonari.deadlines.models import DeadlineKind
 from otonari.deadlines.service import sync_deadline
 from otonari.job_change_cases.models import JobChangeCase, JobChangeStatus
-from otonari.job_change_cases.queries import select_visible_job_change_cases
+from otonari.job_change_cases.queries import select_open_case_id, select_visible_job_change_cases
 from otonari.job_change_cases.schemas import JobChangeCaseCreate, JobChangeCaseUpdate
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify
@@ -19,17 +17,13 @@ from otonari.users.models import User
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
 
-CHANGED_RESOURCES = ("job-change-cases", "workers")
+AFFECTED_RESOURCES = ("job-change-cases", "workers")
 
 
 async def open_case(transaction: Transaction, case: JobChangeCase, worker: Worker) -> None:
     if worker.employment_status == EmploymentStatus.DEPARTED:
         raise ConflictError("job_change_after_departure")
-    open_case_id = await transaction.scalar(
-        select(JobChangeCase.id).where(
-            JobChangeCase.worker_id == worker.id, JobChangeCase.status == JobChangeStatus.OPEN
-        )
-    )
+    open_case_id = await transaction.scalar(select_open_case_id(worker.id))
     if open_case_id:
         raise ConflictError("job_change_already_open")
     case.status = JobChangeStatus.OPEN
@@ -63,7 +57,7 @@ async def create_case(transaction: Transaction, staff: User, body: JobChangeCase
     case = JobChangeCase(**body.get_values(), org_id=worker.org_id)
     await open_case(transaction, case, worker)
     transaction.add(case)
-    publish_case_change(transaction, staff, case, "job_change_opened", CHANGED_RESOURCES, reason=case.reason)
+    publish_case_change(transaction, staff, case, "job_change_opened", AFFECTED_RESOURCES, reason=case.reason)
     await sync_deadline(
         transaction, staff, DeadlineKind.EMPLOYMENT_DIFFICULTY, worker, case.id, get_japan_today()
     )
@@ -80,13 +74,13 @@ async def update_case(
 
     fields = apply_changes(case, body.get_changes("status"))
     if fields:
-        publish_case_change(transaction, staff, case, "job_change_updated", CHANGED_RESOURCES, fields=fields)
+        publish_case_change(transaction, staff, case, "job_change_updated", AFFECTED_RESOURCES, fields=fields)
     if body.status in (None, case.status):
         return
     worker = await lock_record(transaction, select_visible_workers(staff), case.worker_id)
     if body.status == JobChangeStatus.OPEN:
         await open_case(transaction, case, worker)
-        publish_case_change(transaction, staff, case, "job_change_reopened", CHANGED_RESOURCES)
+        publish_case_change(transaction, staff, case, "job_change_reopened", AFFECTED_RESOURCES)
     else:
         end_case(case, worker, body.status)
-        publish_case_change(transaction, staff, case, f"job_change_{case.status}", CHANGED_RESOURCES)
+        publish_case_change(transaction, staff, case, f"job_change_{case.status}", AFFECTED_RESOURCES)

@@ -10,7 +10,7 @@ from otonari.organisations.queries import select_visible_organisations
 from otonari.organisations.schemas import OrganisationCreate, OrganisationUpdate
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff, select_admin_ids
+from otonari.users.queries import select_active_staff_ids, select_admin_ids
 from otonari.users.service import check_active_staff
 from otonari.workers.assignments import RESTRICTED_RESOURCES, transfer_cases
 
@@ -20,7 +20,7 @@ def publish_organisation_change(
 ) -> None:
     record_audit_event(transaction, admin, action, organisation.id, None, **details)
     emit_resource_changed(transaction, select_admin_ids(), "organisations", "compliance")
-    staff_ids = select_active_staff(organisation.id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(organisation.id)
     emit_resource_changed(transaction, staff_ids, "me", "organisations", *RESTRICTED_RESOURCES)
 
 

@@ -5,8 +5,8 @@ from uuid import UUID
 from fastapi.responses import HTMLResponse
 
 from otonari.audit.service import record_audit_event
-from otonari.briefings.models import SIGNATURE_VIEW_BOX, TOPICS_BY_KIND, Briefing
-from otonari.cases.queries import select_case_records
+from otonari.briefings.models import SIGNATURE_VIEW_BOX, TOPICS_BY_KIND
+from otonari.briefings.queries import select_visible_briefings
 from otonari.consultations.statements import describe_matter
 from otonari.core.errors import InvalidValueError
 from otonari.core.lookup import get_record
@@ -38,7 +38,7 @@ async def render_meeting(transaction: Transaction, staff: User, meeting_id: UUID
 
 
 async def render_briefing(transaction: Transaction, staff: User, briefing_id: UUID) -> HTMLResponse:
-    briefing = await get_record(transaction, select_case_records(Briefing, staff), briefing_id)
+    briefing = await get_record(transaction, select_visible_briefings(staff), briefing_id)
     record_audit_event(
         transaction, staff, "briefing_printed", briefing.id, briefing.worker_id, kind=briefing.kind
     )

@@ -13,7 +13,7 @@ class Sex(StrEnum):
 
 
 class ResidenceRecord(CaseRecord):
-    """What the residence card says, for statutory documents. A worker has no card before entry."""
+    """The fields of the residence card, for statutory documents. A worker has no card before entry."""
 
     __tablename__ = "residence_records"
     __table_args__ = (UniqueConstraint("worker_id"),)

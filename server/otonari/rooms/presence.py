@@ -1,4 +1,4 @@
-"""Who is in a call, and the relay of WebRTC signals between them."""
+"""Room presence, and the relay of WebRTC signals between participants."""
 
 from datetime import timedelta
 from uuid import UUID

@@ -23,7 +23,7 @@ VOCABULARY_FIELDS = {
 }
 
 PLACEHOLDER_PATTERN = re.compile(r"[-‐–—―−ー－]*|n/a|none|null|tbd|なし|無し|未定|未実施|不明", re.IGNORECASE)
-# Saving as CP932 turns "Nguyễn" into "Nguy?n". Private-use characters show only on their author's computer.
+# Saving as CP932 converts "Nguyễn" to "Nguy?n". Private-use characters show only on their author's computer.
 UNREADABLE_PATTERN = re.compile(r"[?\ufffd\ue000-\uf8ff]|^#(N/A|[A-Z/0]+!)$")
 LINE_BREAK_PATTERN = re.compile(r"[\x00-\x1f\xa0]+")
 MOBILE_NUMBER_WITHOUT_ZERO_PATTERN = re.compile(r"[789]0\d{8}")

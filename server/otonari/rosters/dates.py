@@ -1,4 +1,4 @@
-"""Reads dates as offices write them, without guessing the order of day and month."""
+"""Parses Gregorian and Japanese-era dates. An ambiguous order of day and month is an error."""
 
 import re
 import unicodedata
@@ -79,10 +79,10 @@ def infer_date_orders(column: Iterable[str], chosen_order: DateOrder | None) -> 
     """Return the orders that fit every date of `column`. `chosen_order` applies if several remain."""
     orders = set(DateOrder)
     for tokens in map(split_date, set(column)):
-        # A leading four-digit year says nothing about how the column's other dates are written.
+        # A leading four-digit year does not constrain the order of the column's other dates.
         if tokens and len(tokens[0]) <= 2 and (candidates := list_candidate_dates(tokens)):
             orders &= candidates.keys()
-    # A column that contradicts itself settles nothing.
+    # If the dates have no order in common, every order remains possible.
     orders = orders or set(DateOrder)
     return {chosen_order} if chosen_order and chosen_order in orders else orders
 

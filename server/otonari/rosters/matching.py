@@ -1,4 +1,4 @@
-"""Decides which rows are workers that the organisation already has."""
+"""Matches roster rows to the organisation's stored workers."""
 
 from collections import defaultdict, deque
 from collections.abc import Callable, Hashable
@@ -32,19 +32,21 @@ class Identity:
 IdentifiedRows = list[tuple[RosterRow, Identity]]
 
 # Strongest first. A row and a worker match under a rule if their keys are equal and not None.
-# Case numbers repeat across organisations, so one alone proves nothing.
+# Case numbers repeat across organisations, so one alone is not a match.
 MATCH_RULES: list[tuple[RosterRowStatus, Callable[[Identity], Hashable]]] = [
     (
         RosterRowStatus.EXISTING,
-        lambda person: person.case_number and (person.case_number, person.search_name),
+        lambda identity: identity.case_number and (identity.case_number, identity.search_name),
     ),
-    (RosterRowStatus.EXISTING, lambda person: person.fingerprint),
-    (RosterRowStatus.EXISTING, lambda person: person.email and (person.email, person.search_name)),
-    (RosterRowStatus.UNSURE, lambda person: (person.search_name, person.arrival_date)),
-    (RosterRowStatus.UNSURE, lambda person: (person.search_name, person.nationality)),
+    (RosterRowStatus.EXISTING, lambda identity: identity.fingerprint),
+    (RosterRowStatus.EXISTING, lambda identity: identity.email and (identity.email, identity.search_name)),
+    (RosterRowStatus.UNSURE, lambda identity: (identity.search_name, identity.arrival_date)),
+    (RosterRowStatus.UNSURE, lambda identity: (identity.search_name, identity.nationality)),
     (
         RosterRowStatus.UNSURE,
-        lambda person: person.case_number and (person.case_number, person.nationality, person.arrival_date),
+        lambda identity: (
+            identity.case_number and (identity.case_number, identity.nationality, identity.arrival_date)
+        ),
     ),
 ]
 
@@ -74,7 +76,7 @@ def build_identity(settings: Settings, org_id: UUID | None, row: RosterRow, work
 
 
 def mark_stored_workers(identified_rows: IdentifiedRows, stored_workers: list[Identity]) -> None:
-    """A worker with a certain match is compared with no further row, so their namesake stays new."""
+    """A worker with an EXISTING match is excluded from later rules, so a row with the same name is NEW."""
     unmatched_workers = {worker.case_number: worker for worker in stored_workers}
     for status, get_key in MATCH_RULES:
         workers_by_key: dict[Hashable, deque[Identity]] = defaultdict(deque)

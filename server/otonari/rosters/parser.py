@@ -1,4 +1,4 @@
-"""Turns a roster file into validated rows. It reads no database."""
+"""Parses a roster file into validated rows. It reads no database."""
 
 from collections.abc import Iterator
 from typing import Any, TypeVar

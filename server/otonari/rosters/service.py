@@ -21,7 +21,7 @@ from otonari.rosters.rows import Roster, RosterRow
 from otonari.rosters.schemas import RosterImportResponse, RosterOptions, RosterRowStatus
 from otonari.tasks.models import DutyCategory
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.service import allocate_case_numbers, build_worker
 
@@ -118,6 +118,6 @@ async def import_roster(
         complete_arrival_duties=options.complete_arrival_duties,
         **result.model_dump(by_alias=False),
     )
-    staff_ids = select_active_staff(org_id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(org_id)
     emit_resource_changed(transaction, staff_ids, "workers", *DEADLINE_RESOURCES)
     return result

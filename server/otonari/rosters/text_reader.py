@@ -31,7 +31,7 @@ def detect_delimiter(text: str) -> str:
 
 
 def iterate_records(text: str) -> Iterator[list[str]]:
-    # Without strict, an unclosed quote would absorb all later rows into one cell.
+    # Without strict, an unclosed quote would merge all later rows into one cell.
     reader = csv.reader(
         io.StringIO(text, newline=""), delimiter=detect_delimiter(text), skipinitialspace=True, strict=True
     )

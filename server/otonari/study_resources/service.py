@@ -10,7 +10,7 @@ from otonari.study_resources.models import StudyResource, StudyResourceKind
 from otonari.study_resources.queries import select_visible_study_resources
 from otonari.study_resources.schemas import StudyResourceCreate, StudyResourceUpdate
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 
 
 def check_study_resource(resource: StudyResource) -> None:
@@ -20,7 +20,7 @@ def check_study_resource(resource: StudyResource) -> None:
 
 def publish_resource_change(transaction: Transaction, staff: User, resource_id: UUID, action: str) -> None:
     record_audit_event(transaction, staff, action, resource_id)
-    staff_ids = select_active_staff(staff.org_id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(staff.org_id)
     emit_resource_changed(transaction, staff_ids, "study-resources")
 
 

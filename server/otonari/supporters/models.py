@@ -26,7 +26,7 @@ class SupporterProfile(Base):
     languages: Mapped[list[str]] = mapped_column(default=list)
     # User.approved is true exactly while this is APPROVED.
     approval_status: Mapped[ApprovalStatus] = mapped_column(default=ApprovalStatus.PENDING, index=True)
-    # How identity was checked, or why approval was refused. Only admins see it.
+    # How identity was checked, or why the application was rejected. Only admins see it.
     review_note: Mapped[str] = mapped_column(default="")
     reviewed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     reviewed_at: Mapped[datetime | None]

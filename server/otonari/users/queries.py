@@ -24,6 +24,10 @@ def select_active_staff(org_id: UUID | None) -> Select[User]:
     return select(User).where(User.org_id == org_id, User.role == Role.STAFF, User.is_active)
 
 
+def select_active_staff_ids(org_id: UUID | None) -> Select[UUID]:
+    return select_active_staff(org_id).with_only_columns(User.id)
+
+
 def select_visible_users(user: User) -> Select[User]:
     """The user directory. It omits workers, whose details are visible through their case only."""
     if user.role == Role.ADMIN:

@@ -7,7 +7,7 @@ from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import Role, User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 
 # The resources whose records show a user's name, contact details or state.
 USER_RESOURCES = (
@@ -29,7 +29,9 @@ async def check_email_available(transaction: Transaction, email: str | None) -> 
 
 
 async def check_active_staff(transaction: Transaction, org_id: UUID, user_id: UUID, *, field: str) -> None:
-    if not await transaction.scalar(select_active_staff(org_id).where(User.id == user_id)):
+    # FOR SHARE serialises this with a deactivation, which transfers only the cases that are committed.
+    statement = select_active_staff_ids(org_id).where(User.id == user_id).with_for_update(read=True)
+    if not await transaction.scalar(statement):
         raise InvalidValueError("staff_not_in_organisation", field=field)
 
 

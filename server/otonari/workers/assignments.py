@@ -14,7 +14,7 @@ from otonari.notifications.service import NotificationContent, notify
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 from otonari.users.service import check_active_staff
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.queries import select_visible_workers
@@ -60,7 +60,7 @@ async def set_assigned_staff(
         details = {"previous_staff_id": worker.assigned_staff_id, "assigned_staff_id": staff_id}
         record_audit_event(transaction, actor, "staff_assigned", worker.id, worker.id, **details)
         worker.assigned_staff_id = staff_id
-    staff_ids = select_active_staff(changed_workers[0].org_id).with_only_columns(User.id)
+    staff_ids = select_active_staff_ids(changed_workers[0].org_id)
     emit_resource_changed(transaction, staff_ids, "workers", *RESTRICTED_RESOURCES)
     emit_resource_changed(transaction, [worker.id for worker in changed_workers], "workers")
     if staff_id:

@@ -3,15 +3,14 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
-
+from otonari.core.clock import get_japan_today
 from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes
 from otonari.core.validation import check_not_in_future
 from otonari.deadlines.support_end import sync_support_end_deadlines
-from otonari.job_change_cases.models import JobChangeCase, JobChangeStatus
+from otonari.job_change_cases.queries import select_open_case_id
 from otonari.users.hooks import run_account_hooks
 from otonari.users.models import User
 from otonari.workers.meeting_status import refresh_meeting_status
@@ -36,8 +35,10 @@ async def confirm_arrival(
 
 def check_support_end_date(worker: Worker, end_date: date) -> None:
     check_not_in_future(end_date, field="support_ended_on")
-    has_arrived = worker.employment_status != EmploymentStatus.PRE_ENTRY
-    if has_arrived and worker.arrival_date and end_date < worker.arrival_date:
+    if worker.employment_status == EmploymentStatus.PRE_ENTRY or worker.arrival_date is None:
+        return
+    # A worker whose job change opened before entry has an arrival_date in the future.
+    if end_date < worker.arrival_date <= get_japan_today():
         raise InvalidValueError("support_end_before_arrival", field="support_ended_on")
 
 
@@ -55,11 +56,7 @@ async def end_support(transaction: Transaction, staff: User, worker_id: UUID, bo
 
 
 async def derive_resumed_status(transaction: Transaction, worker: Worker) -> EmploymentStatus:
-    open_case_id = await transaction.scalar(
-        select(JobChangeCase.id).where(
-            JobChangeCase.worker_id == worker.id, JobChangeCase.status == JobChangeStatus.OPEN
-        )
-    )
+    open_case_id = await transaction.scalar(select_open_case_id(worker.id))
     return EmploymentStatus.JOB_CHANGE if open_case_id else get_initial_status(worker.arrival_date)
 
 

@@ -1,15 +1,19 @@
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, false, func, select
 
 from otonari.core.clock import get_japan_today
 from otonari.legal import MEETING_WARNING_DAYS
+from otonari.organisations.models import Organisation
 from otonari.users.models import Role, User
 from otonari.users.queries import build_name_condition
 from otonari.users.search import normalize_search_text
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.schemas import WorkerFilter, WorkerListQuery
+
+# Requires a join to Organisation.
+RESPONSIBLE_STAFF_ID = func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id)
 
 
 def select_visible_workers(user: User) -> Select[Worker]:
@@ -35,6 +39,16 @@ def build_filter_condition(worker_filter: WorkerFilter) -> ColumnElement[bool]:
             return Worker.pending_report_count > 0
         case WorkerFilter.DEPARTED:
             return Worker.employment_status == EmploymentStatus.DEPARTED
+
+
+def build_supported_condition(first_day: date, last_day: date) -> ColumnElement[bool]:
+    """Matches the workers who were supported on any day of the period, counting from their arrival."""
+    has_arrived = func.coalesce(
+        Worker.arrival_date <= last_day, Worker.employment_status != EmploymentStatus.PRE_ENTRY
+    )
+    # GREATEST ignores NULL.
+    start_day = func.greatest(first_day, Worker.arrival_date)
+    return has_arrived & (Worker.support_ended_on.is_(None) | (Worker.support_ended_on >= start_day))
 
 
 def build_search_condition(user: User, search: str) -> ColumnElement[bool]:

@@ -63,6 +63,20 @@ async def test_missing_worker_also_needs_a_difficulty_notification(staff, worker
     assert ("employment_difficulty", format_relative_date(13)) in await list_open_deadlines(staff)
 
 
+async def test_worker_who_is_missing_a_second_time_needs_a_new_difficulty_notification(staff, worker):
+    await staff.post_json(
+        f"/workers/{worker.id}/end-support",
+        {"supportEndedOn": format_relative_date(-20), "supportEndReason": "missing"},
+    )
+    await close_first_deadline(staff)
+    await close_first_deadline(staff)
+    await staff.post_json(f"/workers/{worker.id}/resume-support")
+
+    await end_support(staff, worker, "missing")
+
+    assert ("employment_difficulty", format_relative_date(13)) in await list_open_deadlines(staff)
+
+
 async def test_resumed_support_restores_the_renewal(staff, worker):
     await save_residence_record(staff, worker.id)
     await end_support(staff, worker, "missing")

@@ -17,4 +17,4 @@ async def test_card_omits_the_address_of_a_colleague(factory, staff, worker):
 async def test_card_has_the_contact_of_the_assigned_officer(factory):
     worker = await factory.create_worker(await factory.create_staff(phone="089-000-0100"))
 
-    assert (await worker.get_json("/emergency-card"))["officer"]["phone"] == "089-000-0100"
+    assert (await worker.get_json("/emergency-card"))["assignedStaff"]["phone"] == "089-000-0100"

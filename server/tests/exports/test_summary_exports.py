@@ -12,6 +12,7 @@ from otonari.meetings.models import MeetingStatus
 from otonari.tasks.models import TaskStatus
 from otonari.users.models import User
 from otonari.workers.models import EmploymentStatus, SupportEndReason
+from tests.support.accounts import end_support
 from tests.support.dates import format_relative_date
 from tests.support.records import create_meeting, create_task, create_worker_record
 from tests.support.rosters import download_export, import_roster, read_sheet
@@ -73,6 +74,13 @@ async def test_annual_sheet_lists_a_former_worker_only_if_supported_in_the_year(
     )
 
     assert len(await export_annual_rows(staff)) == expected_row_count
+
+
+async def test_annual_sheet_omits_a_worker_whose_support_ended_before_arrival(staff):
+    worker = await create_worker_record(staff, arrivalDate="2024-10-01", employmentStatus="pre_entry")
+    await end_support(staff, worker["id"], supportEndedOn="2024-08-01")
+
+    assert await export_annual_rows(staff) == []
 
 
 async def test_annual_sheet_names_the_officer_at_the_end_of_the_year(factory, runtime, staff):

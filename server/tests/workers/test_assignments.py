@@ -1,8 +1,15 @@
+import asyncio
+from uuid import UUID
+
 import pytest
 
+from otonari.accounts import closure
+from otonari.core.runtime import open_transaction
+from otonari.users.models import User
 from tests.support.accounts import deactivate_user, list_ids
 from tests.support.clients import get_invalid_fields
 from tests.support.notifications import list_notifications
+from tests.support.waiting import is_blocking_another_transaction, wait_until
 
 
 @pytest.fixture
@@ -53,6 +60,16 @@ async def test_case_cannot_go_to_a_deactivated_staff_member(admin, staff, worker
     await deactivate_user(admin, colleague)
 
     assert get_invalid_fields(await assign_workers(staff, [worker], colleague)) == ["assignedStaffId"]
+
+
+async def test_assignment_during_a_deactivation_is_rejected(runtime, admin, staff, worker, colleague):
+    async with open_transaction(runtime) as transaction:
+        actor, user = [await transaction.get_one(User, UUID(client.id)) for client in (admin, colleague)]
+        await closure.deactivate_user(transaction, actor, user)
+        assignment = asyncio.create_task(assign_workers(staff, [worker], colleague))
+        await wait_until(lambda: assignment.done() or is_blocking_another_transaction(transaction))
+
+    assert get_invalid_fields(await assignment) == ["assignedStaffId"]
 
 
 @pytest.mark.parametrize("case_count", [1, 2])

@@ -65,6 +65,13 @@ async def test_end_of_support_rejects_an_invalid_field(staff, worker, field, val
     assert get_invalid_fields(response) == [field]
 
 
+async def test_support_can_end_during_a_job_change_before_arrival(staff):
+    worker = await create_worker_record(staff, arrivalDate=format_relative_date(30))
+    await create_job_change_case(staff, worker["id"])
+
+    assert (await end_support(staff, worker["id"]))["employmentStatus"] == "departed"
+
+
 async def test_support_cannot_end_twice(staff, worker):
     await end_support(staff, worker.id)
 

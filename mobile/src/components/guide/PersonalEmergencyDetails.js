@@ -9,14 +9,14 @@ import SectionHeading from "../ui/SectionHeading";
 import Typography from "../ui/Typography";
 import ContactCard from "../users/ContactCard";
 
-/** The signed-in worker's address, large enough to show to a stranger, and their officer's contact. */
+/** The signed-in worker's address, large enough to show to a stranger, and the assigned staff member's contact. */
 export default function PersonalEmergencyDetails() {
   const { t } = useTranslation();
   return (
     <>
       <SectionHeading title={t("emergency:myAddress")} />
       <QueryContent query={useEmergencyCard()} isInline skeletonRowCount={1}>
-        {({ address, officer }) => (
+        {({ address, assignedStaff }) => (
           <>
             {address ? (
               <Card>
@@ -28,10 +28,10 @@ export default function PersonalEmergencyDetails() {
             ) : (
               <Notice tone="neutral" message={t("emergency:noAddress")} />
             )}
-            {officer && (
+            {assignedStaff && (
               <>
                 <SectionHeading title={t("emergency:myOfficer")} />
-                <ContactCard person={officer} />
+                <ContactCard person={assignedStaff} />
               </>
             )}
           </>
