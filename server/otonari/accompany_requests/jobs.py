@@ -10,8 +10,7 @@ from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify_per_row
 from otonari.organisations.models import Organisation
 from otonari.scheduler.service import EVERY_FIVE_MINUTES, ScheduledJob
-from otonari.workers.models import Worker
-from otonari.workers.queries import RESPONSIBLE_STAFF_ID
+from otonari.workers.models import RESPONSIBLE_STAFF_ID, Worker
 
 RESPONSE_TIMEOUT = timedelta(hours=24)
 

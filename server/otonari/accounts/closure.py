@@ -1,4 +1,4 @@
-"""Deactivation, which an admin can undo, and account deletion, which nobody can."""
+"""Deactivation, which is reversible, and account deletion, which is not."""
 
 from sqlalchemy import delete, select
 

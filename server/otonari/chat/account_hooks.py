@@ -34,7 +34,7 @@ async def lock_member_threads(transaction: Transaction, user: User, *other_ids: 
 
 
 async def handle_access_reset(transaction: Transaction, actor: User | None, user: User) -> None:
-    """Announce the reset in the user's threads. A worker's staff and buddy learn of it even without one."""
+    """Post the reset in the user's threads, creating a worker's case and buddy threads if absent."""
     required_ids = []
     if user.role == Role.WORKER:
         required_ids.append(await ensure_thread(transaction, user))
@@ -50,13 +50,15 @@ async def handle_access_reset(transaction: Transaction, actor: User | None, user
 
 
 async def release_user(transaction: Transaction, actor: User, user: User) -> None:
-    """Add the case threads that a departing staff member left unread to the new officers' lists."""
+    """Add a departing staff member's unread case threads to the lists of the new responsible staff."""
     if user.role == Role.STAFF:
         copied_columns = [column for column in ThreadMember.__table__.c if column.name != "user_id"]
         unread_cases = (
             queries.select_memberships(user)
-            .with_only_columns(*copied_columns, Thread.officer_id, maintain_column_froms=True)
-            .where(HAS_UNREAD_MESSAGES, Thread.kind == ThreadKind.CASE, Thread.officer_id.is_not(None))
+            .with_only_columns(*copied_columns, Thread.responsible_staff_id, maintain_column_froms=True)
+            .where(
+                HAS_UNREAD_MESSAGES, Thread.kind == ThreadKind.CASE, Thread.responsible_staff_id.is_not(None)
+            )
         )
         await transaction.execute(
             insert(ThreadMember)

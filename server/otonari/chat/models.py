@@ -9,7 +9,7 @@ from otonari.buddies.models import BuddyPair, PairStatus
 from otonari.core.orm import Base, Record
 from otonari.organisations.models import Organisation
 from otonari.users.models import Role, User, map_display_name
-from otonari.workers.models import Worker
+from otonari.workers.models import RESPONSIBLE_STAFF_ID, Worker
 
 HAS_UNREAD_MESSAGES = text("last_read_sequence_number < last_received_sequence_number")
 
@@ -63,8 +63,8 @@ class Thread(Record):
     # Incremented when stored messages change, which makes clients discard their copies.
     history_version: Mapped[int] = mapped_column(default=0)
 
-    officer_id: Mapped[UUID | None] = column_property(
-        select(func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id))
+    responsible_staff_id: Mapped[UUID | None] = column_property(
+        select(RESPONSIBLE_STAFF_ID)
         .where(Worker.id == worker_id, Organisation.id == Worker.org_id)
         .correlate_except(Worker, Organisation)
         .scalar_subquery(),
@@ -93,8 +93,8 @@ class Thread(Record):
 
     @property
     def participant_ids(self) -> dict[Role, UUID]:
-        """The users whose thread list receives every message. In a case thread, the staff is the officer."""
-        staff_id = self.officer_id if self.kind == ThreadKind.CASE else self.staff_id
+        """The users whose thread list receives every message."""
+        staff_id = self.responsible_staff_id if self.kind == ThreadKind.CASE else self.staff_id
         user_ids = {Role.WORKER: self.worker_id, Role.STAFF: staff_id, Role.SUPPORTER: self.supporter_id}
         return {role: user_id for role, user_id in user_ids.items() if user_id}
 

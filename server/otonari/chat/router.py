@@ -24,7 +24,7 @@ from otonari.core.lookup import get_record
 from otonari.core.pagination import Page, PageQuery, fetch_page
 from otonari.core.schemas import CreateSchema
 from otonari.users.models import User
-from otonari.users.search import normalize_search_text
+from otonari.users.queries import build_name_condition
 
 router = APIRouter(prefix="/threads", tags=["chat"])
 
@@ -59,9 +59,7 @@ async def list_contacts(
 ) -> Page[ContactResponse]:
     statement = queries.select_contacts(user, query.role)
     if query.search:
-        statement = statement.where(
-            User.search_name.contains(normalize_search_text(query.search), autoescape=True)
-        )
+        statement = statement.where(build_name_condition(query.search))
     return await fetch_page(transaction, statement, query, ContactResponse, [User.search_name, User.id])
 
 

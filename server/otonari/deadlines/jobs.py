@@ -19,8 +19,8 @@ from otonari.notifications.service import NotificationContent, notify_per_row
 from otonari.notifications.text import TextKey
 from otonari.organisations.models import Organisation
 from otonari.scheduler.service import DAILY, ScheduledJob
-from otonari.workers.models import Worker
-from otonari.workers.queries import RESPONSIBLE_STAFF_ID, build_supported_condition
+from otonari.workers.models import RESPONSIBLE_STAFF_ID, Worker
+from otonari.workers.queries import build_supported_condition
 
 AFTER_MIDNIGHT = "5 0 * * *"
 

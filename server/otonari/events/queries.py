@@ -15,7 +15,7 @@ from otonari.users.models import Role, User
 def select_visible_events(user: User) -> Select[Event]:
     """An organisation sees its own events and those of its workers' buddies.
 
-    A supporter sees their own, and those to which a worker has asked them to come.
+    A supporter sees their own, and those of their open accompaniment requests.
     """
     if user.org_id:
         # Unlike IN or EXISTS, an array lets each side of the OR use its own index.

@@ -19,7 +19,7 @@ from otonari.organisations.service import set_support_lead
 from otonari.supporters.models import SupporterProfile
 from otonari.users.hooks import run_account_hooks
 from otonari.users.models import Role, User
-from otonari.users.service import check_email_available, emit_user_changed
+from otonari.users.service import check_email_available, emit_user_changed, lock_active_user
 from otonari.workers.queries import select_visible_workers
 
 INVITE_LIFETIME = timedelta(days=30)
@@ -37,8 +37,9 @@ def add_invite(transaction: Transaction, actor: User | None, user: User) -> Invi
 
 async def issue_invite(transaction: Transaction, actor: User | None, user: User) -> InviteCodeResponse:
     """Replace the user's invite code. For a user who has signed in before, this resets their access."""
-    if not user.is_active:
-        raise ConflictError("account_inactive")
+    await transaction.execute(delete(Invite).where(Invite.user_id == user.id))
+    # The reload makes a concurrent first sign-in visible. Without it, the new code would skip the reset.
+    await lock_active_user(transaction, user)
     if user.first_signed_in_at:
         if user.email:
             raise ConflictError("recover_by_email")
@@ -47,7 +48,6 @@ async def issue_invite(transaction: Transaction, actor: User | None, user: User)
         record_audit_event(transaction, actor, "access_reset", user.id, user.worker_id)
         await run_account_hooks("handle_access_reset", transaction, actor, user)
 
-    await transaction.execute(delete(Invite).where(Invite.user_id == user.id))
     return add_invite(transaction, actor, user)
 
 

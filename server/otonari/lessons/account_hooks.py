@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from otonari.core.runtime import Transaction
-from otonari.lessons.announcements import notify_teacher, publish_lesson_change
+from otonari.lessons.changes import notify_teacher, publish_lesson_change
 from otonari.lessons.enrollments import cancel_enrollment
 from otonari.lessons.models import Lesson, LessonEnrollment, LessonStatus
 from otonari.lessons.queries import (

@@ -5,7 +5,7 @@ from otonari.core.clock import get_now
 from otonari.core.errors import ConflictError, ForbiddenError
 from otonari.core.lookup import get_record, lock_record
 from otonari.core.runtime import Transaction
-from otonari.lessons.announcements import emit_lesson_changed
+from otonari.lessons.changes import emit_lesson_changed
 from otonari.lessons.models import Lesson, LessonEnrollment
 from otonari.lessons.queries import select_enrollment, select_visible_lessons
 from otonari.lessons.service import check_lesson_active

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from otonari.core.clock import get_now
 from otonari.core.runtime import Transaction
-from otonari.lessons.announcements import build_notification
+from otonari.lessons.changes import build_notification
 from otonari.lessons.models import ROOM_OPENING_LEAD_TIME, Lesson, LessonStatus
 from otonari.lessons.queries import select_member_ids
 from otonari.notifications.service import notify

@@ -7,7 +7,7 @@ from otonari.core.errors import ConflictError, InvalidValueError
 from otonari.core.lookup import lock_record
 from otonari.core.runtime import Transaction
 from otonari.core.updates import apply_changes, check_edit_conflict
-from otonari.lessons.announcements import notify_lesson_members, notify_teacher, publish_lesson_change
+from otonari.lessons.changes import notify_lesson_members, notify_teacher, publish_lesson_change
 from otonari.lessons.models import Lesson, LessonStatus
 from otonari.lessons.queries import select_eligible_teachers, select_visible_lessons
 from otonari.lessons.schemas import LessonCancellation, LessonCreate, LessonUpdate

@@ -1,4 +1,4 @@
-"""Emails unread notifications to users who are not connected. Only titles leave the app."""
+"""Emails unread notifications to users who are not connected. An email contains their titles only."""
 
 import logging
 from collections.abc import Sequence

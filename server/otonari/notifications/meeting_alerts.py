@@ -6,11 +6,10 @@ from otonari.core.runtime import Transaction
 from otonari.notifications.models import NotificationCategory
 from otonari.notifications.service import NotificationContent, notify_per_row
 from otonari.organisations.models import Organisation
-from otonari.workers.models import Worker
+from otonari.workers.models import RESPONSIBLE_STAFF_ID, Worker
 from otonari.workers.queries import build_filter_condition
 from otonari.workers.schemas import WorkerFilter
 
-OFFICER_ID = func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id)
 DUE_DATE_KEY = func.concat(Worker.id, ":", Worker.meeting_due_date)
 
 
@@ -35,7 +34,9 @@ async def notify_once_per_due_date(
 
 
 async def send_meeting_alerts(transaction: Transaction) -> None:
-    """Warn the officer of a meeting that is due soon. An overdue one also alerts the support lead."""
-    await notify_once_per_due_date(transaction, "meeting_due_soon", WorkerFilter.DUE_SOON, OFFICER_ID)
-    for recipient_id in (OFFICER_ID, Organisation.support_lead_id):
+    """Alert the responsible staff member to a meeting due soon. An overdue one also alerts the lead."""
+    await notify_once_per_due_date(
+        transaction, "meeting_due_soon", WorkerFilter.DUE_SOON, RESPONSIBLE_STAFF_ID
+    )
+    for recipient_id in (RESPONSIBLE_STAFF_ID, Organisation.support_lead_id):
         await notify_once_per_due_date(transaction, "meeting_overdue", WorkerFilter.OVERDUE, recipient_id)

@@ -1,4 +1,4 @@
-"""Gives a socket event what a route has: authentication, validation, a transaction and errors."""
+"""Wraps a socket event handler in authentication, validation, a transaction and error handling."""
 
 import logging
 from collections.abc import Awaitable, Callable

@@ -26,7 +26,7 @@ async def list_reader_ids(transaction: Transaction, self_check: SelfCheck) -> li
 
 
 async def publish_self_check(transaction: Transaction, user: User, self_check: SelfCheck) -> None:
-    """Tell the readers only. An audit event would reveal the self-check to all staff."""
+    """Notify the readers only. An audit event would reveal the self-check to all staff."""
     reader_ids = await list_reader_ids(transaction, self_check)
     emit_resource_changed(transaction, [user.id, *reader_ids], "self-checks")
     if any(answer["has_problem"] for answer in self_check.answers.values()):

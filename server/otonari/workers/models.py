@@ -18,6 +18,7 @@ from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from otonari.core.clock import get_japan_today, to_japan_date
 from otonari.core.orm import Base
+from otonari.organisations.models import Organisation
 from otonari.tasks.models import IS_BOOKED_MEETING, SupportTask
 from otonari.users.models import User, map_display_name
 
@@ -121,3 +122,7 @@ class Worker(Base):
     def _build_overdue_expression(cls) -> ColumnElement[bool]:
         # The expression may be cached, so it reads the date when it executes.
         return cls.due_sort_date < bindparam("today", callable_=get_japan_today)
+
+
+# Requires a join to Organisation.
+RESPONSIBLE_STAFF_ID = func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id)

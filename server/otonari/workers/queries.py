@@ -5,15 +5,11 @@ from sqlalchemy import ColumnElement, Select, false, func, select
 
 from otonari.core.clock import get_japan_today
 from otonari.legal import MEETING_WARNING_DAYS
-from otonari.organisations.models import Organisation
 from otonari.users.models import Role, User
 from otonari.users.queries import build_name_condition
 from otonari.users.search import normalize_search_text
 from otonari.workers.models import EmploymentStatus, Worker
 from otonari.workers.schemas import WorkerFilter, WorkerListQuery
-
-# Requires a join to Organisation.
-RESPONSIBLE_STAFF_ID = func.coalesce(Worker.assigned_staff_id, Organisation.support_lead_id)
 
 
 def select_visible_workers(user: User) -> Select[Worker]:

@@ -4,10 +4,14 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from otonari.auth.schemas import InviteSignInRequest
+from otonari.auth.service import sign_in_with_invite
 from otonari.core.clock import get_now
-from tests.support.clients import get_rejection
+from otonari.core.runtime import open_transaction
+from tests.support.clients import ApiClient, get_rejection
 from tests.support.factory import generate_email
 from tests.support.records import create_worker_record
+from tests.support.waiting import is_blocking_another_transaction, wait_until
 
 
 def convert_to_full_width(text):
@@ -63,6 +67,16 @@ async def test_new_invite_revokes_the_worker_tokens(staff, worker):
     await staff.post_json(f"/workers/{worker.id}/invite")
 
     assert (await worker.get("/me")).status_code == 401
+
+
+async def test_invite_during_the_first_sign_in_resets_access(runtime, http_client, staff, invite):
+    async with open_transaction(runtime) as transaction:
+        session = await sign_in_with_invite(transaction, InviteSignInRequest(code=invite["inviteCode"]))
+        new_invite = asyncio.create_task(staff.post_json(f"/workers/{invite['userId']}/invite"))
+        await wait_until(lambda: is_blocking_another_transaction(transaction))
+    await new_invite
+
+    assert (await ApiClient(http_client, session.token).get("/me")).status_code == 401
 
 
 async def test_staff_cannot_invite_a_worker_who_signs_in_by_email(factory, staff):

@@ -12,12 +12,12 @@ from otonari.notifications.text import TextKey
 from otonari.organisations.models import Organisation
 from otonari.realtime.service import emit_resource_changed
 from otonari.users.models import User
-from otonari.users.queries import select_active_staff
+from otonari.users.queries import select_active_staff_ids
 
 
 async def emit_lesson_changed(transaction: Transaction, lesson: Lesson) -> None:
     """Other workers get no event, which keeps the cost independent of their number."""
-    staff_ids = await transaction.scalars(select_active_staff(lesson.org_id).with_only_columns(User.id))
+    staff_ids = await transaction.scalars(select_active_staff_ids(lesson.org_id))
     member_ids = await transaction.scalars(select_member_ids(lesson))
     emit_resource_changed(transaction, [*staff_ids, *member_ids], "lessons")
 
@@ -43,7 +43,7 @@ async def notify_lesson_members(transaction: Transaction, actor: User, lesson: L
 
 
 async def notify_teacher(transaction: Transaction, actor: User, lesson: Lesson) -> None:
-    """Tell the teacher of their assignment, or the support lead that the lesson has no teacher."""
+    """Notify the teacher of their assignment, or the support lead that the lesson has no teacher."""
     if lesson.teacher_id:
         await notify(transaction, [lesson.teacher_id], build_notification(lesson, "lesson_assigned", actor))
     else:
