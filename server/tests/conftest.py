@@ -10,6 +10,7 @@ import uvicorn
 from dev.app import create_dev_app
 from dev.database import create_temporary_database
 from dev.settings import build_dev_settings
+from tests.support.buddies import pair_users
 from tests.support.clients import ApiClient, SocketClient
 from tests.support.factory import Factory
 
@@ -99,7 +100,7 @@ async def staff(factory):
 
 @pytest.fixture
 async def worker(factory, staff):
-    """An employed, signed-in worker whose officer is `staff`."""
+    """An employed, signed-in worker who is assigned to `staff`."""
     return await factory.create_worker(staff)
 
 
@@ -107,3 +108,9 @@ async def worker(factory, staff):
 async def supporter(factory):
     """An approved supporter with no pairing."""
     return await factory.create_user("supporter")
+
+
+@pytest.fixture
+async def pair_id(factory, worker, supporter):
+    """The active pair of `worker` and `supporter`."""
+    return await pair_users(factory, worker, supporter)

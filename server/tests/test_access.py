@@ -1,34 +1,18 @@
-import re
-from uuid import uuid4
-
 import pytest
 
-from otonari.core.discovery import import_modules
-from tests.support.access import ALL_ROLES, Scenario
+from tests.support.access import ALL_ROLES, create_scenario, fill_path_parameters, load_access_rules
 from tests.support.factory import Factory
 
-RULES = [rule for module in import_modules("tests/*/access_rules.py") for rule in module.ACCESS_RULES]
+RULES = load_access_rules()
 PROTECTED_RULES = [rule for rule in RULES if rule.roles]
 SCOPED_RULES = [rule for rule in RULES if rule.build_request]
 WRONG_ROLE_CASES = [(rule, role) for rule in PROTECTED_RULES for role in ALL_ROLES if role not in rule.roles]
 OUTSIDER_CASES = [(rule, role) for rule in SCOPED_RULES for role in rule.roles if role != "admin"]
 
 
-async def create_scenario(factory):
-    staff = await factory.create_staff()
-    worker = await factory.create_worker(staff)
-    return Scenario(
-        factory, staff, worker, await factory.create_user("supporter"), await factory.create_user("admin")
-    )
-
-
 @pytest.fixture(scope="module")
 async def outsiders(runtime, http_client):
     return await create_scenario(Factory(runtime, http_client))
-
-
-def fill_path_parameters(path):
-    return re.sub(r"\{\w+\}", str(uuid4()), path)
 
 
 def is_hidden(response):
@@ -49,21 +33,21 @@ def test_every_non_admin_route_with_a_path_parameter_has_an_outsider_request():
 
 
 @pytest.mark.parametrize("rule", PROTECTED_RULES, ids=str)
-async def test_anonymous_caller_gets_401(anonymous, rule):
+async def test_anonymous_caller_receives_401(anonymous, rule):
     response = await anonymous.request(rule.method, fill_path_parameters(rule.path))
 
     assert response.status_code == 401
 
 
 @pytest.mark.parametrize(("rule", "role"), WRONG_ROLE_CASES, ids=str)
-async def test_wrong_role_gets_403(outsiders, rule, role):
+async def test_wrong_role_receives_403(outsiders, rule, role):
     response = await getattr(outsiders, role).request(rule.method, fill_path_parameters(rule.path))
 
     assert response.status_code == 403
 
 
 @pytest.mark.parametrize("rule", SCOPED_RULES, ids=str)
-async def test_owner_reaches_the_record(factory, rule):
+async def test_owner_can_access_the_record(factory, rule):
     scenario = await create_scenario(factory)
     request = await rule.build_request(scenario)
 
@@ -74,7 +58,7 @@ async def test_owner_reaches_the_record(factory, rule):
 
 
 @pytest.mark.parametrize(("rule", "role"), OUTSIDER_CASES, ids=str)
-async def test_other_organisation_cannot_reach_the_record(factory, outsiders, rule, role):
+async def test_other_organisation_cannot_access_the_record(factory, outsiders, rule, role):
     request = await rule.build_request(await create_scenario(factory))
 
     response = await getattr(outsiders, role).request(rule.method, **request)

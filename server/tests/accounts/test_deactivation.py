@@ -55,7 +55,7 @@ async def test_admin_cannot_read_a_worker_account(admin, worker):
     assert (await admin.get(f"/users/{worker.id}")).status_code == 404
 
 
-async def test_cases_of_a_deleted_staff_member_go_to_the_support_lead(factory, staff):
+async def test_cases_of_a_deleted_staff_member_are_assigned_to_the_support_lead(factory, staff):
     colleague = await factory.create_colleague(staff)
     worker = await factory.create_worker(colleague)
 
@@ -71,7 +71,7 @@ async def test_organisation_is_flagged_when_its_lead_is_deactivated(admin, staff
     assert totals["organisationsWithoutLead"] == 1
 
 
-async def test_new_support_lead_takes_the_cases_of_the_previous_one(factory, admin, staff, worker):
+async def test_new_support_lead_is_assigned_the_cases_of_the_previous_one(factory, admin, staff, worker):
     colleague = await factory.create_colleague(staff)
     await deactivate_user(admin, staff)
 

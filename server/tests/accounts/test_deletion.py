@@ -8,8 +8,8 @@ from sqlalchemy import text
 
 from otonari.core.orm import Base
 from otonari.core.runtime import open_transaction
-from tests.support.accounts import delete_account, read_latest_code, upload_photo
-from tests.support.attachments import list_stored_files
+from tests.support.accounts import delete_account, read_latest_code
+from tests.support.attachments import list_stored_files, upload_photo
 from tests.support.buddies import pair_users
 from tests.support.chat import create_message, open_case_thread, open_direct_thread
 from tests.support.clients import get_rejection
@@ -124,7 +124,7 @@ async def test_staff_cannot_restore_a_deleted_name(staff, worker):
     assert get_rejection(response) == (409, "account_inactive")
 
 
-async def test_concurrent_profile_edit_does_not_outlive_deletion(staff, worker):
+async def test_concurrent_profile_edit_does_not_restore_deleted_data(staff, worker):
     await asyncio.gather(worker.delete("/me"), worker.patch("/me", {"phone": "090-0000-0000"}))
 
     assert (await staff.get_json(f"/workers/{worker.id}"))["phone"] is None

@@ -42,7 +42,7 @@ async def test_remote_sign_out_revokes_that_device_only(factory, worker):
     assert [(await client.get("/me")).status_code for client in (worker, other_device)] == [200, 401]
 
 
-async def test_export_holds_the_workers_own_records(factory, staff, worker):
+async def test_export_contains_the_workers_own_records(factory, staff, worker):
     own_task = await create_task(staff, worker.id)
     await create_task(staff, (await factory.create_worker(staff)).id)
 
@@ -58,7 +58,7 @@ async def test_export_omits_what_the_worker_may_not_read(staff, worker):
 
 
 @pytest.mark.parametrize("role", ["staff", "supporter", "admin"])
-async def test_export_of_another_role_holds_no_worker_record(staff, worker, supporter, admin, role):
+async def test_export_of_another_role_contains_no_worker_record(staff, worker, supporter, admin, role):
     await create_meeting(staff, worker.id)
 
     export = await {"staff": staff, "supporter": supporter, "admin": admin}[role].get_json("/me/export")

@@ -19,7 +19,7 @@ async def test_worker_list_omits_staff_only_documents(staff, worker):
 
 
 @pytest.mark.parametrize("suffix", ["", "/content", "/thumbnail"])
-async def test_worker_loses_a_document_that_becomes_staff_only(staff, worker, suffix):
+async def test_worker_cannot_read_a_document_that_becomes_staff_only(staff, worker, suffix):
     path = f"/attachments/{(await upload_file(staff, 'document', worker.id))['id']}"
 
     await staff.patch_json(path, {"isStaffOnly": True})
@@ -90,7 +90,7 @@ async def test_documents_stay_in_the_case_after_account_deletion(staff, worker):
     assert (await staff.get_json(f"/attachments/{document['id']}"))["uploadedByName"] == "Deleted user"
 
 
-async def test_upload_makes_the_workers_app_refetch(staff, worker, connect_socket):
+async def test_upload_emits_resource_changed_to_the_worker(staff, worker, connect_socket):
     worker_socket = await connect_socket(worker)
 
     await upload_file(staff, "document", worker.id)

@@ -32,7 +32,7 @@ async def upload_and_download(worker, content, variant="content"):
 
 @pytest.mark.parametrize("variant", ["content", "thumbnail"])
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
-async def test_photo_loses_its_gps_data(worker, image_format, variant):
+async def test_gps_data_is_removed_from_a_photo(worker, image_format, variant):
     content = await upload_and_download(worker, build_sideways_photo(image_format), variant)
 
     assert dict(Image.open(BytesIO(content)).getexif()) == {}

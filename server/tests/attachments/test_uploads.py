@@ -33,7 +33,7 @@ REJECTED_FILES = {
 
 
 @pytest.mark.parametrize("case_name", REJECTED_FILES)
-async def test_bad_file_is_rejected_and_leaves_nothing_on_disk(runtime, worker, case_name):
+async def test_bad_file_is_rejected_and_stores_no_file(runtime, worker, case_name):
     content, file_name, expected_rejection = REJECTED_FILES[case_name]
     earlier_files = list_stored_files(runtime)
 
@@ -136,7 +136,7 @@ async def test_reused_id_leaves_the_stored_files_unchanged(runtime, worker):
     assert list_stored_files(runtime) == stored_files
 
 
-async def test_upload_holds_no_database_connection_while_its_body_arrives(runtime, worker):
+async def test_upload_uses_no_database_connection_while_its_body_arrives(runtime, worker):
     connection_counts = []
 
     async def stream_body():

@@ -8,16 +8,16 @@ from otonari.audit.service import record_audit_event
 from otonari.core.runtime import open_transaction
 from tests.support.attachments import upload_file
 from tests.support.consultations import create_consultation
-from tests.support.interviews import build_self_check_body, make_meeting_due
 from tests.support.printing import WHOLE_PERIOD, fetch_document, fetch_ledger
 from tests.support.records import create_task
+from tests.support.self_checks import build_self_check_body, make_meeting_due
 
 
 async def list_actions(staff, worker_id):
     return [event["action"] for event in await staff.get_items("/audit-events", workerId=worker_id)]
 
 
-async def test_latest_event_says_who_did_what(staff, worker):
+async def test_latest_event_has_its_label_and_actor_name(staff, worker):
     await create_task(staff, worker.id)
 
     event, *_ = await staff.get_items("/audit-events", workerId=worker.id)
@@ -49,7 +49,7 @@ async def test_reader_sees_the_consultation(staff, worker):
     assert "consultation_created" in await list_actions(staff, worker.id)
 
 
-async def test_consultation_with_a_file_leaves_no_trace_for_other_staff(factory, staff, worker):
+async def test_consultation_with_a_file_adds_no_event_for_other_staff(factory, staff, worker):
     colleague = await factory.create_colleague(staff)
     expected = await list_actions(colleague, worker.id)
 
@@ -58,16 +58,16 @@ async def test_consultation_with_a_file_leaves_no_trace_for_other_staff(factory,
     assert await list_actions(colleague, worker.id) == expected
 
 
-async def test_consultation_for_the_officer_alone_is_hidden_from_the_lead(factory, staff):
-    officer = await factory.create_colleague(staff)
-    worker = await factory.create_worker(officer)
+async def test_consultation_with_a_sole_reader_is_hidden_from_the_lead(factory, staff):
+    assigned_staff = await factory.create_colleague(staff)
+    worker = await factory.create_worker(assigned_staff)
 
-    await create_consultation(worker, soleReaderId=officer.id)
+    await create_consultation(worker, soleReaderId=assigned_staff.id)
 
     assert "consultation_created" not in await list_actions(staff, worker.id)
 
 
-async def test_self_check_leaves_no_trace(staff, worker):
+async def test_self_check_adds_no_timeline_event(staff, worker):
     await make_meeting_due(staff, worker)
     expected = await list_actions(staff, worker.id)
 

@@ -1,11 +1,8 @@
-import re
-from datetime import timedelta
-
 import pytest
-import time_machine
 
-from otonari.core.clock import get_now
+from tests.support.accounts import read_latest_code
 from tests.support.clients import get_rejection
+from tests.support.dates import shift_clock
 from tests.support.factory import generate_email
 
 FULL_WIDTH_DIGITS = str.maketrans("0123456789", "０１２３４５６７８９")
@@ -20,7 +17,7 @@ def email(staff):
 def request_code(anonymous, mail_gateway):
     async def request_code_for(email):
         await anonymous.post_json("/auth/email-code", {"email": email})
-        return re.search(r"\d{6}", mail_gateway.list_emails(email)[0].body)[0]
+        return read_latest_code(mail_gateway, email)
 
     return request_code_for
 
@@ -53,7 +50,7 @@ async def test_code_is_single_use(anonymous, email, request_code):
 async def test_code_expires_after_ten_minutes(anonymous, email, request_code):
     code = await request_code(email)
 
-    with time_machine.travel(get_now() + timedelta(minutes=10, seconds=1)):
+    with shift_clock(minutes=10, seconds=1):
         response = await verify_code(anonymous, email, code)
 
     assert get_rejection(response) == (422, "invalid_email_code")
@@ -65,7 +62,7 @@ async def test_code_is_valid_only_for_its_address(anonymous, admin, email, reque
     assert get_rejection(response) == (422, "invalid_email_code")
 
 
-async def test_unknown_email_gets_the_same_response(anonymous, email):
+async def test_unknown_email_receives_the_same_response(anonymous, email):
     known = await anonymous.post("/auth/email-code", {"email": email})
     unknown = await anonymous.post("/auth/email-code", {"email": generate_email()})
 
@@ -86,7 +83,7 @@ async def test_guess_limit_ends_with_its_window(anonymous, email, request_code):
     for _ in range(6):
         await verify_code(anonymous, email, "wrong")
 
-    with time_machine.travel(get_now() + timedelta(minutes=31)):
+    with shift_clock(minutes=31):
         response = await verify_code(anonymous, email, await request_code(email))
 
     assert response.status_code == 200

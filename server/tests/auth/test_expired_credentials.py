@@ -8,7 +8,7 @@ from otonari.auth.jobs import delete_expired_credentials
 from otonari.auth.models import AuthSession, EmailCode
 from otonari.core.clock import get_now
 from otonari.core.runtime import open_transaction
-from tests.support.notifications import run_job_to_completion
+from tests.support.jobs import run_job_to_completion
 
 
 @pytest.mark.parametrize("model", [AuthSession, EmailCode])

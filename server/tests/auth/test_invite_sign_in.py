@@ -1,14 +1,12 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
-import time_machine
 
 from otonari.auth.schemas import InviteSignInRequest
 from otonari.auth.service import sign_in_with_invite
-from otonari.core.clock import get_now
 from otonari.core.runtime import open_transaction
 from tests.support.clients import ApiClient, get_rejection
+from tests.support.dates import shift_clock
 from tests.support.factory import generate_email
 from tests.support.records import create_worker_record
 from tests.support.waiting import is_blocking_another_transaction, wait_until
@@ -51,7 +49,7 @@ async def test_concurrent_redemptions_sign_in_once(anonymous, invite):
 
 
 async def test_invite_expires_after_30_days(anonymous, invite):
-    with time_machine.travel(get_now() + timedelta(days=30, seconds=1)):
+    with shift_clock(days=30, seconds=1):
         response = await redeem_code(anonymous, invite["inviteCode"])
 
     assert get_rejection(response) == (422, "invalid_invite_code")

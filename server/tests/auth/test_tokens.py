@@ -1,35 +1,28 @@
-from datetime import timedelta
-
 import pytest
 import socketio
-import time_machine
 from jose import jwt
 
-from otonari.core.clock import get_now
 from tests.support.clients import ApiClient
-
-
-def travel_days(day_count):
-    return time_machine.travel(get_now() + timedelta(days=day_count))
+from tests.support.dates import shift_clock
 
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(29, 200), (31, 401)])
 async def test_staff_token_lasts_30_days(staff, day_count, expected_status):
-    with travel_days(day_count):
+    with shift_clock(days=day_count):
         assert (await staff.get("/me")).status_code == expected_status
 
 
 @pytest.mark.parametrize(("day_count", "expected_status"), [(89, 200), (91, 401)])
 async def test_worker_token_lasts_90_days(worker, day_count, expected_status):
-    with travel_days(day_count):
+    with shift_clock(days=day_count):
         assert (await worker.get("/me")).status_code == expected_status
 
 
-async def test_refreshed_token_outlives_the_original(http_client, staff):
-    with travel_days(20):
+async def test_refresh_extends_the_token_expiry(http_client, staff):
+    with shift_clock(days=20):
         session = await staff.post_json("/auth/refresh")
 
-    with travel_days(45):
+    with shift_clock(days=45):
         assert (await ApiClient(http_client, **session).get("/me")).status_code == 200
 
 

@@ -1,5 +1,5 @@
 from tests.support.access import AccessRule
-from tests.support.interviews import build_signature_body, create_briefing, prepare_briefing_body
+from tests.support.briefings import build_signature_body, create_briefing, prepare_briefing_body
 
 
 async def build_list_request(scenario):

@@ -2,9 +2,9 @@ import pytest
 
 from otonari.briefings.models import TOPICS_BY_KIND
 from otonari.core.i18n import load_catalog
+from tests.support.briefings import SITTING, create_briefing, prepare_briefing_body
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
-from tests.support.interviews import SITTING, create_briefing, prepare_briefing_body
 from tests.support.notifications import list_notifications
 
 

@@ -1,9 +1,10 @@
 import pytest
 
+from tests.support.accounts import reset_access
 from tests.support.attachments import upload_file
+from tests.support.briefings import SITTING, build_signature_body, create_briefing
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
-from tests.support.interviews import SITTING, build_signature_body, create_briefing, reset_access
 
 PAPER = {"signatureMethod": "paper", "signaturePath": None}
 

@@ -1,12 +1,11 @@
 import pytest
 
-from tests.support.buddies import pair_users, request_accompaniment
+from tests.support.buddies import request_accompaniment
 
 
 @pytest.fixture
-async def pair_path(factory, worker, supporter):
-    """The active pair of `worker` and `supporter`."""
-    return f"/buddy-pairs/{await pair_users(factory, worker, supporter)}"
+def pair_path(pair_id):
+    return f"/buddy-pairs/{pair_id}"
 
 
 @pytest.fixture

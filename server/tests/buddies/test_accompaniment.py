@@ -9,7 +9,8 @@ from otonari.core.runtime import open_transaction
 from tests.support.buddies import build_accompany_body, build_visit_body
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import list_notifications
 
 ACCEPTED = {"status": "accepted"}
 

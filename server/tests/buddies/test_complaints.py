@@ -40,7 +40,7 @@ async def test_complaint_suspends_new_pairings(factory, admin, staff, worker, su
     assert get_rejection(response) == (409, "supporter_suspended")
 
 
-async def test_review_lifts_the_suspension(factory, admin, staff, worker, supporter, pair_path):
+async def test_review_ends_the_suspension(factory, admin, staff, worker, supporter, pair_path):
     await admin.post_json(
         f"{await send_complaint(admin, worker)}/review", {"reviewNote": "A misunderstanding."}
     )

@@ -5,8 +5,8 @@ import pytest
 
 from tests.support.buddies import pair_users, propose_pair
 from tests.support.clients import get_rejection
-from tests.support.dates import format_relative_date
 from tests.support.notifications import list_notifications
+from tests.support.records import end_support
 
 ACTIVE = {"status": "active"}
 ENDED = {"status": "ended"}
@@ -14,11 +14,6 @@ ENDED = {"status": "ended"}
 
 def send_proposal(staff, worker, supporter):
     return staff.post("/buddy-pairs", {"workerId": worker.id, "supporterId": supporter.id})
-
-
-async def end_support(staff, worker):
-    body = {"supportEndedOn": format_relative_date(0), "supportEndReason": "went_home"}
-    await staff.post_json(f"/workers/{worker.id}/end-support", body)
 
 
 async def test_proposal_notifies_the_supporter(staff, worker, supporter):
@@ -64,7 +59,7 @@ async def test_unapproved_supporter_cannot_be_paired(factory, staff, worker):
 
 
 async def test_departed_worker_cannot_be_paired(staff, worker, supporter):
-    await end_support(staff, worker)
+    await end_support(staff, worker.id)
 
     assert get_rejection(await send_proposal(staff, worker, supporter)) == (409, "worker_not_pairable")
 
@@ -129,7 +124,7 @@ async def test_revoked_approval_ends_the_pair(admin, worker, supporter, pair_pat
 
 
 async def test_end_of_support_ends_the_pair(staff, worker, pair_path):
-    await end_support(staff, worker)
+    await end_support(staff, worker.id)
 
     assert (await staff.get_json(pair_path))["status"] == "ended"
 

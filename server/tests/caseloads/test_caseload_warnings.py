@@ -13,10 +13,10 @@ async def list_warned_staff_ids(client):
 
 
 @pytest.fixture
-async def overloaded_officer(factory, staff):
-    officer = await factory.create_colleague(staff)
-    await create_workers(officer, "ABCDEFGHIJ")
-    return officer
+async def overloaded_staff(factory, staff):
+    assigned_staff = await factory.create_colleague(staff)
+    await create_workers(assigned_staff, "ABCDEFGHIJ")
+    return assigned_staff
 
 
 @pytest.mark.parametrize(
@@ -30,13 +30,13 @@ async def test_warning_starts_above_either_limit(staff, employer_names, expected
     assert len(await list_warned_staff_ids(staff)) == expected_count
 
 
-async def test_support_lead_sees_only_their_organisation(staff, overloaded_officer):
-    assert await list_warned_staff_ids(staff) == [overloaded_officer.id]
+async def test_support_lead_sees_only_their_organisation(staff, overloaded_staff):
+    assert await list_warned_staff_ids(staff) == [overloaded_staff.id]
 
 
-async def test_admin_sees_the_warning(admin, overloaded_officer):
-    assert overloaded_officer.id in await list_warned_staff_ids(admin)
+async def test_admin_sees_the_warning(admin, overloaded_staff):
+    assert overloaded_staff.id in await list_warned_staff_ids(admin)
 
 
-async def test_other_staff_see_no_warning(overloaded_officer):
-    assert await list_warned_staff_ids(overloaded_officer) == []
+async def test_other_staff_see_no_warning(overloaded_staff):
+    assert await list_warned_staff_ids(overloaded_staff) == []

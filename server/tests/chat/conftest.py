@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.buddies import pair_users
 from tests.support.chat import open_case_thread, open_direct_thread
 
 
@@ -13,11 +12,6 @@ async def thread_id(worker, staff):
 @pytest.fixture
 async def case_thread_id(worker):
     return await open_case_thread(worker)
-
-
-@pytest.fixture
-async def pair_id(factory, worker, supporter):
-    return await pair_users(factory, worker, supporter)
 
 
 @pytest.fixture

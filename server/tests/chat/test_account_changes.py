@@ -1,16 +1,7 @@
+from tests.support.accounts import delete_account, reset_access
 from tests.support.attachments import list_stored_files
 from tests.support.chat import build_photo_request, create_message, list_message_bodies, open_case_thread
 from tests.support.clients import parse_success
-
-
-async def reset_access(factory, staff, worker):
-    """Return the client of whoever signs in after a replacement invite."""
-    await staff.post_json(f"/workers/{worker.id}/invite")
-    return await factory.sign_in(worker.id)
-
-
-async def delete_account(client):
-    parse_success(await client.delete("/me"))
 
 
 async def test_access_reset_is_announced_to_staff_and_buddy(factory, staff, worker, supporter, pair_id):
@@ -113,11 +104,11 @@ async def test_account_deletion_keeps_case_messages_without_the_name(runtime, st
     assert page["historyVersion"] == 1
 
 
-async def test_unread_case_thread_passes_to_the_support_lead(runtime, factory, staff):
-    officer = await factory.create_colleague(staff)
-    worker = await factory.create_worker(officer)
+async def test_unread_case_thread_is_transferred_to_the_support_lead(runtime, factory, staff):
+    assigned_staff = await factory.create_colleague(staff)
+    worker = await factory.create_worker(assigned_staff)
     await create_message(runtime, worker, await open_case_thread(worker))
 
-    await delete_account(officer)
+    await delete_account(assigned_staff)
 
     assert [thread["unreadCount"] for thread in await staff.get_items("/threads")] == [1]

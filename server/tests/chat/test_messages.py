@@ -18,7 +18,7 @@ async def test_message_reaches_the_peer_as_it_was_acknowledged(connect_socket, s
     assert await staff.get_items(f"/threads/{thread_id}/messages") == [response["data"]]
 
 
-async def test_retried_send_makes_one_message(runtime, connect_socket, staff, worker, thread_id):
+async def test_retried_send_creates_one_message(runtime, connect_socket, staff, worker, thread_id):
     staff_socket, worker_socket = await connect_socket(staff), await connect_socket(worker)
     payload = {"id": str(uuid4()), "threadId": thread_id, "body": "Hello"}
 
@@ -111,7 +111,7 @@ async def test_peer_can_download_a_photo(staff, worker, thread_id):
     assert response.headers["content-type"] == "image/jpeg"
 
 
-async def test_retried_photo_makes_one_message(worker, thread_id):
+async def test_retried_photo_creates_one_message(worker, thread_id):
     request = build_photo_request(thread_id, id=str(uuid4()))
     await worker.post(**request)
 
@@ -120,7 +120,7 @@ async def test_retried_photo_makes_one_message(worker, thread_id):
     assert await worker.get_items(f"/threads/{thread_id}/messages") == [message]
 
 
-async def test_rejected_photo_leaves_no_message(worker, thread_id):
+async def test_rejected_photo_creates_no_message(worker, thread_id):
     response = await worker.post(**build_photo_request(thread_id, PDF_BYTES))
 
     assert get_invalid_fields(response) == ["file"]

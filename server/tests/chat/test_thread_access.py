@@ -98,7 +98,7 @@ async def test_ending_a_pairing_stops_delivery_on_an_open_socket(
     assert await count_received_events(runtime, supporter, supporter_socket, "message:new") == 0
 
 
-async def test_supporter_loses_the_thread_of_an_ended_pairing(
+async def test_supporter_cannot_read_the_thread_of_an_ended_pairing(
     runtime, worker, supporter, pair_id, buddy_thread_id
 ):
     await create_message(runtime, worker, buddy_thread_id)

@@ -67,7 +67,7 @@ async def test_reading_a_thread_reads_its_notification(runtime, connect_socket, 
     assert await staff.get_json("/notifications/unread-count") == {"unreadCount": 0}
 
 
-async def test_read_mark_never_moves_back(runtime, connect_socket, staff, worker, thread_id):
+async def test_read_mark_never_decreases(runtime, connect_socket, staff, worker, thread_id):
     await create_message(runtime, worker, thread_id)
     socket = await connect_socket(staff)
     await socket.call("message:read", {"threadId": thread_id, "sequenceNumber": 1})
@@ -86,7 +86,7 @@ async def test_read_mark_does_not_cover_future_messages(runtime, connect_socket,
     assert await get_unread_count(staff) == 1
 
 
-async def test_case_message_is_not_unread_for_the_officers_colleague(
+async def test_case_message_is_not_unread_for_unassigned_staff(
     runtime, factory, staff, worker, case_thread_id
 ):
     colleague = await factory.create_colleague(staff)
@@ -96,7 +96,7 @@ async def test_case_message_is_not_unread_for_the_officers_colleague(
     assert await get_unread_count(colleague) == 0
 
 
-async def test_colleague_who_wrote_in_a_case_thread_gets_the_reply(
+async def test_colleague_who_wrote_in_a_case_thread_receives_the_reply(
     runtime, factory, staff, worker, case_thread_id
 ):
     colleague = await factory.create_colleague(staff)

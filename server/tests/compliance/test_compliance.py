@@ -2,11 +2,11 @@ from datetime import UTC, datetime
 
 import time_machine
 
-from tests.support.accounts import deactivate_user, end_support, list_ids
-from tests.support.clients import get_rejection
+from tests.support.accounts import deactivate_user
+from tests.support.clients import get_rejection, list_ids
 from tests.support.dates import format_relative_date, format_relative_time
 from tests.support.notifications import list_notifications
-from tests.support.records import create_meeting, create_report, create_worker_record
+from tests.support.records import create_meeting, create_report, create_worker_record, end_support
 
 
 async def create_case(staff, days_since_meeting):
@@ -32,13 +32,13 @@ async def test_worker_is_overdue_after_three_calendar_months_even_within_92_days
         assert await list_overdue_ids(admin, staff) == [worker_id]
 
 
-async def test_departed_worker_leaves_the_table(admin, staff):
+async def test_departed_worker_is_not_listed(admin, staff):
     await end_support(staff, await create_case(staff, 93))
 
     assert await list_overdue_ids(admin, staff) == []
 
 
-async def test_row_holds_only_name_organisation_and_meeting_dates(admin, staff):
+async def test_row_contains_only_name_organisation_and_meeting_dates(admin, staff):
     row = await admin.get_json(f"/compliance/{await create_case(staff, 93)}")
 
     assert set(row) == {

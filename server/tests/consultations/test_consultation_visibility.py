@@ -49,7 +49,7 @@ async def test_sole_reader_excludes_the_lead(staff, assigned_staff, private_cons
     assert await count_visible(staff, assigned_staff) == [0, 1]
 
 
-async def test_excluded_lead_gets_no_notification_or_count(staff, private_consultation):
+async def test_excluded_lead_receives_no_notification_or_count(staff, private_consultation):
     assert await list_notifications(staff, "consultation_created") == []
     assert await staff.get_json("/consultations/counts") == {"open": 0}
 

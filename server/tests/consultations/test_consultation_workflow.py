@@ -18,7 +18,7 @@ def path(consultation):
     return f"/consultations/{consultation['id']}"
 
 
-async def test_notification_to_staff_omits_the_matter(staff, consultation):
+async def test_notification_to_staff_omits_the_content(staff, consultation):
     [notification] = await list_notifications(staff, "consultation_created")
 
     assert notification["body"] == "Test worker is waiting for a reply."
@@ -28,7 +28,7 @@ async def test_notification_to_staff_omits_the_matter(staff, consultation):
     ("fields", "invalid_field"),
     [({"message": " "}, "message"), ({"statementKeys": ["broken"]}, "statementKeys")],
 )
-async def test_invalid_matter_names_the_field(worker, fields, invalid_field):
+async def test_invalid_content_names_the_field(worker, fields, invalid_field):
     response = await worker.post("/consultations", build_consultation_body(worker.id, **fields))
 
     assert get_invalid_fields(response) == [invalid_field]

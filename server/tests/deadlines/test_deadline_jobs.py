@@ -7,19 +7,20 @@ from otonari.deadlines.dates import calculate_next_reminder_date
 from otonari.deadlines.jobs import open_annual_notifications, send_deadline_reminders
 from tests.support.dates import format_relative_date
 from tests.support.deadlines import create_deadline, list_open_deadlines
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import list_notifications
 from tests.support.records import create_worker_record
 from tests.support.residence import save_residence_record
 
 
 @pytest.fixture
-async def officer(factory, staff):
+async def assigned_staff(factory, staff):
     return await factory.create_colleague(staff)
 
 
 @pytest.fixture
-async def worker_id(officer):
-    return (await create_worker_record(officer))["id"]
+async def worker_id(assigned_staff):
+    return (await create_worker_record(assigned_staff))["id"]
 
 
 async def run_annual_job(runtime, japan_date):
@@ -32,22 +33,22 @@ def test_reminder_dates_around_a_deadline_on_the_15th(day, expected_day):
     assert calculate_next_reminder_date(date(2027, 3, 15), date(2027, 3, day)) == date(2027, 3, expected_day)
 
 
-async def test_reminder_opens_the_deadline(runtime, officer, worker_id):
-    deadline = await create_deadline(officer, worker_id)
+async def test_reminder_opens_the_deadline(runtime, assigned_staff, worker_id):
+    deadline = await create_deadline(assigned_staff, worker_id)
 
     await run_job_to_completion(runtime, send_deadline_reminders)
 
-    [notification] = await list_notifications(officer, "worker_deadline")
+    [notification] = await list_notifications(assigned_staff, "worker_deadline")
     assert (notification["route"], notification["params"]) == ("Deadline", {"deadlineId": deadline["id"]})
 
 
-async def test_repeated_job_pushes_once(runtime, officer, worker_id):
-    await create_deadline(officer, worker_id)
+async def test_repeated_job_pushes_once(runtime, assigned_staff, worker_id):
+    await create_deadline(assigned_staff, worker_id)
 
     await run_job_to_completion(runtime, send_deadline_reminders)
     await run_job_to_completion(runtime, send_deadline_reminders)
 
-    titles = [push.title for push in runtime.gateways.push.list_pushes(officer.id)]
+    titles = [push.title for push in runtime.gateways.push.list_pushes(assigned_staff.id)]
     assert titles == ["Notify Immigration of a support plan change"]
 
 
@@ -68,21 +69,21 @@ async def test_organisation_deadline_reminds_the_support_lead(runtime, staff):
     assert len(await list_notifications(staff, "organisation_deadline")) == 1
 
 
-async def test_closed_deadline_sends_no_reminder(runtime, officer, worker_id):
-    deadline = await create_deadline(officer, worker_id)
-    await officer.patch_json(f"/deadlines/{deadline['id']}", {"closedOn": format_relative_date(0)})
+async def test_closed_deadline_sends_no_reminder(runtime, assigned_staff, worker_id):
+    deadline = await create_deadline(assigned_staff, worker_id)
+    await assigned_staff.patch_json(f"/deadlines/{deadline['id']}", {"closedOn": format_relative_date(0)})
 
     await run_job_to_completion(runtime, send_deadline_reminders)
 
-    assert await list_notifications(officer, "worker_deadline") == []
+    assert await list_notifications(assigned_staff, "worker_deadline") == []
 
 
-async def test_renewal_sends_no_reminder_before_it_opens(runtime, officer, worker_id):
-    await save_residence_record(officer, worker_id)
+async def test_renewal_sends_no_reminder_before_it_opens(runtime, assigned_staff, worker_id):
+    await save_residence_record(assigned_staff, worker_id)
 
     await run_job_to_completion(runtime, send_deadline_reminders)
 
-    assert await list_notifications(officer, "worker_deadline") == []
+    assert await list_notifications(assigned_staff, "worker_deadline") == []
 
 
 async def test_annual_notification_opens_once_per_fiscal_year(runtime, staff):

@@ -1,13 +1,5 @@
 from tests.support.access import AccessRule
-
-
-def build_override_body(worker_id, **fields):
-    return {
-        "workerId": worker_id,
-        "category": "transport",
-        "kind": "not_applicable",
-        "reason": "Changed status inside Japan",
-    } | fields
+from tests.support.duty_overrides import build_override_body
 
 
 async def build_create_request(scenario):

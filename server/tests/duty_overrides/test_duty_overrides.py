@@ -1,7 +1,7 @@
 import pytest
 
-from tests.duty_overrides.access_rules import build_override_body
 from tests.support.clients import get_invalid_fields
+from tests.support.duty_overrides import build_override_body
 
 
 @pytest.mark.parametrize(
@@ -19,7 +19,7 @@ async def test_invalid_override_names_its_field(staff, worker, fields, expected_
     assert get_invalid_fields(response) == [expected_field]
 
 
-async def test_deleted_override_leaves_the_checklist(staff, worker):
+async def test_deleted_override_is_not_listed(staff, worker):
     override = await staff.post_json("/duty-overrides", build_override_body(worker.id))
 
     await staff.delete(f"/duty-overrides/{override['id']}")

@@ -1,5 +1,5 @@
 from tests.support.access import AccessRule
-from tests.support.buddies import create_event
+from tests.support.events import create_event
 
 
 async def build_list_request(scenario):

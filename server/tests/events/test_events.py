@@ -1,14 +1,10 @@
 import pytest
 
-from tests.support.buddies import build_event_body, create_event, pair_users
+from tests.support.buddies import pair_users
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date, format_relative_time
+from tests.support.events import build_event_body, create_event
 from tests.support.notifications import list_notifications
-
-
-@pytest.fixture
-async def pair_id(factory, worker, supporter):
-    return await pair_users(factory, worker, supporter)
 
 
 @pytest.fixture
@@ -79,7 +75,7 @@ async def test_kind_filter_omits_other_kinds(staff, worker, event):
     assert await worker.get_items("/events", kind="festival") == [event]
 
 
-async def test_request_takes_the_date_and_place_of_the_event(event, event_request):
+async def test_request_copies_the_date_and_place_of_the_event(event, event_request):
     assert (event_request["date"], event_request["meetingPoint"]) == (event["date"], event["place"])
 
 
@@ -110,7 +106,7 @@ async def test_cancelling_an_event_cancels_its_requests(staff, worker, supporter
     assert len(await list_notifications(supporter, "event_cancelled")) == 1
 
 
-async def test_cancelled_event_takes_no_request(staff, worker, pair_id, event):
+async def test_request_for_a_cancelled_event_is_rejected(staff, worker, pair_id, event):
     await staff.patch_json(f"/events/{event['id']}", {"isCancelled": True})
 
     response = await worker.post("/accompany-requests", {"eventId": event["id"]})

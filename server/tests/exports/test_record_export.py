@@ -10,6 +10,7 @@ from otonari.audit.models import AuditEvent
 from otonari.core.runtime import open_transaction
 from otonari.rosters.headers import RosterField
 from tests.support.clients import get_invalid_fields
+from tests.support.consultations import create_consultation
 from tests.support.factory import generate_email
 from tests.support.interviews import build_interview_body
 from tests.support.records import create_meeting, create_report, create_task, create_worker_record
@@ -32,12 +33,6 @@ FULL_ROSTER = (
 
 async def export_records(staff, language="en", date_from="2000-01-01", date_to="2100-01-01"):
     return await download_export(staff, "records", language, dateFrom=date_from, dateTo=date_to)
-
-
-async def create_consultation(worker, **fields):
-    await worker.post_json(
-        "/consultations", {"workerId": worker.id, "topic": "pay", "message": "Late pay", **fields}
-    )
 
 
 @pytest.mark.parametrize("name", ["=1+1", "+1", "-1", "@SUM(A1)", "#N/A"])
@@ -70,7 +65,7 @@ async def test_worker_sheet_imports_into_another_organisation_unchanged(factory,
     )
 
 
-async def test_worker_sheet_adds_nobody_to_its_own_organisation(staff):
+async def test_worker_sheet_creates_no_worker_in_its_own_organisation(staff):
     await create_worker_record(staff, email=generate_email())
 
     preview = await preview_roster(staff, await export_records(staff))
@@ -125,7 +120,7 @@ async def test_deadline_row_names_its_worker(staff):
 
 
 async def test_consultation_is_exported_for_its_reader(staff, worker):
-    await create_consultation(worker)
+    await create_consultation(worker, message="Late pay")
 
     [row] = read_sheet(await export_records(staff), "Consultations")
 
@@ -138,14 +133,14 @@ async def test_consultation_is_not_exported_for_another_staff_member(factory, st
     assert read_sheet(await export_records(await factory.create_colleague(staff)), "Consultations") == []
 
 
-async def test_consultation_for_the_officer_alone_is_not_exported_for_the_lead(factory, staff):
-    officer = await factory.create_colleague(staff)
-    await create_consultation(await factory.create_worker(officer), soleReaderId=officer.id)
+async def test_consultation_with_a_sole_reader_is_not_exported_for_the_lead(factory, staff):
+    assigned_staff = await factory.create_colleague(staff)
+    await create_consultation(await factory.create_worker(assigned_staff), soleReaderId=assigned_staff.id)
 
     assert read_sheet(await export_records(staff), "Consultations") == []
 
 
-async def test_export_holds_no_row_of_another_organisation(factory, staff, worker):
+async def test_export_contains_no_row_of_another_organisation(factory, staff, worker):
     await import_roster(staff, FULL_ROSTER)
     await create_task(staff, worker.id)
     await create_report(staff, worker.id)

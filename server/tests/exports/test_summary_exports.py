@@ -12,9 +12,8 @@ from otonari.meetings.models import MeetingStatus
 from otonari.tasks.models import TaskStatus
 from otonari.users.models import User
 from otonari.workers.models import EmploymentStatus, SupportEndReason
-from tests.support.accounts import end_support
 from tests.support.dates import format_relative_date
-from tests.support.records import create_meeting, create_task, create_worker_record
+from tests.support.records import create_meeting, create_task, create_worker_record, end_support
 from tests.support.rosters import download_export, import_roster, read_sheet
 
 
@@ -69,9 +68,7 @@ async def test_annual_sheet_lists_a_former_worker_only_if_supported_in_the_year(
     staff, end_date, expected_row_count
 ):
     worker = await create_worker_record(staff, arrivalDate="2023-06-01")
-    await staff.post_json(
-        f"/workers/{worker['id']}/end-support", {"supportEndedOn": end_date, "supportEndReason": "went_home"}
-    )
+    await end_support(staff, worker["id"], supportEndedOn=end_date)
 
     assert len(await export_annual_rows(staff)) == expected_row_count
 
@@ -83,7 +80,7 @@ async def test_annual_sheet_omits_a_worker_whose_support_ended_before_arrival(st
     assert await export_annual_rows(staff) == []
 
 
-async def test_annual_sheet_names_the_officer_at_the_end_of_the_year(factory, runtime, staff):
+async def test_annual_sheet_names_the_assigned_staff_member_at_the_end_of_the_year(factory, runtime, staff):
     worker = await create_worker_record(staff, arrivalDate="2023-06-01")
     async with open_transaction(runtime) as transaction:
         (await transaction.get_one(User, UUID(worker["id"]))).created_at = datetime(2024, 6, 1, tzinfo=UTC)
@@ -96,7 +93,7 @@ async def test_annual_sheet_names_the_officer_at_the_end_of_the_year(factory, ru
     assert [row["Officer at 31 March"] for row in rows] == [None, "Test staff", "Successor"]
 
 
-async def test_compliance_sheet_holds_only_what_an_admin_may_see(admin, staff):
+async def test_compliance_sheet_contains_only_what_an_admin_may_see(admin, staff):
     name = uuid4().hex
     worker = await create_worker_record(staff, displayName=name, arrivalDate=format_relative_date(-100))
 

@@ -6,7 +6,7 @@ from urllib.parse import urlencode
 import pytest
 
 from tests.faults.strategies import EXTREME_VALUES, build_strategy, draw_examples, resolve_reference
-from tests.test_access import RULES, create_scenario, fill_path_parameters
+from tests.support.access import create_scenario, fill_path_parameters, load_access_rules
 
 EXAMPLES_PER_FIELD = 3
 
@@ -41,7 +41,7 @@ def list_request_variants(rule, request, document):
     ][::-1]
 
 
-@pytest.mark.parametrize("rule", RULES, ids=str)
+@pytest.mark.parametrize("rule", load_access_rules(), ids=str)
 async def test_generated_requests_get_no_server_error(app, factory, anonymous, rule):
     scenario = await create_scenario(factory)
     client = getattr(scenario, rule.roles[0]) if rule.roles else anonymous

@@ -83,7 +83,7 @@ async def test_adding_a_missing_interview_needs_no_reason(staff, worker):
     assert updated["workerInterview"] == meeting["workerInterview"]
 
 
-async def test_added_interview_with_a_problem_puts_the_worker_on_the_report_list(staff, worker):
+async def test_added_interview_with_a_problem_increments_the_pending_report_count(staff, worker):
     meeting = await create_meeting(staff, worker.id)
 
     await staff.patch_json(f"/meetings/{meeting['id']}", {"supervisorInterview": build_interview_body("pay")})

@@ -41,7 +41,9 @@ def build_correction(interview_id, problem_item):
     }
 
 
-async def test_list_offers_the_interview_to_a_worker_of_the_same_supervisor(staff, interview_id, coworker_id):
+async def test_list_includes_the_interview_for_a_worker_of_the_same_supervisor(
+    staff, interview_id, coworker_id
+):
     interviews = await staff.get_items("/supervisor-interviews", workerId=coworker_id)
 
     assert [interview["id"] for interview in interviews] == [interview_id]
@@ -112,7 +114,7 @@ async def test_concurrent_corrections_from_two_meetings_both_succeed(
     assert [response.status_code for response in responses] == [200, 200]
 
 
-async def test_removing_a_shared_interview_leaves_the_other_meeting(
+async def test_removing_a_shared_interview_does_not_change_the_other_meeting(
     staff, first_meeting, interview_id, coworker_id
 ):
     second_meeting = await create_meeting(staff, coworker_id, supervisorInterviewId=interview_id)

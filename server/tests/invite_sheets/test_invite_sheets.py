@@ -34,7 +34,7 @@ async def test_code_on_each_sheet_signs_in_its_worker(staff, anonymous):
     )
 
 
-async def test_qr_code_holds_the_bare_invite_code(staff):
+async def test_qr_code_contains_only_the_invite_code(staff):
     await create_worker_record(staff)
 
     document = await create_sheets(staff)
@@ -59,7 +59,7 @@ async def test_every_language_gets_a_sheet(staff):
     assert len(list_texts(await create_sheets(staff), "code")) == len(get_args(Language))
 
 
-async def test_name_stays_text(staff):
+async def test_name_is_html_escaped(staff):
     await create_worker_record(staff, displayName="<b>Rina</b>")
 
     assert list_texts(await create_sheets(staff), "recipient") == ["&lt;b&gt;Rina&lt;/b&gt;"]

@@ -5,15 +5,11 @@ import pytest
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_date
 from tests.support.job_change import build_job_change_body, create_job_change_case
+from tests.support.records import end_support
 
 
 async def get_employment_status(staff, worker):
     return (await staff.get_json(f"/workers/{worker.id}"))["employmentStatus"]
-
-
-async def end_support(staff, worker):
-    body = {"supportEndedOn": format_relative_date(0), "supportEndReason": "went_home"}
-    await staff.post_json(f"/workers/{worker.id}/end-support", body)
 
 
 async def test_opening_sets_the_job_change_status(staff, worker):
@@ -44,8 +40,8 @@ async def test_concurrent_requests_open_one_case(staff, worker):
     assert sorted(response.status_code for response in responses) == [201, 409, 409]
 
 
-async def test_departed_worker_gets_no_case(staff, worker):
-    await end_support(staff, worker)
+async def test_case_for_a_departed_worker_is_rejected(staff, worker):
+    await end_support(staff, worker.id)
 
     response = await staff.post("/job-change-cases", build_job_change_body(worker.id))
 
@@ -64,7 +60,7 @@ async def test_ending_a_case_restores_the_earlier_status(factory, staff, earlier
 
 
 async def test_closing_keeps_a_departed_worker_departed(staff, worker, case_path):
-    await end_support(staff, worker)
+    await end_support(staff, worker.id)
 
     await staff.patch_json(case_path, {"status": "closed"})
 
@@ -80,7 +76,7 @@ async def test_closing_an_old_case_does_not_affect_the_open_one(staff, worker, c
     assert await get_employment_status(staff, worker) == "job_change"
 
 
-async def test_case_cannot_reopen_beside_an_open_one(staff, worker, case_path):
+async def test_case_cannot_reopen_while_another_is_open(staff, worker, case_path):
     await staff.patch_json(case_path, {"status": "closed"})
     await create_job_change_case(staff, worker.id)
 

@@ -7,7 +7,7 @@ async def build_list_request(scenario):
     return {"path": "/lessons"}
 
 
-def define_request(suffix="", **options):
+def create_request_builder(suffix="", **options):
     async def build_request(scenario):
         lesson = await create_lesson(scenario.staff)
         return {"path": f"/lessons/{lesson['id']}{suffix}"} | options
@@ -18,9 +18,9 @@ def define_request(suffix="", **options):
 ACCESS_RULES = [
     AccessRule("GET /lessons", ("staff", "worker", "supporter"), build_list_request),
     AccessRule("POST /lessons", ("staff",), None),
-    AccessRule("GET /lessons/{lesson_id}", ("staff", "worker", "supporter"), define_request()),
-    AccessRule("PATCH /lessons/{lesson_id}", ("staff",), define_request(json={"capacity": 3})),
-    AccessRule("POST /lessons/{lesson_id}/cancel", ("staff",), define_request("/cancel", json={})),
-    AccessRule("POST /lessons/{lesson_id}/join", ("worker",), define_request("/join")),
-    AccessRule("DELETE /lessons/{lesson_id}/join", ("worker",), define_request("/join")),
+    AccessRule("GET /lessons/{lesson_id}", ("staff", "worker", "supporter"), create_request_builder()),
+    AccessRule("PATCH /lessons/{lesson_id}", ("staff",), create_request_builder(json={"capacity": 3})),
+    AccessRule("POST /lessons/{lesson_id}/cancel", ("staff",), create_request_builder("/cancel", json={})),
+    AccessRule("POST /lessons/{lesson_id}/join", ("worker",), create_request_builder("/join")),
+    AccessRule("DELETE /lessons/{lesson_id}/join", ("worker",), create_request_builder("/join")),
 ]

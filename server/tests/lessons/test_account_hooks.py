@@ -1,7 +1,7 @@
 from tests.support.calls import join_room
-from tests.support.dates import format_relative_date
 from tests.support.lessons import create_lesson, create_open_lesson
 from tests.support.notifications import list_notifications
+from tests.support.records import end_support
 
 
 async def revoke_approval(admin, supporter):
@@ -18,8 +18,7 @@ async def test_account_deletion_cancels_enrollments(staff, worker):
 
 async def test_departed_worker_cannot_enroll(staff, worker):
     lesson = await create_lesson(staff)
-    body = {"supportEndedOn": format_relative_date(0), "supportEndReason": "went_home"}
-    await staff.post_json(f"/workers/{worker.id}/end-support", body)
+    await end_support(staff, worker.id)
 
     response = await worker.post(f"/lessons/{lesson['id']}/join")
 
@@ -34,7 +33,7 @@ async def test_revoked_supporter_is_removed_as_teacher(admin, staff, supporter):
     assert (await staff.get_json(f"/lessons/{lesson['id']}"))["teacherId"] is None
 
 
-async def test_support_lead_is_told_of_a_lesson_without_a_teacher(admin, staff, supporter):
+async def test_support_lead_is_notified_of_a_lesson_without_a_teacher(admin, staff, supporter):
     await create_lesson(staff, teacherId=supporter.id)
 
     await revoke_approval(admin, supporter)
@@ -52,7 +51,7 @@ async def test_revoked_supporter_is_removed_from_the_call(connect_socket, admin,
     assert await student.list_participant_ids() == [student.id]
 
 
-async def test_data_export_holds_only_the_lessons_of_the_worker(staff, worker):
+async def test_data_export_contains_only_the_lessons_of_the_worker(staff, worker):
     await create_lesson(staff)
     lesson = await create_lesson(staff, worker)
 

@@ -1,11 +1,8 @@
 import asyncio
 from collections import Counter
-from datetime import timedelta
 
-import time_machine
-
-from otonari.core.clock import get_now
 from tests.support.clients import get_rejection
+from tests.support.dates import shift_clock
 from tests.support.lessons import create_lesson
 
 
@@ -77,7 +74,7 @@ async def test_teacher_sees_the_names_of_enrolled_workers(staff, worker, support
 async def test_ended_lesson_rejects_enrollment(staff, worker):
     lesson = await create_lesson(staff)
 
-    with time_machine.travel(get_now() + timedelta(days=2)):
+    with shift_clock(days=2):
         response = await worker.post(get_join_path(lesson))
 
     assert get_rejection(response) == (409, "lesson_ended")

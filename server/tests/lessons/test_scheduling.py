@@ -1,15 +1,14 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 import pytest
-import time_machine
 
-from otonari.core.clock import get_now
 from otonari.lessons.jobs import notify_open_rooms
 from tests.support.attachments import send_upload, upload_file
 from tests.support.clients import get_invalid_fields, get_rejection
-from tests.support.dates import format_relative_time
+from tests.support.dates import format_relative_time, shift_clock
+from tests.support.jobs import run_job_to_completion
 from tests.support.lessons import build_lesson_body, create_lesson, create_open_lesson
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.notifications import list_notifications
 
 
 async def test_series_has_one_lesson_a_week(staff):
@@ -78,7 +77,7 @@ async def test_teacher_of_a_series_is_notified_once(staff, supporter):
 async def test_lesson_is_upcoming_until_it_ends(staff, elapsed_minutes, expected_counts):
     await create_open_lesson(staff, durationMin=45)
 
-    with time_machine.travel(get_now() + timedelta(minutes=elapsed_minutes)):
+    with shift_clock(minutes=elapsed_minutes):
         counts = [len(await staff.get_items("/lessons", period=period)) for period in ("upcoming", "past")]
 
     assert counts == expected_counts

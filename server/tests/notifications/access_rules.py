@@ -1,7 +1,8 @@
 from otonari.notifications.meeting_alerts import send_meeting_alerts
 from tests.support.access import ALL_ROLES, AccessRule
 from tests.support.dates import format_relative_date
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import list_notifications
 from tests.support.records import create_worker_record
 
 

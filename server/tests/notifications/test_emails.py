@@ -6,9 +6,9 @@ import time_machine
 
 from otonari.core.clock import get_now
 from otonari.notifications.emails import send_notification_emails
-from tests.notifications.sending import send_notification
 from tests.support.chat import create_message, open_direct_thread
-from tests.support.notifications import run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import send_notification
 
 
 async def run_email_job(runtime, delay=timedelta(minutes=6)):
@@ -36,7 +36,7 @@ async def test_notification_is_emailed_once(runtime, mail_gateway, staff):
     assert len(mail_gateway.list_emails(staff.user["email"])) == 1
 
 
-async def test_recent_notification_waits_for_the_next_run(runtime, mail_gateway, staff):
+async def test_recent_notification_is_deferred_to_the_next_run(runtime, mail_gateway, staff):
     await send_notification(runtime, staff)
 
     await run_email_job(runtime, timedelta(minutes=1))
@@ -44,7 +44,7 @@ async def test_recent_notification_waits_for_the_next_run(runtime, mail_gateway,
     assert mail_gateway.list_emails(staff.user["email"]) == []
 
 
-async def test_connected_user_gets_no_email(runtime, mail_gateway, connect_socket, staff):
+async def test_connected_user_receives_no_email(runtime, mail_gateway, connect_socket, staff):
     await connect_socket(staff)
     await send_notification(runtime, staff)
 

@@ -6,8 +6,8 @@ import pytest
 
 from otonari.core.i18n import Language
 from otonari.notifications.text import TextKey
-from tests.notifications.sending import get_unread_count, send_notification
 from tests.support.clients import get_invalid_fields
+from tests.support.notifications import get_unread_count, send_notification
 
 
 @pytest.mark.parametrize(
@@ -64,7 +64,7 @@ async def test_replacement_makes_a_read_notification_unread(runtime, staff):
     assert (notification["body"], notification["readAt"]) == ("Meet Test staff by Friday.", None)
 
 
-async def test_read_notification_leaves_the_unread_list(runtime, staff):
+async def test_unread_list_omits_a_read_notification(runtime, staff):
     await send_notification(runtime, staff)
     [notification] = await staff.get_items("/notifications", unread=True)
 

@@ -8,7 +8,8 @@ from otonari.core.clock import get_japan_day_start
 from otonari.notifications.meeting_alerts import send_meeting_alerts
 from otonari.scheduler.service import run_job, start_scheduler
 from tests.support.dates import format_relative_date
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import list_notifications
 from tests.support.records import create_meeting, create_worker_record
 from tests.support.waiting import wait_until
 
@@ -50,7 +51,7 @@ async def test_new_due_date_gets_a_new_warning(runtime, staff):
     assert len(await list_notifications(staff, "meeting_due_soon")) == 2
 
 
-async def test_support_lead_gets_only_the_overdue_alert_of_a_colleagues_case(runtime, factory, staff):
+async def test_support_lead_receives_only_the_overdue_alert_of_a_colleagues_case(runtime, factory, staff):
     worker = await create_worker_record(await factory.create_colleague(staff))
 
     await run_alerts_on_day(runtime, worker, -1)

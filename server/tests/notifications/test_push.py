@@ -1,10 +1,10 @@
 from unittest.mock import AsyncMock
 
-from tests.notifications.sending import get_unread_count, send_notification
 from tests.support.chat import count_received_events
+from tests.support.notifications import get_unread_count, send_notification
 
 
-async def test_registered_device_gets_a_push_that_names_the_record(runtime, connect_socket, staff):
+async def test_registered_device_receives_a_push_that_names_the_record(runtime, connect_socket, staff):
     socket = await connect_socket(staff)
     await staff.post_json("/push-tokens", {"token": "device"})
 
@@ -14,7 +14,7 @@ async def test_registered_device_gets_a_push_that_names_the_record(runtime, conn
     assert (data["route"], data["params"]) == ("WorkerCase", {"workerId": staff.id, "tab": "meetings"})
 
 
-async def test_device_without_permission_gets_only_the_badge_event(runtime, connect_socket, staff):
+async def test_device_without_permission_receives_only_the_badge_event(runtime, connect_socket, staff):
     socket = await connect_socket(staff)
 
     await send_notification(runtime, staff)
@@ -32,7 +32,7 @@ async def test_muted_category_is_stored_but_not_pushed(runtime, staff):
     assert await get_unread_count(staff) == 1
 
 
-async def test_signed_out_device_gets_no_notification(runtime, factory, connect_socket, staff):
+async def test_signed_out_device_receives_no_notification(runtime, factory, connect_socket, staff):
     other_device = await factory.sign_in(staff.id)
     socket, other_socket = await connect_socket(staff), await connect_socket(other_device)
     await staff.post_json("/push-tokens", {"token": "device"})

@@ -27,7 +27,7 @@ async def list_invited_user_ids(admin):
     return [item["userId"] for item in await admin.get_items("/invites")]
 
 
-async def test_used_invite_leaves_the_list(anonymous, admin, invite):
+async def test_used_invite_is_not_listed(anonymous, admin, invite):
     await redeem_invite(anonymous, invite)
 
     assert invite["userId"] not in await list_invited_user_ids(admin)

@@ -1,5 +1,5 @@
 from tests.support.access import AccessRule
-from tests.support.interviews import create_briefing
+from tests.support.briefings import create_briefing
 from tests.support.printing import WHOLE_PERIOD
 from tests.support.records import create_meeting
 

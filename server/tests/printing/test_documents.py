@@ -3,18 +3,15 @@ from markupsafe import escape
 
 from otonari.core.i18n import translate
 from otonari.interviews.items import ITEMS
+from tests.support.accounts import reset_access
+from tests.support.briefings import build_signature_body, create_briefing
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.consultations import create_consultation
-from tests.support.interviews import (
-    build_interview_body,
-    build_signature_body,
-    create_briefing,
-    create_self_check,
-    reset_access,
-)
+from tests.support.interviews import build_interview_body
 from tests.support.printing import WHOLE_PERIOD, fetch_document, fetch_ledger
 from tests.support.records import create_meeting, create_report, create_task
 from tests.support.residence import CARD_NUMBER, save_residence_record
+from tests.support.self_checks import create_self_check
 
 MARKUP = "<img src=x>{{ 1 + 1 }}"
 PERIOD_PATHS = ["/consultation-log", "/workers/{}/ledger"]
@@ -46,7 +43,7 @@ async def test_meeting_prints_the_unmasked_card_number(staff, worker):
     assert CARD_NUMBER in await fetch_meeting_document(staff, worker)
 
 
-async def test_meeting_without_interviews_claims_no_answer(staff, worker):
+async def test_meeting_without_interviews_prints_no_item_result(staff, worker):
     assert "問題なし" not in await fetch_meeting_document(staff, worker)
 
 

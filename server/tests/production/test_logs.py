@@ -18,7 +18,7 @@ async def test_log_line_is_json_with_the_request_id(production_environment, read
     assert (entry["request_id"], entry["status"]) == (response.headers["X-Request-ID"], 200)
 
 
-async def test_log_holds_no_email_code_token_or_search_text(
+async def test_log_contains_no_email_code_token_or_search_text(
     production_environment, mailbox, read_log, tmp_path
 ):
     email = create_admin(production_environment, tmp_path)

@@ -20,7 +20,7 @@ def smtp_socket(runtime, mail_gateway, monkeypatch):
         yield bound_socket
 
 
-async def test_user_signs_in_with_a_second_code_once_smtp_is_back(
+async def test_user_signs_in_with_a_second_code_after_smtp_recovers(
     anonymous, staff, smtp_socket, start_smtp_server, mailbox
 ):
     body = {"email": staff.user["email"]}

@@ -1,5 +1,5 @@
 from tests.support.access import ALL_ROLES, AccessRule
-from tests.support.accounts import upload_photo
+from tests.support.attachments import upload_photo
 
 
 async def build_list_request(scenario):

@@ -1,7 +1,6 @@
-from tests.support.accounts import list_ids, upload_photo
-from tests.support.attachments import PDF_BYTES, send_upload
+from tests.support.attachments import PDF_BYTES, send_upload, upload_photo
 from tests.support.buddies import pair_users
-from tests.support.clients import get_invalid_fields
+from tests.support.clients import get_invalid_fields, list_ids
 
 
 async def list_photo_ids(viewer, owner):

@@ -1,9 +1,10 @@
 import pytest
 
 from otonari.readiness.gaps import REQUIRED_DUTIES
+from tests.support.briefings import build_signature_body, create_briefing
 from tests.support.dates import format_relative_date
 from tests.support.deadlines import create_deadline
-from tests.support.interviews import build_interview_body, build_signature_body, create_briefing
+from tests.support.interviews import build_interview_body
 from tests.support.records import create_meeting, create_task, create_worker_record
 from tests.support.residence import save_residence_record
 
@@ -17,7 +18,7 @@ async def list_gap_targets(staff, worker_id):
 
 
 @pytest.fixture
-async def ready_id(staff):
+async def ready_worker_id(staff):
     """The id of an employed worker whose records have no gap."""
     worker_id = (await create_worker_record(staff))["id"]
     await save_residence_record(staff, worker_id)
@@ -28,15 +29,15 @@ async def ready_id(staff):
     return worker_id
 
 
-async def test_list_omits_a_complete_case(staff, worker, ready_id):
+async def test_list_omits_a_complete_case(staff, worker, ready_worker_id):
     assert [item["id"] for item in await staff.get_items("/readiness")] == [worker.id]
 
 
-async def test_summary_counts_complete_cases(staff, worker, ready_id):
+async def test_summary_counts_complete_cases(staff, worker, ready_worker_id):
     assert await staff.get_json("/readiness/summary") == {"workerCount": 2, "readyCount": 1}
 
 
-async def test_new_employed_worker_lacks_duties_residence_and_housing(staff, worker, ready_id):
+async def test_new_employed_worker_lacks_duties_residence_and_housing(staff, worker, ready_worker_id):
     kinds = [gap["kind"] for gap in await list_gaps(staff, worker.id)]
 
     assert kinds == ["duties_unrecorded", "residence_incomplete", "housing_missing"]
@@ -61,56 +62,59 @@ async def test_only_a_done_task_records_its_duty(staff, worker):
 @pytest.mark.parametrize(
     ("arrival_date", "kind"), [("2020-01-01", "meeting_overdue"), (None, "arrival_date_missing")]
 )
-async def test_arrival_date_decides_the_meeting_gap(staff, ready_id, arrival_date, kind):
-    await staff.patch_json(f"/workers/{ready_id}", {"arrivalDate": arrival_date})
+async def test_arrival_date_determines_the_meeting_gap(staff, ready_worker_id, arrival_date, kind):
+    await staff.patch_json(f"/workers/{ready_worker_id}", {"arrivalDate": arrival_date})
 
-    assert await list_gap_targets(staff, ready_id) == [(kind, ready_id)]
-
-
-async def test_one_empty_residence_field_is_a_gap(staff, ready_id):
-    await save_residence_record(staff, ready_id, birthDate=None)
-
-    assert await list_gap_targets(staff, ready_id) == [("residence_incomplete", ready_id)]
+    assert await list_gap_targets(staff, ready_worker_id) == [(kind, ready_worker_id)]
 
 
-async def test_meeting_without_the_supervisor_interview_is_a_gap(staff, ready_id):
-    meeting = await create_meeting(staff, ready_id, workerInterview=build_interview_body())
+async def test_one_empty_residence_field_is_a_gap(staff, ready_worker_id):
+    await save_residence_record(staff, ready_worker_id, birthDate=None)
 
-    assert await list_gap_targets(staff, ready_id) == [("interview_missing", meeting["id"])]
+    assert await list_gap_targets(staff, ready_worker_id) == [("residence_incomplete", ready_worker_id)]
 
 
-async def test_voided_meeting_is_not_a_gap(staff, ready_id):
-    meeting = await create_meeting(staff, ready_id, issuesFound=True)
+async def test_meeting_without_the_supervisor_interview_is_a_gap(staff, ready_worker_id):
+    meeting = await create_meeting(staff, ready_worker_id, workerInterview=build_interview_body())
+
+    assert await list_gap_targets(staff, ready_worker_id) == [("interview_missing", meeting["id"])]
+
+
+async def test_voided_meeting_is_not_a_gap(staff, ready_worker_id):
+    meeting = await create_meeting(staff, ready_worker_id, issuesFound=True)
 
     await staff.patch_json(
         f"/meetings/{meeting['id']}", {"status": "voided", "correctionReason": "Duplicate"}
     )
 
-    assert await list_gaps(staff, ready_id) == []
+    assert await list_gaps(staff, ready_worker_id) == []
 
 
-async def test_unreported_issue_is_a_gap(staff, ready_id):
+async def test_unreported_issue_is_a_gap(staff, ready_worker_id):
     meeting = await create_meeting(
         staff,
-        ready_id,
+        ready_worker_id,
         workerInterview=build_interview_body("pay"),
         supervisorInterview=build_interview_body(),
     )
 
-    assert await list_gap_targets(staff, ready_id) == [("report_pending", meeting["id"])]
+    assert await list_gap_targets(staff, ready_worker_id) == [("report_pending", meeting["id"])]
 
 
-async def test_only_an_overdue_deadline_is_a_gap(staff, ready_id):
-    await create_deadline(staff, ready_id, triggerDate=format_relative_date(-14))
-    deadline = await create_deadline(staff, ready_id, triggerDate=format_relative_date(-15))
+async def test_only_an_overdue_deadline_is_a_gap(staff, ready_worker_id):
+    await create_deadline(staff, ready_worker_id, triggerDate=format_relative_date(-14))
+    deadline = await create_deadline(staff, ready_worker_id, triggerDate=format_relative_date(-15))
 
-    assert await list_gap_targets(staff, ready_id) == [("deadline_overdue", deadline["id"])]
+    assert await list_gap_targets(staff, ready_worker_id) == [("deadline_overdue", deadline["id"])]
 
 
-async def test_only_an_unsigned_orientation_is_a_gap(staff, ready_id):
-    signed, unsigned = await create_briefing(staff, ready_id), await create_briefing(staff, ready_id)
+async def test_only_an_unsigned_orientation_is_a_gap(staff, ready_worker_id):
+    signed, unsigned = (
+        await create_briefing(staff, ready_worker_id),
+        await create_briefing(staff, ready_worker_id),
+    )
     await staff.post_json(f"/briefings/{signed['id']}/signature", build_signature_body())
     await staff.patch_json(f"/tasks/{signed['taskId']}", {"status": "done"})
     await staff.patch_json(f"/tasks/{unsigned['taskId']}", {"status": "done"})
 
-    assert await list_gap_targets(staff, ready_id) == [("briefing_unsigned", unsigned["taskId"])]
+    assert await list_gap_targets(staff, ready_worker_id) == [("briefing_unsigned", unsigned["taskId"])]

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 from tests.support.buddies import pair_users
 from tests.support.dates import format_relative_time
+from tests.support.lessons import create_lesson
 from tests.support.records import create_task
 
 
@@ -41,15 +42,7 @@ async def test_staff_are_reminded_only_of_their_assignments(staff, worker):
 
 
 async def test_only_an_enrolled_worker_is_reminded_of_a_lesson(factory, staff, worker):
-    body = {
-        "startsAt": format_relative_time(hours=3),
-        "durationMin": 30,
-        "teacherId": staff.id,
-        "capacity": 5,
-    }
-    lesson = await staff.post_json("/lessons", body)
-
-    await worker.post_json(f"/lessons/{lesson['id']}/join")
+    await create_lesson(staff, worker, startsAt=format_relative_time(hours=3))
 
     assert await list_titles(worker) == ["In one hour: Conversation lesson"]
     assert await list_titles(await factory.create_worker(staff)) == []

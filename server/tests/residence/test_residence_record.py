@@ -32,7 +32,7 @@ async def test_response_masks_the_card_number(staff, worker, path):
     }
 
 
-async def test_database_dump_holds_no_readable_card_number(runtime, staff, worker):
+async def test_database_dump_contains_no_readable_card_number(runtime, staff, worker):
     await save_residence_record(staff, worker.id, cardName="DUMPED NAME")
     await fetch_ledger(staff, worker.id)
 

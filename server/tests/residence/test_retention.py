@@ -5,8 +5,9 @@ import pytest
 from otonari.residence.jobs import calculate_retention_end, erase_expired_residence_records
 from tests.support.clients import get_rejection, parse_success
 from tests.support.dates import format_relative_date
-from tests.support.notifications import run_job_to_completion
+from tests.support.jobs import run_job_to_completion
 from tests.support.printing import fetch_ledger
+from tests.support.records import end_support
 from tests.support.residence import CARD_NUMBER, save_residence_record
 
 
@@ -16,11 +17,6 @@ async def deleted_worker(factory, staff):
     await save_residence_record(staff, worker.id)
     parse_success(await worker.delete("/me"))
     return worker
-
-
-async def end_support(staff, worker, day_offset):
-    body = {"supportEndedOn": format_relative_date(day_offset), "supportEndReason": "went_home"}
-    await staff.post_json(f"/workers/{worker.id}/end-support", body)
 
 
 @pytest.mark.parametrize(
@@ -52,7 +48,7 @@ async def test_other_staff_print_a_deleted_account_without_its_record(factory, s
 
 @pytest.mark.parametrize(("day_offset", "is_kept"), [(-360, True), (-430, False)])
 async def test_record_is_erased_only_after_retention(runtime, staff, deleted_worker, day_offset, is_kept):
-    await end_support(staff, deleted_worker, day_offset)
+    await end_support(staff, deleted_worker.id, supportEndedOn=format_relative_date(day_offset))
 
     await run_job_to_completion(runtime, erase_expired_residence_records)
 

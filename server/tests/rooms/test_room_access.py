@@ -1,10 +1,7 @@
-from datetime import timedelta
-
 import pytest
-import time_machine
 
-from otonari.core.clock import get_now
 from tests.support.clients import ApiClient, get_rejection
+from tests.support.dates import shift_clock
 from tests.support.lessons import create_join_link
 
 
@@ -16,7 +13,7 @@ async def request_join_link(client, room):
 async def test_lesson_room_is_open_from_ten_minutes_before_until_the_end(
     worker, lesson, minutes, expected_status
 ):
-    with time_machine.travel(get_now() + timedelta(minutes=minutes)):
+    with shift_clock(minutes=minutes):
         response = await request_join_link(worker, lesson)
 
     assert response.status_code == expected_status

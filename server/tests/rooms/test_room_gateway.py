@@ -65,7 +65,7 @@ async def test_stream_rejects_a_worker_who_cancelled_the_enrollment(anonymous, w
     assert (await anonymous.get(link["streamUrl"])).status_code == 404
 
 
-async def test_turn_username_holds_the_expiry_and_the_user(worker, link):
+async def test_turn_username_contains_the_expiry_and_the_user(worker, link):
     expiry_timestamp = int(datetime.fromisoformat(link["expiresAt"]).timestamp())
 
     assert [server["username"] for server in link["iceServers"]] == [f"{expiry_timestamp}:{worker.id}"]

@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 
 import pytest
 import time_machine
@@ -7,6 +7,7 @@ from otonari.core.clock import get_now
 from otonari.rooms.presence import HEARTBEAT_TIMEOUT
 from tests.support.calls import Participant, join_room
 from tests.support.clients import get_rejection
+from tests.support.dates import shift_clock
 from tests.support.lessons import create_join_link
 
 
@@ -55,7 +56,9 @@ async def test_heartbeat_restores_a_timed_out_participant(teacher, student):
         assert await teacher.list_participant_ids() == [teacher.id, student.id]
 
 
-async def test_joining_from_a_second_device_ends_the_first(factory, connect_socket, worker, lesson, student):
+async def test_joining_from_a_second_device_removes_the_first(
+    factory, connect_socket, worker, lesson, student
+):
     second_device = await factory.sign_in(worker.id)
 
     await join_room(await connect_socket(second_device), second_device, lesson)
@@ -73,7 +76,7 @@ async def test_outsider_cannot_join_with_the_link_of_a_member(connect_socket, su
 
 
 async def test_expired_link_cannot_join(connect_socket, worker, task):
-    with time_machine.travel(get_now() - timedelta(hours=3)):
+    with shift_clock(hours=-3):
         link = await create_join_link(worker, task)
     socket = await connect_socket(worker)
 

@@ -75,7 +75,7 @@ def test_incomplete_or_impossible_date_is_rejected(text):
     "column",
     [["03/04/2026"], ["03/04/2026", "2025-11-30"], ["03/04/2026", "30/11/2025", "11/30/2025"], ["26/04/01"]],
 )
-def test_date_is_ambiguous_unless_its_column_settles_the_order(column):
+def test_date_is_ambiguous_unless_its_column_determines_the_order(column):
     with pytest.raises(AmbiguousDateError):
         parse_first_date(column)
 
@@ -83,7 +83,7 @@ def test_date_is_ambiguous_unless_its_column_settles_the_order(column):
 @pytest.mark.parametrize(
     ("other_text", "expected"), [("30/11/2025", date(2026, 4, 3)), ("11/30/2025", date(2026, 3, 4))]
 )
-def test_another_date_in_the_column_settles_the_order(other_text, expected):
+def test_another_date_in_the_column_determines_the_order(other_text, expected):
     assert parse_first_date(["03/04/2026", other_text]) == expected
 
 
@@ -91,9 +91,9 @@ def test_equal_day_and_month_are_not_ambiguous():
     assert parse_first_date(["04/04/2026"]) == date(2026, 4, 4)
 
 
-def test_chosen_order_settles_an_ambiguous_column():
+def test_chosen_order_resolves_an_ambiguous_column():
     assert parse_first_date(["03/04/2026"], DateOrder.MONTH_FIRST) == date(2026, 3, 4)
 
 
-def test_chosen_order_does_not_override_a_settled_column():
+def test_chosen_order_does_not_override_an_inferred_order():
     assert parse_first_date(["03/04/2026", "30/11/2025"], DateOrder.MONTH_FIRST) == date(2026, 4, 3)

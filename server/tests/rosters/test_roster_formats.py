@@ -68,7 +68,7 @@ async def test_workbook_with_date_and_number_cells(staff):
     )
 
 
-async def test_sheet_with_the_roster_is_found_behind_a_cover_sheet(staff):
+async def test_sheet_with_the_roster_is_found_after_a_cover_sheet(staff):
     workbook = create_workbook(WORKBOOK_ROWS)
     workbook.create_sheet("表紙", 0).append(["外国人名簿"])
 

@@ -51,7 +51,7 @@ async def test_import_stores_the_worker_fields(staff):
     assert {name: worker[name] for name in expected} == expected
 
 
-async def test_recent_last_meeting_keeps_a_long_serving_worker_on_time(staff):
+async def test_worker_with_a_recent_imported_meeting_is_not_overdue(staff):
     worker = await import_one_worker(
         staff, f"name,nationality,arrival,last meeting\nRina,ID,2021-01-10,{format_relative_date(-20)}\n"
     )

@@ -13,7 +13,7 @@ async def preview_statuses(staff, content):
     return [row["status"] for row in await preview_rows(staff, content)]
 
 
-async def test_second_import_of_a_file_adds_nobody(staff):
+async def test_second_import_of_a_file_creates_no_worker(staff):
     await import_roster(staff, HEADER + ROW)
 
     assert await import_roster(staff, HEADER + ROW) == {"createdCount": 0, "skippedCount": 1}
@@ -49,13 +49,13 @@ async def test_import_by_another_organisation_is_not_matched(factory, staff):
     assert await preview_statuses(staff, HEADER + ROW) == ["new"]
 
 
-async def test_two_people_with_one_name_stay_two(staff):
+async def test_rows_with_the_same_name_create_two_workers(staff):
     result = await import_roster(staff, HEADER + ROW + NAMESAKE_ROW)
 
     assert result["createdCount"] == 2
 
 
-async def test_namesake_added_to_an_imported_file_is_new(staff):
+async def test_same_name_row_added_to_an_imported_file_is_new(staff):
     await import_roster(staff, HEADER + ROW)
 
     assert await preview_statuses(staff, HEADER + NAMESAKE_ROW + ROW) == ["new", "existing"]
@@ -65,7 +65,7 @@ async def test_identical_second_row_is_unsure(staff):
     assert await preview_statuses(staff, HEADER + ROW + ROW) == ["new", "unsure"]
 
 
-async def test_namesake_of_a_worker_added_in_the_app_is_unsure(staff):
+async def test_row_with_the_name_of_a_worker_added_in_the_app_is_unsure(staff):
     await create_worker_record(staff, displayName="Trần Văn Nam")
 
     [row] = await preview_rows(staff, HEADER + ROW)

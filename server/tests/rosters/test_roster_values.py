@@ -97,7 +97,7 @@ async def test_placeholder_is_an_empty_value(staff):
     assert (row["worker"]["importedLastMeetingDate"], row["worker"]["email"]) == (None, None)
 
 
-async def test_mobile_number_regains_its_leading_zero(staff):
+async def test_leading_zero_of_a_mobile_number_is_restored(staff):
     [row] = await preview_rows(staff, "name,nationality,phone\nRina,ID,9012345678\n")
 
     assert row["worker"]["phone"] == "09012345678"

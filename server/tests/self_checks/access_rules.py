@@ -1,5 +1,5 @@
 from tests.support.access import AccessRule
-from tests.support.interviews import create_self_check
+from tests.support.self_checks import create_self_check
 
 
 async def build_list_request(scenario):

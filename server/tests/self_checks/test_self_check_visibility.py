@@ -5,9 +5,10 @@ from sqlalchemy import select
 
 from otonari.audit.models import AuditEvent
 from otonari.core.runtime import open_transaction
+from tests.support.accounts import reset_access
 from tests.support.clients import get_invalid_fields
-from tests.support.interviews import build_self_check_body, create_self_check, make_meeting_due, reset_access
 from tests.support.notifications import list_notifications
+from tests.support.self_checks import build_self_check_body, create_self_check, make_meeting_due
 
 
 @pytest.fixture
@@ -75,13 +76,13 @@ async def test_flagged_item_notifies_the_readers_only(staff, assigned_staff, wor
     assert await count_notifications(staff, assigned_staff) == [1, 0]
 
 
-async def test_self_check_without_a_problem_notifies_no_one(staff, worker):
+async def test_self_check_without_a_problem_sends_no_notification(staff, worker):
     await create_self_check(staff, worker, answers={"pay": {"hasProblem": False}})
 
     assert await count_notifications(staff) == [0]
 
 
-async def test_self_check_leaves_no_audit_event(runtime, staff, worker):
+async def test_self_check_creates_no_audit_event(runtime, staff, worker):
     self_check = await create_self_check(staff, worker)
 
     async with open_transaction(runtime) as transaction:

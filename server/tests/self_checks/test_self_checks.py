@@ -9,9 +9,10 @@ from otonari.self_checks.jobs import send_self_check_invitations
 from otonari.workers.models import Worker
 from tests.support.clients import get_invalid_fields, get_rejection
 from tests.support.dates import format_relative_time
-from tests.support.interviews import build_self_check_body, create_self_check
-from tests.support.notifications import list_notifications, run_job_to_completion
+from tests.support.jobs import run_job_to_completion
+from tests.support.notifications import list_notifications
 from tests.support.records import create_meeting
+from tests.support.self_checks import build_self_check_body, create_self_check
 
 
 async def set_due_date(runtime, worker, day_offset):

@@ -38,7 +38,7 @@ async def test_update_changes_the_url(staff, link_path):
     assert resource["url"] == "https://example.com/new"
 
 
-async def test_deleted_resource_leaves_the_worker_list(staff, worker, link_path):
+async def test_deleted_resource_is_not_listed(staff, worker, link_path):
     await staff.delete(link_path)
 
     assert await worker.get_items("/study-resources") == []

@@ -1,8 +1,11 @@
-"""The vocabulary of tests/<domain>/access_rules.py, which tests/test_access.py executes."""
+"""The types and helpers of tests/<domain>/access_rules.py, which tests/test_access.py executes."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
+from uuid import uuid4
 
+from otonari.core.discovery import import_modules
 from tests.support.clients import ApiClient
 from tests.support.factory import Factory
 
@@ -44,3 +47,19 @@ class AccessRule:
 
     def __str__(self):
         return self.operation
+
+
+async def create_scenario(factory):
+    staff = await factory.create_staff()
+    worker = await factory.create_worker(staff)
+    return Scenario(
+        factory, staff, worker, await factory.create_user("supporter"), await factory.create_user("admin")
+    )
+
+
+def fill_path_parameters(path):
+    return re.sub(r"\{\w+\}", str(uuid4()), path)
+
+
+def load_access_rules():
+    return [rule for module in import_modules("tests/*/access_rules.py") for rule in module.ACCESS_RULES]

@@ -25,3 +25,7 @@ async def upload_file(client, parent_type, parent_id, *args, **kwargs):
 
 def list_stored_files(runtime):
     return {path for path in runtime.settings.attachment_directory.rglob("*") if path.is_file()}
+
+
+async def upload_photo(client):
+    return await upload_file(client, "profile_photo", client.id)

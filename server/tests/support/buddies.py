@@ -38,16 +38,3 @@ async def request_accompaniment(worker, **fields):
 
 def build_visit_body(worker_id, **fields):
     return {"workerId": worker_id, "date": format_relative_date(0), "note": "We had tea."} | fields
-
-
-def build_event_body(**fields):
-    return {
-        "title": "Lantern festival",
-        "date": format_relative_time(days=7),
-        "place": "Castle",
-        "kind": "festival",
-    } | fields
-
-
-async def create_event(author, **fields):
-    return await author.post_json("/events", build_event_body(**fields))

@@ -72,3 +72,7 @@ class SocketClient(socketio.AsyncClient):
 
     async def wait_for_event(self, event):
         return await asyncio.wait_for(self.event_queues[event].get(), EVENT_TIMEOUT_SECONDS)
+
+
+async def list_ids(client, path, **params):
+    return [item["id"] for item in await client.get_items(path, **params)]

@@ -49,3 +49,11 @@ async def create_meeting(staff, worker_id, **fields):
 async def create_report(staff, worker_id, **fields):
     meeting = await create_meeting(staff, worker_id, issuesFound=True)
     return await staff.post_json("/violation-reports", build_report_body(meeting["id"], **fields))
+
+
+def build_support_end_body(**fields):
+    return {"supportEndedOn": format_relative_date(0), "supportEndReason": "went_home"} | fields
+
+
+async def end_support(staff, worker_id, **fields):
+    return await staff.post_json(f"/workers/{worker_id}/end-support", build_support_end_body(**fields))

@@ -2,8 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.accounts import list_ids
-from tests.support.clients import get_invalid_fields, get_rejection
+from tests.support.clients import get_invalid_fields, get_rejection, list_ids
 from tests.support.notifications import list_notifications
 
 REVIEW_BODY = {"note": "Driving licence, in person"}
@@ -19,7 +18,7 @@ async def find_supporter_ids(client, supporter, **params):
     return await list_ids(client, "/supporters", search=supporter.user["displayName"], **params)
 
 
-async def test_invited_supporter_waits_in_the_approval_queue(admin, applicant):
+async def test_invited_supporter_is_listed_as_pending(admin, applicant):
     assert await find_supporter_ids(admin, applicant, approvalStatus="pending") == [applicant.id]
 
 

@@ -14,7 +14,7 @@ async def test_notification_names_the_template_in_the_worker_language(runtime, s
     assert "銀行口座の開設" in push.body
 
 
-async def test_task_of_an_earlier_day_notifies_nobody(staff, worker):
+async def test_task_of_an_earlier_day_sends_no_notification(staff, worker):
     await create_task(staff, worker.id, scheduledAt=format_relative_time(days=-2))
 
     assert await list_notifications(worker, "task_created") == []

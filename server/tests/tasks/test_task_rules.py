@@ -8,13 +8,13 @@ ON_APPLICATION_DAY = "2090-03-09T15:30:00Z"
 
 
 @pytest.fixture
-async def pre_entry_id(staff):
+async def pre_entry_worker_id(staff):
     return (await create_worker_record(staff, arrivalDate="2090-06-01", residenceAppDate="2090-03-10"))["id"]
 
 
 @pytest.fixture
-async def guidance_path(staff, pre_entry_id):
-    task = await create_task(staff, pre_entry_id, category="guidance", scheduledAt=BEFORE_APPLICATION)
+async def guidance_path(staff, pre_entry_worker_id):
+    task = await create_task(staff, pre_entry_worker_id, category="guidance", scheduledAt=BEFORE_APPLICATION)
     return f"/tasks/{task['id']}"
 
 
@@ -24,8 +24,8 @@ async def test_create_task_rejects_guidance_for_employed_worker(staff, worker):
     assert get_rejection(response) == (422, "guidance_requires_pre_entry")
 
 
-async def test_create_task_rejects_guidance_on_the_application_date(staff, pre_entry_id):
-    body = build_task_body(pre_entry_id, category="guidance", scheduledAt=ON_APPLICATION_DAY)
+async def test_create_task_rejects_guidance_on_the_application_date(staff, pre_entry_worker_id):
+    body = build_task_body(pre_entry_worker_id, category="guidance", scheduledAt=ON_APPLICATION_DAY)
 
     assert get_rejection(await staff.post("/tasks", body)) == (422, "guidance_after_application")
 
@@ -36,9 +36,9 @@ async def test_reschedule_rejects_guidance_on_the_application_date(staff, guidan
     assert get_rejection(response) == (422, "guidance_after_application")
 
 
-async def test_guidance_outcome_can_be_recorded_after_arrival(staff, pre_entry_id, guidance_path):
+async def test_guidance_outcome_can_be_recorded_after_arrival(staff, pre_entry_worker_id, guidance_path):
     await staff.patch_json(
-        f"/workers/{pre_entry_id}", {"employmentStatus": "employed", "arrivalDate": "2024-01-15"}
+        f"/workers/{pre_entry_worker_id}", {"employmentStatus": "employed", "arrivalDate": "2024-01-15"}
     )
 
     task = await staff.patch_json(guidance_path, {"status": "done", "outcome": "No deposit was paid"})

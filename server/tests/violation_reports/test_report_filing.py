@@ -49,7 +49,7 @@ async def test_filing_requires_a_date(staff, draft):
     assert get_invalid_fields(response) == ["filedAt"]
 
 
-async def test_meeting_takes_one_report(staff, draft):
+async def test_second_report_of_a_meeting_is_rejected(staff, draft):
     response = await staff.post("/violation-reports", build_report_body(draft["meetingId"]))
 
     assert get_rejection(response) == (409, "meeting_has_report")

@@ -1,7 +1,6 @@
 from tests.support.access import AccessRule
-from tests.support.accounts import build_support_end_body
 from tests.support.dates import format_relative_date
-from tests.support.records import create_worker_record
+from tests.support.records import build_support_end_body, create_worker_record
 
 
 async def build_list_request(scenario):

@@ -6,8 +6,8 @@ import pytest
 from otonari.accounts import closure
 from otonari.core.runtime import open_transaction
 from otonari.users.models import User
-from tests.support.accounts import deactivate_user, list_ids
-from tests.support.clients import get_invalid_fields
+from tests.support.accounts import deactivate_user
+from tests.support.clients import get_invalid_fields, list_ids
 from tests.support.notifications import list_notifications
 from tests.support.waiting import is_blocking_another_transaction, wait_until
 
@@ -50,13 +50,13 @@ async def test_one_case_of_another_organisation_cancels_the_assignment(factory, 
     assert await list_ids(staff, "/workers", assignedStaffId=colleague.id) == []
 
 
-async def test_case_cannot_go_to_staff_of_another_organisation(factory, staff, worker):
+async def test_case_cannot_be_assigned_to_staff_of_another_organisation(factory, staff, worker):
     response = await assign_workers(staff, [worker], await factory.create_staff())
 
     assert get_invalid_fields(response) == ["assignedStaffId"]
 
 
-async def test_case_cannot_go_to_a_deactivated_staff_member(admin, staff, worker, colleague):
+async def test_case_cannot_be_assigned_to_a_deactivated_staff_member(admin, staff, worker, colleague):
     await deactivate_user(admin, colleague)
 
     assert get_invalid_fields(await assign_workers(staff, [worker], colleague)) == ["assignedStaffId"]

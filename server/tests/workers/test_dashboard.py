@@ -44,7 +44,7 @@ async def test_cursor_continues_after_the_previous_page(staff):
 
 
 @pytest.mark.usefixtures("_dashboard")
-async def test_counts_cover_only_the_own_organisation(factory, staff):
+async def test_counts_cover_only_the_callers_organisation(factory, staff):
     await create_worker_record(await factory.create_staff())
 
     counts = await staff.get_json("/workers/counts")
@@ -78,7 +78,7 @@ async def test_initial_status_follows_the_arrival_date(staff, day_offset, expect
     assert worker["employmentStatus"] == expected_status
 
 
-async def test_employers_list_the_names_in_use_in_the_own_organisation(factory, staff):
+async def test_employers_list_the_names_in_use_in_the_callers_organisation(factory, staff):
     await create_worker_record(staff)
     await create_worker_record(staff, employerName="Iyo Care Home")
     await create_worker_record(await factory.create_staff(), employerName="Setouchi Metal")

@@ -1,11 +1,10 @@
 import pytest
 
-from tests.support.accounts import build_support_end_body, end_support, list_ids
 from tests.support.buddies import pair_users
-from tests.support.clients import get_invalid_fields, get_rejection
+from tests.support.clients import get_invalid_fields, get_rejection, list_ids
 from tests.support.dates import format_relative_date
 from tests.support.job_change import create_job_change_case
-from tests.support.records import create_worker_record
+from tests.support.records import build_support_end_body, create_worker_record, end_support
 
 
 async def confirm_arrival(staff, worker_id, arrival_date):
@@ -80,7 +79,7 @@ async def test_support_cannot_end_twice(staff, worker):
     assert get_rejection(response) == (409, "support_already_ended")
 
 
-async def test_departed_worker_leaves_the_default_list(staff, worker):
+async def test_default_list_omits_a_departed_worker(staff, worker):
     await end_support(staff, worker.id)
 
     assert await list_ids(staff, "/workers") == []

@@ -1,10 +1,6 @@
-from datetime import timedelta
-
-import time_machine
-
 from dev.database import open_connection
-from otonari.core.clock import get_now
-from tests.notifications.sending import send_notification
+from tests.support.dates import shift_clock
+from tests.support.notifications import send_notification
 from tests.support.waiting import wait_until
 
 SKIPPED_JOB_MESSAGE = "Skipped job otonari.notifications.emails.send_notification_emails"
@@ -14,7 +10,7 @@ IS_EMAILED_SQL = "SELECT NOT is_email_pending FROM notifications WHERE user_id =
 async def test_job_that_both_processes_start_runs_once(
     start_cluster, runtime, database_url, staff, mailbox, read_log
 ):
-    with time_machine.travel((get_now() - timedelta(hours=1)).timestamp()):
+    with shift_clock(hours=-1):
         await send_notification(runtime, staff)
 
     async with open_connection(database_url) as connection:

@@ -89,7 +89,7 @@ async def test_delivery_between_processes_resumes_after_a_redis_outage(
     assert await worker_socket.wait_for_event("message:new") == message
 
 
-async def test_session_revoked_while_redis_is_down_loses_its_socket_afterwards(cluster, sockets, worker):
+async def test_session_revoked_while_redis_is_down_is_disconnected_after_recovery(cluster, sockets, worker):
     _, worker_socket = sockets
     cluster.redis.stop()
     await sign_out(worker, cluster.servers[0])
