@@ -3,8 +3,8 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, true
-from sqlalchemy.orm import QueryableAttribute, joinedload, load_only
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, true
+from sqlalchemy.orm import QueryableAttribute, defer
 
 from otonari.compliance.schemas import ComplianceFilter, ComplianceListQuery
 from otonari.core.clock import get_japan_today
@@ -16,14 +16,10 @@ from otonari.workers.models import NO_DUE_SORT_DATE, Worker
 from otonari.workers.queries import build_filter_condition
 from otonari.workers.schemas import WorkerFilter
 
-ROW_COLUMNS = (
-    Worker.org_id,
-    Worker.arrival_date,
-    Worker.imported_last_meeting_date,
-    Worker.last_meeting_at,
-    Worker.meeting_due_date,
-    Worker.due_sort_date,
-    Worker.reminded_at,
+SUPPORT_LEADS = (
+    select(User.org_id, User.id, User.display_name, User.email, User.phone)
+    .join(Organisation, Organisation.support_lead_id == User.id)
+    .where(Organisation.id.in_(bindparam("org_ids")))
 )
 
 
@@ -43,23 +39,13 @@ def build_organisation_condition(
 @cache
 def select_tracked_workers() -> Select[Worker]:
     """The workers, in any organisation, who have a meeting due date."""
-    statement = select(Worker).options(
-        load_only(*ROW_COLUMNS), joinedload(Worker.user).load_only(User.display_name, User.org_name)
-    )
+    statement = select(Worker).options(defer(Worker.assigned_staff_name), defer(Worker.next_meeting_at))
     return statement.where(Worker.meeting_due_date.is_not(None))
 
 
 def select_compliance_rows(query: ComplianceListQuery) -> Select[Worker]:
     return select_tracked_workers().where(
         build_compliance_condition(query.filter), build_organisation_condition(Worker.org_id, query.org_id)
-    )
-
-
-def select_support_leads(org_ids: set[UUID]) -> Select[*tuple[Any, ...]]:
-    return (
-        select(User.org_id, User.id, User.display_name, User.email, User.phone)
-        .join(Organisation, Organisation.support_lead_id == User.id)
-        .where(Organisation.id.in_(org_ids))
     )
 
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from otonari.audit.service import record_audit_event
-from otonari.compliance.queries import select_support_leads
+from otonari.compliance.queries import SUPPORT_LEADS
 from otonari.compliance.schemas import ComplianceRowResponse
 from otonari.core.clock import get_japan_today, get_now, to_japan_date
 from otonari.core.errors import ConflictError
@@ -19,7 +19,7 @@ from otonari.workers.models import Worker
 
 
 async def attach_support_leads(transaction: Transaction, rows: list[ComplianceRowResponse]) -> None:
-    result = await transaction.execute(select_support_leads({row.org_id for row in rows}))
+    result = await transaction.execute(SUPPORT_LEADS, {"org_ids": list({row.org_id for row in rows})})
     leads_by_org_id = {lead.org_id: SupportLeadResponse.model_validate(lead) for lead in result}
     for row in rows:
         row.support_lead = leads_by_org_id.get(row.org_id)

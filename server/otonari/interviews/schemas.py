@@ -76,7 +76,8 @@ class InterviewResponse(ResponseSchema):
     interpreter_name: str
     interviewer_name: DisplayName
     interviewer_role: InterviewerRole
-    answers: dict[InterviewItem, ItemAnswerResponse]
+    # The keys are InterviewItem values. Serialising them as enum members would double the time.
+    answers: dict[str, ItemAnswerResponse]
 
 
 class SupervisorInterviewResponse(InterviewResponse):

@@ -4,7 +4,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select, update
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, update
 from sqlalchemy.dialects.postgresql import insert
 
 from otonari.core.clock import get_now
@@ -81,13 +81,12 @@ async def notify_per_row(transaction: Transaction, rows: Select[Any], content: N
 
 async def notify(transaction: Transaction, user_ids: UserIds, content: NotificationContent) -> None:
     """Notify each of `user_ids` once, except the actor and inactive users."""
-    if isinstance(user_ids, Collection):
-        statement = get_list_insert(replaces_duplicate=content.replaces_duplicate)
-        await store_notifications(
-            transaction, statement, build_column_values(content) | {"user_ids": list(user_ids)}
-        )
-    else:
-        await notify_per_row(transaction, select(User.id).where(User.id.in_(user_ids)), content)
+    # One more query costs less than building an insert around `user_ids`.
+    recipient_ids = user_ids if isinstance(user_ids, Collection) else await transaction.scalars(user_ids)
+    statement = get_list_insert(replaces_duplicate=content.replaces_duplicate)
+    await store_notifications(
+        transaction, statement, build_column_values(content) | {"user_ids": list(recipient_ids)}
+    )
 
 
 async def mark_notifications_read(
