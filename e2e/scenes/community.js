@@ -52,6 +52,12 @@ export default [
     route: "Community",
     getParams: () => ({ section: "buddies" }),
   },
+  {
+    name: "staff-community-events",
+    login: STAFF,
+    route: "Community",
+    getParams: () => ({ section: "events" }),
+  },
   { name: "staff-buddy-pairing", login: STAFF, route: "BuddyPairing", getParams: findCase("Sukardi") },
   { name: "staff-buddy-candidates", login: STAFF, route: "BuddyCandidates", getParams: findCase("Agus") },
   { name: "admin-buddy-complaints", login: ADMIN, route: "BuddyComplaints" },

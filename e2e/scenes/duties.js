@@ -14,6 +14,7 @@ async function findBankTask(user) {
 
 export default [
   { name: "staff-dashboard", login: STAFF },
+  { name: "staff-dashboard-new", login: "staff.new@example.com" },
   { name: "staff-drawer", login: STAFF, prepare: ({ phone, t }) => phone.tap(t("common:menu")) },
   { name: "staff-schedule", login: STAFF, route: "Schedule" },
   { name: "staff-worker-form", login: STAFF, route: "WorkerForm" },
