@@ -30,15 +30,17 @@ export default function BuddyProfilePanel({ pair }) {
   ];
   return (
     <HeroPanel>
-      <Row>
+      <Row isSpread>
         <Avatar name={pair.supporterName} userId={pair.supporterId} size={64} isOnPrimary />
+        <MenuButton variant="onPrimary" title={pair.supporterName} items={menuItems} />
+      </Row>
+      <Row>
         <TitleBlock
           isOnPrimary
-          titleVariant="section"
+          titleVariant="pageTitle"
           title={t("common:politeName", { name: pair.supporterName })}
           subtitle={describeSupporter(pair.supporterArea, pair.supporterLanguages)}
         />
-        <MenuButton variant="onPrimary" title={pair.supporterName} items={menuItems} />
       </Row>
       <Button
         variant="success"

@@ -42,7 +42,7 @@ export default function GreetingPanel({ caption, children }) {
       </Row>
       <View>
         <Typography color="onPrimaryMuted">{t(getGreetingKey())}</Typography>
-        <Typography role="heading" variant="hero" color="onPrimary">
+        <Typography role="heading" variant="hero" color="onPrimary" numberOfLines={3}>
           {t("common:politeName", { name: user.displayName })}
         </Typography>
       </View>

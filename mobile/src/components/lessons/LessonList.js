@@ -9,12 +9,12 @@ import LessonCard from "./LessonCard";
 
 const PERIODS = ["upcoming", "past"];
 
-/** The user's upcoming or past lessons. `upcomingEmpty` replaces the default empty state. */
+/** The user's upcoming or past lessons. `upcomingEmpty` is the empty state of the upcoming ones. */
 export default function LessonList({ header, upcomingEmpty }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState("upcoming");
   const options = PERIODS.map((value) => ({ value, label: t(`lessons:periods.${value}`) }));
-  const defaultEmpty = <StateMessage icon="school" tone="japanese" message={t(`lessons:empty.${period}`)} />;
+  const pastEmpty = <StateMessage icon="school" tone="japanese" message={t("lessons:empty.past")} />;
   return (
     <ListBody
       query={useLessons(period)}
@@ -24,7 +24,7 @@ export default function LessonList({ header, upcomingEmpty }) {
           <FilterBar options={options} value={period} onChange={setPeriod} />
         </>
       }
-      empty={(period === "upcoming" && upcomingEmpty) || defaultEmpty}
+      empty={period === "upcoming" ? upcomingEmpty : pastEmpty}
       renderRecord={(lesson) => <LessonCard lesson={lesson} />}
     />
   );

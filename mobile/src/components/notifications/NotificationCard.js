@@ -18,7 +18,9 @@ export default function NotificationCard({ notification }) {
       <Row style={styles.row}>
         <IconTile {...NOTIFICATION_APPEARANCES[notification.category]} />
         <View style={styles.text}>
-          <Typography variant="label">{notification.title}</Typography>
+          <Typography variant="label" numberOfLines={3}>
+            {notification.title}
+          </Typography>
           <Typography color="textSecondary" numberOfLines={3}>
             {notification.body}
           </Typography>

@@ -17,6 +17,7 @@ const VARIANTS = {
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.inputBorder,
+    paddingVertical: spacing.sm - 1,
   },
   onPrimary: { color: colors.primary, backgroundColor: colors.surface },
   overlay: { color: colors.onPrimary, backgroundColor: colors.lightOverlay },

@@ -18,12 +18,14 @@ export default function HeroCallout({ icon, iconColor = "onPrimary", label, valu
           {value}
         </Typography>
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   callout: { padding: spacing.md, borderRadius: radii.control, backgroundColor: colors.darkOverlay },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  // The text takes the free width of a shared line. An action that wraps fills its own line.
+  text: { flexGrow: 1000, flexShrink: 1, flexBasis: 120 },
+  action: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -7,6 +7,8 @@ import RowGroup from "./RowGroup";
 import Card from "./Card";
 import { colors, radii, spacing } from "../../constants/theme";
 
+const DOCUMENT_LINE_COUNT = 10;
+
 function PlaceholderRow({ tileSize, style }) {
   return (
     <Row style={style}>
@@ -64,7 +66,19 @@ function PlaceholderMessages({ rowCount = 5 }) {
   ));
 }
 
+function PlaceholderDocument() {
+  return (
+    <Card style={styles.document}>
+      <View style={[styles.line, styles.label]} />
+      {times(DOCUMENT_LINE_COUNT, (index) => (
+        <View key={index} style={[styles.line, styles.paragraph]} />
+      ))}
+    </Card>
+  );
+}
+
 const SHAPES = {
+  document: PlaceholderDocument,
   messages: PlaceholderMessages,
   cards: PlaceholderCards,
   rows: PlaceholderRows,
@@ -94,6 +108,8 @@ const styles = StyleSheet.create({
   tag: { width: 88, height: 26, borderRadius: radii.round, backgroundColor: colors.surfaceMuted },
   bubble: { width: "65%", height: 56, borderRadius: radii.card, backgroundColor: colors.border },
   ownBubble: { width: "50%", height: 48, alignSelf: "flex-end" },
+  document: { gap: spacing.section, padding: spacing.section },
+  paragraph: { backgroundColor: colors.surfaceMuted },
   field: { gap: spacing.md, paddingVertical: spacing.xs },
   label: { width: "35%", backgroundColor: colors.border },
   input: {

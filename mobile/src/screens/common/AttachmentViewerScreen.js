@@ -26,7 +26,7 @@ function AttachmentPreview({ attachment }) {
   if (query.data) return <Preview source={query.data} label={attachment.fileName} />;
   return (
     <ScrollBody>
-      <QueryStatus query={query} skeletonRowCount={1} />
+      <QueryStatus query={query} skeletonShape="document" />
     </ScrollBody>
   );
 }
@@ -57,7 +57,7 @@ export default function AttachmentViewerScreen({ route }) {
   }
 
   return (
-    <QueryGate query={useAttachment(attachmentId)} title={t("files:attachments")}>
+    <QueryGate skeletonShape="document" query={useAttachment(attachmentId)} title={t("files:attachments")}>
       {(attachment) => (
         <Screen
           title={attachment.fileName}

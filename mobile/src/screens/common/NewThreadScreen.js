@@ -1,6 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import QueryContent from "../../components/ui/QueryContent";
+import { useBuddyPairs } from "../../hooks/useBuddyPairs";
+import NoBuddyMessage from "../../components/buddies/NoBuddyMessage";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import Avatar from "../../components/ui/Avatar";
@@ -20,6 +23,14 @@ const CONTACT_TABS_BY_ROLE = {
   staff: { worker: "common:roles.worker", supporter: "common:roles.supporter" },
   supporter: { worker: "chat:buddy", staff: "common:roles.staff" },
 };
+
+function EmptyBuddyTab({ workerId }) {
+  return (
+    <QueryContent query={useBuddyPairs(workerId)} skeletonRowCount={1}>
+      {(pairs) => <NoBuddyMessage pairs={pairs} />}
+    </QueryContent>
+  );
+}
 
 export default function NewThreadScreen({ navigation }) {
   const { t } = useTranslation();
@@ -51,11 +62,25 @@ export default function NewThreadScreen({ navigation }) {
     return showMenu({ title: displayName, items });
   }
 
+  const showsSupportTeam = user.role === "worker" && contactRole === "staff";
+
+  function renderEmpty() {
+    if (showsSupportTeam) return null;
+    if (user.role === "worker") return <EmptyBuddyTab workerId={user.id} />;
+    return (
+      <StateMessage
+        icon={search ? "search" : "people"}
+        tone="neutral"
+        title={search ? t("chatOffice:noResults") : t("chat:noContacts")}
+      />
+    );
+  }
+
   const header = (
     <>
       <SegmentedControl options={tabs} value={contactRole} onChange={setContactRole} />
       {user.role === "staff" && <SearchInput label={t("chatOffice:searchContacts")} {...searchInputProps} />}
-      {user.role === "worker" && contactRole === "staff" && (
+      {showsSupportTeam && (
         <RowGroup>
           <ListRow
             leading={<IconTile icon="people" size={46} isRound />}
@@ -73,13 +98,7 @@ export default function NewThreadScreen({ navigation }) {
       <ListBody
         query={query}
         header={header}
-        empty={
-          <StateMessage
-            icon={search ? "search" : "people"}
-            tone="neutral"
-            title={search ? t("chatOffice:noResults") : t("chat:noContacts")}
-          />
-        }
+        empty={renderEmpty()}
         renderRecord={(contact) => (
           <RowGroup>
             <ListRow

@@ -7,7 +7,7 @@ import { usePrintableDocument } from "../../hooks/usePrintableDocument";
 export default function PrintPreviewScreen({ route }) {
   const { path, title } = route.params;
   return (
-    <QueryGate query={usePrintableDocument(path)} title={title}>
+    <QueryGate skeletonShape="document" query={usePrintableDocument(path)} title={title}>
       {(html) => (
         <Screen title={title}>
           <DocumentPreview html={html} title={title} />

@@ -49,7 +49,7 @@ export default function ReferenceLetterScreen({ route, navigation }) {
   }
 
   return (
-    <QueryGate query={useJobChangeCase(caseId)} title={title}>
+    <QueryGate skeletonShape="document" query={useJobChangeCase(caseId)} title={title}>
       {renderLetter}
     </QueryGate>
   );

@@ -18,7 +18,7 @@ export default function BuddiesScreen({ navigation }) {
   }
 
   return (
-    <QueryGate query={useBuddyPairs()} title={title}>
+    <QueryGate skeletonShape="cards" query={useBuddyPairs()} title={title}>
       {(pairs) => (
         <Screen title={title}>
           <VisitLogList

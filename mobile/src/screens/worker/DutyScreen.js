@@ -70,6 +70,14 @@ export default function DutyScreen({ route, navigation }) {
             onPress={() => navigation.navigate(shortcut.routeName)}
           />
         )}
+        {status === "not_started" && (
+          <Button
+            variant="outline"
+            icon="chatbubbles"
+            label={t("chat:supportTeam")}
+            onPress={() => navigation.navigate("Thread", { caseWorkerId: workerId })}
+          />
+        )}
         {override?.kind === "completed_earlier" && (
           <AttachmentSection parentType="duty_override" parentId={override.id} />
         )}

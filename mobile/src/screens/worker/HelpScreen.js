@@ -68,6 +68,7 @@ export default function HelpScreen({ navigation }) {
         />
         <SectionHeading title={t("help:chooseTopic")} />
         <ShortcutGrid shortcuts={topicShortcuts} />
+        {!query.data && <SectionHeading title={t("help:ownRequests")} />}
         <QueryStatus query={query} isInline skeletonRowCount={1} />
         <ConsultationSection
           title={t("help:earlierRequests")}

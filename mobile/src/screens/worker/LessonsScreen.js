@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import StateMessage from "../../components/ui/StateMessage";
 import Screen from "../../components/layout/Screen";
 import LessonList from "../../components/lessons/LessonList";
 import StudyResourceList from "../../components/lessons/StudyResourceList";
@@ -17,7 +18,20 @@ export default function LessonsScreen({ route }) {
   const header = <SegmentedControl options={options} value={tab} onChange={setTab} />;
   return (
     <Screen title={t("lessons:title")} eyebrow={t("duties:workerNames.japanese")}>
-      {tab === "lessons" && <LessonList header={header} />}
+      {tab === "lessons" && (
+        <LessonList
+          header={header}
+          upcomingEmpty={
+            <StateMessage
+              icon="school"
+              tone="japanese"
+              message={t("lessons:empty.upcoming")}
+              actionLabel={t("lessons:tabs.phrases")}
+              onAction={() => setTab("phrases")}
+            />
+          }
+        />
+      )}
       {tab === "phrases" && <PhraseList header={header} />}
       {tab === "study" && <StudyResourceList header={header} emptyMessage={t("lessons:study.empty")} />}
     </Screen>
