@@ -1,30 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { getAdapters } from "../../adapters/registry";
-import { colors, spacing } from "../../constants/theme";
+import { spacing } from "../../constants/theme";
 import { formatFullDate } from "../../utils/formatDates";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Typography from "../ui/Typography";
+import QrCode from "./QrCode";
 
 /** A newly issued invite, as text and as a QR code. It is shared in the recipient's `language`. */
 export default function InviteCodeCard({ invite, language }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
 
-  async function shareInvite() {
-    await i18n.loadLanguages(language);
-    await getAdapters().textSharing.shareText(
-      t("auth:inviteMessage", { lng: language, code: invite.inviteCode }),
-    );
-  }
+  const shareInvite = () =>
+    getAdapters().textSharing.shareText(t("auth:inviteMessage", { lng: language, code: invite.inviteCode }));
 
   return (
     <>
       <Card style={styles.card}>
         <View accessible role="img" aria-label={t("workersOffice:invite.qrCode")}>
-          <QRCode value={invite.inviteCode} size={176} color={colors.primaryDark} />
+          <QrCode value={invite.inviteCode} />
         </View>
         <Typography selectable variant="hero" isCentered>
           {invite.inviteCode}
