@@ -1,1 +1,2 @@
-module.exports = require("../babel.config");
+// Unlike require(), `extends` adds the shared file to Metro's cache key.
+module.exports = { extends: "../babel.config.js" };
