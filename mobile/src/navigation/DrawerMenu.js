@@ -1,6 +1,7 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import LanguageRow from "../components/profile/LanguageRow";
@@ -16,6 +17,7 @@ import { useHasElapsed } from "../hooks/useHasElapsed";
 import { useCurrentUser } from "../hooks/useSession";
 import { joinDetails } from "../utils/text";
 import { openRoute } from "./openRoute";
+import ReducedMotionPanel from "./ReducedMotionPanel";
 import { getRoleRoutes } from "./roleRoutes";
 
 // The closed drawer renders after the first screen, in time for a swipe.
@@ -26,6 +28,7 @@ export default function DrawerMenu({ navigation }) {
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const isClosed = useDrawerStatus() === "closed";
+  const isMotionReduced = useReducedMotion();
   const isRenderDue = useHasElapsed(RENDER_DELAY_MS);
   if (isClosed && !isRenderDue) return null;
 
@@ -48,7 +51,7 @@ export default function DrawerMenu({ navigation }) {
     );
   }
 
-  return (
+  const menu = (
     <View
       aria-hidden={isClosed}
       style={[styles.drawer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -73,6 +76,7 @@ export default function DrawerMenu({ navigation }) {
       </ScrollView>
     </View>
   );
+  return isMotionReduced ? <ReducedMotionPanel>{menu}</ReducedMotionPanel> : menu;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { useCurrentUser } from "../hooks/useSession";
 import { useSessionSync } from "../hooks/useSessionSync";
@@ -30,12 +31,15 @@ function TabNavigator() {
 
 function DrawerNavigator() {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   return (
     <Drawer.Navigator
       screenOptions={{
         headerShown: false,
         drawerType: "front",
         drawerStyle: styles.drawer,
+        // ReducedMotionPanel would hide the menu during a swipe.
+        swipeEnabled: !isMotionReduced,
         overlayAccessibilityLabel: t("common:close"),
       }}
       drawerContent={(props) => <DrawerMenu {...props} />}
@@ -67,4 +71,5 @@ export default function RoleNavigator({ user }) {
   );
 }
 
-const styles = StyleSheet.create({ drawer: { width: "88%" } });
+// DrawerMenu draws the background.
+const styles = StyleSheet.create({ drawer: { width: "88%", backgroundColor: "transparent" } });
