@@ -10,9 +10,16 @@ import QueryStatus from "../ui/QueryStatus";
 /**
  * The virtualised content of a Screen, for a useRecordList `query`. It loads further pages on scroll and
  * shows the loading and error states, or the `empty` element, below `header`. A null `onRefresh` disables
- * pull to refresh.
+ * pull to refresh. The first frame renders `initialRowCount` rows.
  */
-export default function ListBody({ query, header, empty, renderRecord, onRefresh = refetchVisibleQueries }) {
+export default function ListBody({
+  query,
+  header,
+  empty,
+  renderRecord,
+  initialRowCount = 8,
+  onRefresh = refetchVisibleQueries,
+}) {
   const [refresh, isRefreshing] = useAsyncAction(onRefresh);
   const hasHeader = header || query.error || !query.data?.length;
   return (
@@ -33,7 +40,7 @@ export default function ListBody({ query, header, empty, renderRecord, onRefresh
       onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       refreshing={isRefreshing}
       onRefresh={onRefresh && refresh}
-      initialNumToRender={8}
+      initialNumToRender={initialRowCount}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

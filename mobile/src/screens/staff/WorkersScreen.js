@@ -20,6 +20,7 @@ import { useCurrentUser } from "../../hooks/useSession";
 import { useWorkerCounts, useWorkers } from "../../hooks/useWorkers";
 
 const DEFAULT_FILTERS = { filter: "all" };
+const VISIBLE_CARD_COUNT = 4;
 
 export default function WorkersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -84,6 +85,7 @@ export default function WorkersScreen({ navigation }) {
         query={query}
         header={isNewOrganisation ? notices : header}
         empty={empty}
+        initialRowCount={VISIBLE_CARD_COUNT}
         renderRecord={(worker) => <WorkerCard worker={worker} />}
       />
     </Screen>
