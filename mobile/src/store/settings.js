@@ -4,16 +4,21 @@ import { updateServerOffset } from "../utils/clock";
 import { reportError } from "../utils/errors";
 import { buildDeviceKey, readJson, writeJson } from "./storage";
 
+// changeLanguage re-renders every translated component, even for the current language.
+async function applyLanguage(language) {
+  if (language !== i18n.language) await i18n.changeLanguage(language);
+}
+
 export async function loadSettings() {
   const [language, clockOffsetMs] = await Promise.all(
     ["language", "clock-offset"].map(buildDeviceKey).map(readJson),
   );
-  if (language) await i18n.changeLanguage(language);
+  if (language) await applyLanguage(language);
   updateServerOffset(clockOffsetMs ?? 0);
 }
 
 export async function setDeviceLanguage(language) {
-  await i18n.changeLanguage(language);
+  await applyLanguage(language);
   await writeJson(buildDeviceKey("language"), language);
 }
 
