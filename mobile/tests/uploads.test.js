@@ -1,9 +1,9 @@
 import { waitFor } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 
 import { getAdapters } from "../src/adapters/registry";
 import { buildCreateMutation } from "../src/api/mutations";
 import { deleteAttachment, enqueueUpload } from "../src/hooks/useAttachments";
-import { writeTextFile } from "../src/hooks/useFiles";
 import { eraseAccountData, resetAccountState } from "../src/store/account";
 import { enqueueMutation, getOutboxEntries } from "../src/store/outbox";
 import { submitMutation } from "../src/store/outboxActions";
@@ -17,8 +17,11 @@ const PDF = { name: "契約書.pdf", mimeType: "application/pdf" };
 
 const findStoredUpload = (attachmentId) => getAdapters().fileStore.findUploadUri("staff-1", attachmentId);
 
-async function enqueuePdf(parentId = "task-1") {
-  return enqueueUpload({ parentType: "task", parentId, file: await writeTextFile({ ...PDF, text: "%PDF" }) });
+function enqueuePdf(parentId = "task-1") {
+  const pickedFile = new File(Paths.cache, "picked.pdf");
+  pickedFile.write("%PDF");
+  const file = { ...PDF, uri: pickedFile.uri, size: pickedFile.size };
+  return enqueueUpload({ parentType: "task", parentId, file });
 }
 
 /** Starts an upload whose request stays open until it is aborted. */

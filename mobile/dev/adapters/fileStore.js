@@ -27,9 +27,6 @@ export const createStreamSource = async (request) => ({
   uri: (await downloadFile({ ...request, cacheKey: request.url })).uri,
 });
 
-export const writeTextFile = async ({ name, mimeType, text }) =>
-  createLocalFile(new Blob([text], { type: mimeType }), name);
-
 export async function deleteDownload(cacheKey) {
   for (const key of downloadsByCacheKey.keys()) {
     if (key.split("/")[0] === cacheKey) downloadsByCacheKey.delete(key);

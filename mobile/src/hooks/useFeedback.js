@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { showErrorToast } from "../store/toast";
 
 export { requestConfirmation, showMenu } from "../store/dialog";
-export { showErrorToast, showSaveToast, showToast } from "../store/toast";
+export { showSaveToast, showToast } from "../store/toast";
 
 /**
  * Wraps an event handler that may be async: a second call is ignored while it runs, and a failure is

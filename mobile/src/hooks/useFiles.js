@@ -55,9 +55,6 @@ export async function pickDocument(mimeTypes) {
   return file;
 }
 
-/** @param {{name: string, mimeType: string, text: string}} options */
-export const writeTextFile = (options) => getAdapters().fileStore.writeTextFile(options);
-
 export const shareFile = (file) => getAdapters().fileSharing.shareFile(file);
 
 export async function saveFile(file) {

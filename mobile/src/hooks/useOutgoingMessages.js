@@ -2,25 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 
 import { emitMessage, uploadPhotoMessage } from "../api/chat";
-import { deleteDraft, getDraft, saveDraft } from "../store/drafts";
 import { receiveMessage } from "../store/messageHistory";
 import { getSessionUserId } from "../store/session";
 import { showErrorToast } from "../store/toast";
 import { getCurrentDateTime } from "../utils/dates";
-
-/** useState whose value is also stored as a draft. An empty string or list deletes the draft. */
-export function useDraftState(draftKey, emptyValue) {
-  const readValue = () => getDraft(draftKey) ?? emptyValue;
-  const [value, setValue] = useState(readValue);
-
-  function updateValue(computeValue) {
-    const newValue = computeValue(readValue());
-    setValue(newValue);
-    (newValue.length > 0 ? saveDraft(draftKey, newValue) : deleteDraft(draftKey)).catch(showErrorToast);
-  }
-
-  return [value, updateValue];
-}
+import { useDraftState } from "./useDraftState";
 
 /**
  * The user's messages that the server has not acknowledged, newest first, each with a `status` of

@@ -57,13 +57,6 @@ export async function downloadFile({ url, headers, name, mimeType, cacheKey, sig
 /** A source for expo-video, which streams it by range requests. */
 export const createStreamSource = async ({ url, headers }) => ({ uri: url, headers });
 
-export async function writeTextFile({ name, mimeType, text }) {
-  const file = prepareCacheFile(name);
-  file.create();
-  file.write(text);
-  return toLocalFile(file, name, mimeType);
-}
-
 /** Gives the temporary file at `uri` the `name` that the share sheet will show. */
 export async function renameTemporaryFile({ uri, name, mimeType }) {
   const file = prepareCacheFile(name);

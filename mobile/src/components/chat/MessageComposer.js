@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useDraftState } from "../../hooks/useDraftState";
 import { chooseFiles } from "../../hooks/useFiles";
-import { useDraftState } from "../../hooks/useOutgoingMessages";
 import Chip from "../ui/Chip";
 import FilterBar from "../ui/FilterBar";
 import IconButton from "../ui/IconButton";
