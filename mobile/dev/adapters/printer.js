@@ -1,4 +1,4 @@
-import { writeTextFile } from "./fileStore";
+import { createLocalFile } from "./fileStore";
 
 export async function printHtml(html) {
   const frame = Object.assign(document.createElement("iframe"), { srcdoc: html, hidden: true });
@@ -12,5 +12,5 @@ export async function printHtml(html) {
 }
 
 /** A page cannot write a PDF, so the preview returns the HTML that a phone would convert. */
-export const createPdf = ({ html, name }) =>
-  writeTextFile({ name: `${name}.html`, mimeType: "text/html", text: html });
+export const createPdf = async ({ html, name }) =>
+  createLocalFile(new Blob([html], { type: "text/html" }), `${name}.html`);
