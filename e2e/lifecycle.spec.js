@@ -53,3 +53,12 @@ test("My workers excludes cases reassigned to another staff member", async ({ op
 
   await expect(phone.getByRole("button", /W-\d{4}/)).toHaveText([/Hnin Wai/]);
 });
+
+test("a filter chosen in the totals panel scrolls its chip into view", async ({ openPhone, staff }) => {
+  await createWorkerRecord(staff);
+  const phone = await openPhone(staff);
+
+  await phone.tap(/To report$/);
+
+  await expect(phone.getByRole("radio", "To report")).toBeInViewport({ ratio: 1 });
+});

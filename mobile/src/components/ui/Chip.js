@@ -16,6 +16,7 @@ export default function Chip({
   isSelected = false,
   role = "radio",
   isFormInput,
+  onLayout,
   onPress,
 }) {
   const color = isSelected ? "onPrimary" : "textSecondary";
@@ -26,6 +27,7 @@ export default function Chip({
       aria-checked={role === "button" ? undefined : isSelected}
       hitSlop={HIT_SLOP}
       hasHaptics
+      onLayout={onLayout}
       onPress={onPress}
       style={[styles.chip, { minHeight }, isFormInput && styles.formInput, isSelected && styles.selected]}
     >

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { colors, spacing } from "../../constants/theme";
+import { useScrollToSelection } from "../../hooks/useScrollToSelection";
 import Icon from "./Icon";
 import TabButton from "./TabButton";
 import Typography from "./Typography";
@@ -11,28 +11,20 @@ const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** Underlined tabs inside a screen. The selected tab scrolls into view, and a chevron marks further tabs. */
 export default function TabStrip({ options, value, onChange }) {
-  const isMotionReduced = useReducedMotion();
-  const scrollViewRef = useRef(null);
-  const [tabOffsets, setTabOffsets] = useState({});
+  const { scrollViewRef, recordOptionLayout } = useScrollToSelection(value);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
   const hasTrailingOverflow = contentWidth - viewportWidth - scrollOffset > spacing.gutter;
-  const selectedOffset = tabOffsets[value] ?? 0;
-
-  useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedOffset - 100), animated: !isMotionReduced });
-  }, [selectedOffset, isMotionReduced]);
 
   function renderTab(option) {
     const isSelected = option.value === value;
-    const recordOffset = ({ nativeEvent: { layout } }) =>
-      setTabOffsets((offsets) => ({ ...offsets, [option.value]: layout.x }));
+
     return (
       <TabButton
         key={option.value}
         isSelected={isSelected}
-        onLayout={recordOffset}
+        onLayout={(event) => recordOptionLayout(option.value, event)}
         onPress={() => onChange(option.value)}
         style={[styles.tab, isSelected && styles.selected]}
       >
