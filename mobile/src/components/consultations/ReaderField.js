@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
+import AudienceNotice from "../ui/AudienceNotice";
 import { useConsultationReaders } from "../../hooks/useConsultations";
 import { useField } from "../../hooks/useField";
 import ChoiceField from "../form/ChoiceField";
@@ -23,7 +24,7 @@ export default function ReaderField({ workerId }) {
   if (loadedReaders?.length === 0) return <Notice tone="warning" message={t("help:readers.none")} />;
   if (!second) {
     const message = first ? t("help:readers.one", { name: first }) : t("help:readers.unknown");
-    return <Notice tone="neutral" icon="eye-outline" message={message} />;
+    return <AudienceNotice message={message} />;
   }
   const options = [
     { value: null, label: t("help:readers.both", { first, second }) },

@@ -19,7 +19,12 @@ export default function SegmentedControl({ options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, { minHeight }, isSelected && styles.selected]}
           >
-            <Typography variant="label" color={isSelected ? "primary" : "textSecondary"} isCentered>
+            <Typography
+              variant="label"
+              color={isSelected ? "primary" : "textSecondary"}
+              isCentered
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Typography>
           </TabButton>
