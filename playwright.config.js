@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const { defineConfig } = require("@playwright/test");
 
 const {
@@ -13,7 +15,7 @@ module.exports = defineConfig({
   testDir: "e2e",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",

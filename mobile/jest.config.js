@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const UNCOMPILED_PACKAGES =
   "(jest-)?react-native|@react-native|@react-navigation|standard-navigation|expo|@expo";
 
@@ -14,4 +16,8 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: ["ios", "android"].map(defineProject), testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: ["ios", "android"].map(defineProject),
+  testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+};
