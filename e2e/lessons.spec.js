@@ -43,6 +43,18 @@ test("a weekly series is scheduled, reserved and cancelled", async ({ openPhone,
   });
 });
 
+test("reopening Lessons shows a lesson created since the last open", async ({ openPhone, staff, worker }) => {
+  const phone = await openPhone(worker);
+  await phone.openRoute("Lessons");
+  await phone.getText(/No lessons are planned/).waitFor();
+  await phone.tap("Back");
+  await createLesson(staff);
+
+  await phone.openRoute("Lessons");
+
+  await expect(phone.getByRole("button", "Join")).toBeVisible();
+});
+
 test("a class that staff list appears under the worker's Lessons", async ({ openPhone, staff, worker }) => {
   const staffPhone = await openPhone(staff);
   await staffPhone.openRoute("StudyResources");

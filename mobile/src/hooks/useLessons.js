@@ -22,8 +22,9 @@ export function defineLessonList(period) {
   return { resource, fetchPage: fetchLessons, params: { period }, matchesRecord };
 }
 
+/** Refetched on every open, because a worker gets events only for the lessons that they are enrolled in. */
 export function useLessons(period) {
-  const query = useRecordList(defineLessonList(period));
+  const query = useRecordList(defineLessonList(period), { staleTime: 0 });
   const direction = period === "upcoming" ? 1 : -1;
   return {
     ...query,

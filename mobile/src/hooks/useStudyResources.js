@@ -11,7 +11,8 @@ const resource = "study-resources";
 
 export const defineStudyResourceList = () => ({ resource, fetchPage: fetchStudyResources });
 
-export const useStudyResources = () => useRecordList(defineStudyResourceList());
+/** Refetched on every open, because a worker gets no events for study resources. */
+export const useStudyResources = () => useRecordList(defineStudyResourceList(), { staleTime: 0 });
 
 export const useStudyResource = (recordId) =>
   useRecord({ resource, recordId, fetchRecord: fetchStudyResource });
