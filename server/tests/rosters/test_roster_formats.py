@@ -24,10 +24,8 @@ async def test_text_encodings(staff, encoding):
     ("name", "encoding"),
     [
         ("Zoë Bélanger-Façîö", "utf-8"),
-        ("Hélène Renée", "cp1252"),
-        ("NIÑO O’Brien", "cp1252"),
-        ("Maria Peña", "cp1252"),
         ("山田", "cp932"),
+        ("グエン Van An", "cp932"),
     ],
 )
 async def test_name_that_is_valid_in_several_encodings_is_read_as_written(staff, name, encoding):

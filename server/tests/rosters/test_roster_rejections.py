@@ -50,7 +50,16 @@ async def test_unreadable_file_is_rejected_with_its_cause(staff, content, expect
 
 @pytest.mark.parametrize(
     ("name", "encoding"),
-    [("王芳", "gbk"), ("Đinh Thi\u0323 Lan", "cp1258"), ("สมชาย", "cp874"), ("Rina", "utf-16-le")],
+    [
+        ("Hélène Renée", "cp1252"),
+        ("NIÑO O’Brien", "cp1252"),
+        ("Éléonore Hélène", "mac-roman"),
+        ("Đinh Thi\u0323 Lan", "cp1258"),
+        ("王芳", "gbk"),
+        ("สมชาย", "cp874"),
+        ("แก้ว", "cp874"),
+        ("Rina", "utf-16-le"),
+    ],
 )
 async def test_unsupported_encoding_is_rejected(staff, name, encoding):
     response = await send_roster(staff, PREVIEW_PATH, f"name,nationality\n{name},ID\n".encode(encoding))
