@@ -111,3 +111,33 @@ test("a duty recorded as completed earlier is done on the worker's checklist", a
   await workerPhone.tap("Checklist", "tab");
   await expect(workerPhone.getByRole("button", /Before you arrive/)).toContainText("Done");
 });
+
+test.describe("moving the residence application of a worker with planned guidance", () => {
+  const GUIDANCE_DAY_OFFSET = 5;
+  const getWarning = (phone) => phone.getText(/too late for this application date/);
+
+  async function openFormWithLateGuidance(openPhone, staff) {
+    const worker = await createWorkerRecord(staff, { arrivalDate: getRelativeDate(60) });
+    const scheduledAt = `${getRelativeDate(GUIDANCE_DAY_OFFSET)}T10:00:00+09:00`;
+    await staff.post("/tasks", { workerId: worker.id, category: "guidance", title: "Guidance", scheduledAt });
+    const phone = await openPhone(staff);
+    await phone.openRoute("WorkerForm", { workerId: worker.id });
+    await phone.fillField("Residence application date", getRelativeDate(GUIDANCE_DAY_OFFSET));
+    return phone;
+  }
+
+  test("to the day of the guidance shows a warning", async ({ openPhone, staff }) => {
+    const phone = await openFormWithLateGuidance(openPhone, staff);
+
+    await expect(getWarning(phone)).toBeVisible();
+  });
+
+  test("to the day after the guidance removes the warning", async ({ openPhone, staff }) => {
+    const phone = await openFormWithLateGuidance(openPhone, staff);
+    await getWarning(phone).waitFor();
+
+    await phone.fillField("Residence application date", getRelativeDate(GUIDANCE_DAY_OFFSET + 1));
+
+    await expect(getWarning(phone)).toBeHidden();
+  });
+});

@@ -3,6 +3,8 @@ import xor from "lodash/xor";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import DateOrderChoice from "./DateOrderChoice";
+import RosterRowCard from "./RosterRowCard";
 import { requestConfirmation } from "../../hooks/useFeedback";
 import { getJapanToday } from "../../utils/dates";
 import { listAcceptedRows } from "../../utils/rosters";
@@ -13,11 +15,9 @@ import CheckboxRow from "../ui/CheckboxRow";
 import FilterBar from "../ui/FilterBar";
 import HeroMetrics from "../ui/HeroMetrics";
 import HeroPanel from "../ui/HeroPanel";
+import NoResultsMessage from "../ui/NoResultsMessage";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
-import StateMessage from "../ui/StateMessage";
-import DateOrderChoice from "./DateOrderChoice";
-import RosterRowCard from "./RosterRowCard";
 
 const STATUS_COLORS = {
   new: "onPrimarySuccess",
@@ -112,7 +112,7 @@ export default function RosterRowsStep({ rosterImport, stepSelector }) {
       <ListBody
         query={{ data: visibleRows.map((row) => ({ ...row, id: String(row.rowNumber) })) }}
         header={header}
-        empty={<StateMessage icon="search" tone="neutral" title={t("rostersOffice:noRows")} />}
+        empty={<NoResultsMessage title={t("rostersOffice:noRows")} />}
         onRefresh={() => changeOptions({})}
         renderRecord={(row) => (
           <RosterRowCard

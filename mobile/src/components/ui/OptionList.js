@@ -1,7 +1,7 @@
 import { FlatList } from "react-native";
 
+import NoResultsMessage from "./NoResultsMessage";
 import QueryStatus from "./QueryStatus";
-import StateMessage from "./StateMessage";
 
 /** The search results in a picker sheet. The end of the list fetches the next page of `query`. */
 export default function OptionList({ query, options = query.data, header, emptyTitle, renderOption }) {
@@ -12,7 +12,7 @@ export default function OptionList({ query, options = query.data, header, emptyT
       onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       ListHeaderComponent={header}
       ListFooterComponent={<QueryStatus query={query} />}
-      ListEmptyComponent={query.data && <StateMessage icon="search" tone="neutral" title={emptyTitle} />}
+      ListEmptyComponent={query.data && <NoResultsMessage title={emptyTitle} />}
       renderItem={({ item }) => renderOption(item)}
     />
   );

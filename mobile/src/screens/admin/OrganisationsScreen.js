@@ -8,6 +8,7 @@ import SyncTag from "../../components/outbox/SyncTag";
 import Button from "../../components/ui/Button";
 import FilterBar from "../../components/ui/FilterBar";
 import ListRow from "../../components/ui/ListRow";
+import NoResultsMessage from "../../components/ui/NoResultsMessage";
 import Row from "../../components/ui/Row";
 import RowGroup from "../../components/ui/RowGroup";
 import SearchInput from "../../components/ui/SearchInput";
@@ -70,13 +71,7 @@ export default function OrganisationsScreen({ navigation }) {
 
   const empty =
     search || withoutLead ? (
-      <StateMessage
-        icon="search"
-        tone="neutral"
-        title={t("adminOffice:noResults")}
-        actionLabel={t("common:seeAll")}
-        onAction={clearFilters}
-      />
+      <NoResultsMessage title={t("adminOffice:noResults")} onClear={clearFilters} />
     ) : (
       <StateMessage
         icon="business"

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import FilterBar from "../../components/ui/FilterBar";
+import NoResultsMessage from "../../components/ui/NoResultsMessage";
 import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
 import UserRow from "../../components/users/UserRow";
@@ -29,13 +30,7 @@ export default function UsersScreen({ navigation }) {
     </>
   );
   const empty = search ? (
-    <StateMessage
-      icon="search"
-      tone="neutral"
-      title={t("adminOffice:noResults")}
-      actionLabel={t("common:seeAll")}
-      onAction={() => searchInputProps.onChange("")}
-    />
+    <NoResultsMessage title={t("adminOffice:noResults")} onClear={() => searchInputProps.onChange("")} />
   ) : (
     <StateMessage
       icon="people"

@@ -8,6 +8,7 @@ import ListBody from "../../components/layout/ListBody";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import Chip from "../../components/ui/Chip";
+import NoResultsMessage from "../../components/ui/NoResultsMessage";
 import Notice from "../../components/ui/Notice";
 import Row from "../../components/ui/Row";
 import SearchInput from "../../components/ui/SearchInput";
@@ -73,13 +74,7 @@ function CandidateList({ initialWorker }) {
 
   const empty =
     search || isUnpaired || matchesLanguage ? (
-      <StateMessage
-        icon="search"
-        tone="neutral"
-        title={t("buddyOffice:candidates.noResults")}
-        actionLabel={t("common:seeAll")}
-        onAction={clearFilters}
-      />
+      <NoResultsMessage title={t("buddyOffice:candidates.noResults")} onClear={clearFilters} />
     ) : (
       <StateMessage icon="heart" message={t("buddyOffice:candidates.empty")} />
     );

@@ -1,4 +1,5 @@
 import pick from "lodash/pick";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import DateField from "../../components/form/DateField";
@@ -7,6 +8,7 @@ import FormScreen from "../../components/form/FormScreen";
 import SelectField from "../../components/form/SelectField";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
+import LateGuidanceNotice from "../../components/tasks/LateGuidanceNotice";
 import { useRecordForm, useSnapshot } from "../../hooks/useRecordForm";
 import { useCurrentUser } from "../../hooks/useSession";
 import { createWorker, updateWorker, useEmployers, useWorker } from "../../hooks/useWorkers";
@@ -42,6 +44,7 @@ function WorkerForm({ currentWorker }) {
     onSave: (values, formContext) =>
       worker ? updateWorker(worker, values, formContext) : createWorker(values, formContext),
   });
+  const residenceAppDate = useWatch({ control: form.control, name: "residenceAppDate" });
   const hasSignedIn = Boolean(worker?.firstSignedInAt);
   const isDeleted = worker?.isActive === false;
 
@@ -114,6 +117,9 @@ function WorkerForm({ currentWorker }) {
         label={t("workersOffice:fields.residenceAppDate")}
         hint={t("workersOffice:form.residenceAppHint")}
       />
+      {worker && residenceAppDate && (
+        <LateGuidanceNotice workerId={worker.id} residenceAppDate={residenceAppDate} />
+      )}
       <DateField
         name="importedLastMeetingDate"
         isOptional

@@ -9,6 +9,7 @@ import Screen from "../../components/layout/Screen";
 import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import ImportRosterButton from "../../components/rosters/ImportRosterButton";
 import Button from "../../components/ui/Button";
+import NoResultsMessage from "../../components/ui/NoResultsMessage";
 import Row from "../../components/ui/Row";
 import SearchInput from "../../components/ui/SearchInput";
 import StateMessage from "../../components/ui/StateMessage";
@@ -60,13 +61,7 @@ export default function WorkersScreen({ navigation }) {
     </>
   );
   const empty = isFiltered ? (
-    <StateMessage
-      icon="search"
-      tone="neutral"
-      title={t("workersOffice:noResults")}
-      actionLabel={t("workersOffice:showAll")}
-      onAction={clearFilters}
-    />
+    <NoResultsMessage title={t("workersOffice:noResults")} onClear={clearFilters} />
   ) : (
     <>
       <StateMessage
