@@ -29,7 +29,11 @@ module.exports = defineConfig([
       "no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
       "import/order": [
         "error",
-        { groups: ["builtin", "external", ["parent", "sibling", "index"]], "newlines-between": "always" },
+        {
+          groups: ["builtin", "external", "parent", ["sibling", "index"]],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
       ],
     },
   },

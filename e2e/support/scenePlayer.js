@@ -3,6 +3,7 @@ import { createInstance } from "i18next";
 import mapValues from "lodash/mapValues";
 
 import { CATALOG_LOADERS } from "../../mobile/src/i18n/catalogs";
+
 import { signInAs } from "./api";
 import { expect, test as baseTest } from "./fixtures";
 import { PhoneLauncher } from "./PhoneLauncher";

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { colors } from "../src/constants/theme";
+
 import { fetchDevLogins, fetchSentEmails } from "./devApi";
 
 const POLL_INTERVAL_MS = 2000;

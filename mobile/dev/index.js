@@ -6,6 +6,7 @@ import { navigationRef } from "../src/navigation/navigationRef";
 import { openRoute } from "../src/navigation/openRoute";
 import { queryClient } from "../src/store/queryClient";
 import { setDeviceLanguage } from "../src/store/settings";
+
 import * as browserAdapters from "./adapters";
 import { signInAs } from "./devApi";
 import PreviewShell from "./PreviewShell";

@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing";
 import { useVideoPlayer } from "expo-video";
 
 import { getAdapters } from "../src/adapters/registry";
+
 import { buildPage, mockServer } from "./support/mockServer";
 import { renderApp } from "./support/renderApp";
 import { signInAs } from "./support/session";

@@ -8,6 +8,7 @@ import { queryClient, queryPersister } from "../src/store/queryClient";
 import { listCacheKeys } from "../src/store/storage";
 import { updateServerOffset } from "../src/utils/clock";
 import { getJapanToday } from "../src/utils/dates";
+
 import { mockServer } from "./support/mockServer";
 import { mountApp } from "./support/renderApp";
 import { signInAs } from "./support/session";

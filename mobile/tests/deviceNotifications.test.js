@@ -4,6 +4,7 @@ import * as Notifications from "expo-notifications";
 import { resetAccountState } from "../src/store/account";
 import { pollInbox } from "../src/store/inboxPolling";
 import { getSessionUserId, session$ } from "../src/store/session";
+
 import { buildPage, mockServer } from "./support/mockServer";
 import { mountApp } from "./support/renderApp";
 import { signInAs } from "./support/session";

@@ -8,6 +8,7 @@ import { watchDownloads } from "../src/store/downloads";
 import { queryClient } from "../src/store/queryClient";
 import { session$ } from "../src/store/session";
 import { ApiError } from "../src/utils/errors";
+
 import { buildPage } from "./support/mockServer";
 import { signInAs } from "./support/session";
 

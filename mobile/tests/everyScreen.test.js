@@ -7,12 +7,13 @@ import { openRoute } from "../src/navigation/openRoute";
 import * as routesByFeature from "../src/navigation/routes";
 import { completeSignIn } from "../src/store/account";
 import { queryClient } from "../src/store/queryClient";
+
 import { forwardRequests, nodeFetch, startDevServer } from "./support/devServer";
 
 // Both presets run at the same time, so each has its own server.
 process.env.E2E_PORT = Number(process.env.E2E_PORT ?? 8100) + (Platform.OS === "ios" ? 5 : 6);
-const { API_URL } = require("../../e2e/support/environment");
 const { signInAs } = require("../../e2e/support/api");
+const { API_URL } = require("../../e2e/support/environment");
 const { SCENES: BROWSER_SCENES } = require("../../e2e/support/scenes");
 
 jest.mock("@playwright/test", () => ({}));

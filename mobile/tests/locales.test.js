@@ -3,6 +3,7 @@ import escapeRegExp from "lodash/escapeRegExp";
 import uniq from "lodash/uniq";
 
 import { INTERFACE_LANGUAGES } from "../src/i18n/languages";
+
 import { readMessages, readSource } from "./support/locales";
 
 const OFFICE_LANGUAGES = ["en", "ja"];

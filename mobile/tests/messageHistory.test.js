@@ -8,6 +8,7 @@ import {
   trimHistory,
 } from "../src/store/messageHistory";
 import { queryClient } from "../src/store/queryClient";
+
 import { mockServer } from "./support/mockServer";
 import { signInAs } from "./support/session";
 

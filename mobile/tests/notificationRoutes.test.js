@@ -1,6 +1,7 @@
 import difference from "lodash/difference";
 
 import * as routesByFeature from "../src/navigation/routes";
+
 import { readSourceFiles } from "./support/locales";
 
 const PASCAL_CASE_LITERAL = /"((?:[A-Z][a-z]+)+)"/g;

@@ -6,6 +6,7 @@ import { enqueueMutation, getOutboxEntries } from "../src/store/outbox";
 import { discardOutboxEntry, submitMutation } from "../src/store/outboxActions";
 import { flushOutbox } from "../src/store/outboxSender";
 import { buildUserKey } from "../src/store/storage";
+
 import { mockServer } from "./support/mockServer";
 import { signInAs } from "./support/session";
 

@@ -3,6 +3,7 @@ import { array, assert, asyncProperty, constantFrom } from "fast-check";
 import { buildCreateMutation } from "../src/api/mutations";
 import { enqueueMutation, getOutboxEntries, loadOutbox, unloadOutbox } from "../src/store/outbox";
 import { flushOutbox, resetOutboxRetries } from "../src/store/outboxSender";
+
 import { mockServer } from "./support/mockServer";
 import { signInAs } from "./support/session";
 

@@ -4,6 +4,7 @@ import { getAvailableVoicesAsync, speak } from "expo-speech";
 import PHRASES from "../src/constants/phrases.json";
 import englishText from "../src/i18n/en/phrases.json";
 import { listPhrases } from "../src/utils/phrases";
+
 import { renderApp } from "./support/renderApp";
 import { signInAs } from "./support/session";
 

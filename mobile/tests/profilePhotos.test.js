@@ -1,4 +1,5 @@
 import { fetchProfilePhotoId } from "../src/api/profilePhotos";
+
 import { mockServer } from "./support/mockServer";
 
 beforeEach(() => {

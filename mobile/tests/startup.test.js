@@ -7,6 +7,7 @@ import { cacheStorage } from "../src/store/cacheStorage";
 import { prefetchIfOutdated, prefetchQuery } from "../src/store/prefetch";
 import { queryClient, queryPersister } from "../src/store/queryClient";
 import { eraseCaches } from "../src/store/storage";
+
 import { buildPage, mockServer } from "./support/mockServer";
 import { renderApp } from "./support/renderApp";
 import { signInAs } from "./support/session";

@@ -10,6 +10,7 @@ import { submitMutation } from "../src/store/outboxActions";
 import { flushOutbox } from "../src/store/outboxSender";
 import { activeUpload$ } from "../src/store/uploads";
 import { checkFileSize } from "../src/utils/files";
+
 import { mockServer } from "./support/mockServer";
 import { signInAs } from "./support/session";
 

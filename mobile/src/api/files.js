@@ -2,6 +2,7 @@ import { getAdapters } from "../adapters/registry";
 import i18n from "../i18n";
 import { session$ } from "../store/session";
 import { ApiError, createNetworkError } from "../utils/errors";
+
 import { apiClient } from "./client";
 
 const UPLOAD_BASE_TIMEOUT_MS = 60_000;

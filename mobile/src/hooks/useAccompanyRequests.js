@@ -6,6 +6,7 @@ import { submitMutation } from "../store/outboxActions";
 import { showSaveToast } from "../store/toast";
 import { getRequestTitle } from "../utils/buddies";
 import { getCurrentDateTime } from "../utils/dates";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 import { useCurrentUser } from "./useSession";

@@ -13,6 +13,7 @@ import { invalidateResources } from "../store/queryClient";
 import { session$ } from "../store/session";
 import { getCurrentDateTime } from "../utils/dates";
 import { reportError } from "../utils/errors";
+
 import { useIsOnline } from "./useConnection";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 
 import { createStreamSource, downloadFile } from "../api/files";
 import { loadQueuedFile } from "../store/uploads";
+
 import { findQueuedUpload } from "./useAttachments";
 import { useIsAwaitingCreation } from "./useOutbox";
 

@@ -12,6 +12,7 @@ import { activeUpload$, isUpload } from "../store/uploads";
 import { getCurrentDateTime } from "../utils/dates";
 import { getFileKind } from "../utils/files";
 import { applyPendingMutations } from "../utils/pendingMutations";
+
 import { useResourceEntries } from "./useOutbox";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -8,6 +8,7 @@ import { requestConfirmation } from "../store/dialog";
 import { getOutboxEntries } from "../store/outbox";
 import { session$ } from "../store/session";
 import { reportError } from "../utils/errors";
+
 import { updateAccount } from "./useAccount";
 
 export { requestEmailCode } from "../api/auth";

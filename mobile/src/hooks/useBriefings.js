@@ -3,6 +3,7 @@ import { buildActionMutation, buildSaveMutation } from "../api/mutations";
 import { TOPICS_BY_KIND } from "../constants/briefings";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { combineQueries } from "./useCachedQuery";
 import { useRecordList } from "./useRecordList";
 import { useCurrentUser } from "./useSession";

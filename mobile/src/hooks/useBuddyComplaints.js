@@ -1,7 +1,8 @@
-import { buildActionMutation } from "../api/mutations";
 import { fetchBuddyComplaint, fetchBuddyComplaints } from "../api/buddies";
+import { buildActionMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

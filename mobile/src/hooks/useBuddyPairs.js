@@ -7,6 +7,7 @@ import { requestConfirmation } from "../store/dialog";
 import { refetchAfterWrite } from "../store/onlineWrites";
 import { showToast } from "../store/toast";
 import { listActivePairs } from "../utils/buddies";
+
 import { useRecordList } from "./useRecordList";
 
 const resource = "buddy-pairs";

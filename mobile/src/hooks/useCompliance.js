@@ -5,6 +5,7 @@ import {
   postMeetingReminder,
 } from "../api/compliance";
 import { refetchAfterWrite } from "../store/onlineWrites";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -11,6 +11,7 @@ import { submitMutation } from "../store/outboxActions";
 import { showErrorToast } from "../store/toast";
 import { getTopicName } from "../utils/consultations";
 import { getCurrentDateTime } from "../utils/dates";
+
 import { enqueueUpload } from "./useAttachments";
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";

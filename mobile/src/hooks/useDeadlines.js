@@ -2,6 +2,7 @@ import { fetchCaseloadWarnings, fetchDeadline, fetchDeadlines, fetchDeadlineSumm
 import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -3,6 +3,7 @@ import { buildCreateMutation, buildDeleteMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { buildChecklist } from "../utils/checklist";
+
 import { combineQueries } from "./useCachedQuery";
 import { useJobChangeCases } from "./useJobChangeCases";
 import { useRecordList } from "./useRecordList";

@@ -1,5 +1,6 @@
 import { fetchEmergencyCard } from "../api/emergencyCard";
 import { prefetchQuery } from "../store/prefetch";
+
 import { useCachedQuery } from "./useCachedQuery";
 
 const QUERY_OPTIONS = { queryKey: ["housing", "emergency-card"], queryFn: fetchEmergencyCard };

@@ -8,6 +8,7 @@ import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
 import { showSaveToast } from "../store/toast";
 import { getJapanToday, toJapanDate } from "../utils/dates";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -1,5 +1,6 @@
 import i18n from "../i18n";
 import { showMenu } from "../store/dialog";
+
 import { downloadFile, saveFile, shareFile } from "./useFiles";
 
 const XLSX_MIME_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";

@@ -3,6 +3,7 @@ import { useEffect, useState } from "react";
 
 import { buildUserKey, readJson, writeJson } from "../store/storage";
 import { showErrorToast } from "../store/toast";
+
 import { useCurrentUser } from "./useSession";
 
 /** The user's favourite phrase ids. They are stored on the phone only, until sign-out. */

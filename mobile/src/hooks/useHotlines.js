@@ -2,6 +2,7 @@ import { fetchHotline, fetchHotlines } from "../api/hotlines";
 import { buildDeleteMutation, buildSaveMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { requestConfirmation, showSaveToast } from "./useFeedback";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -2,6 +2,7 @@ import { fetchHousing } from "../api/housing";
 import { buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { prefetchRecord, useRecord } from "./useRecord";
 
 const resource = "housing";

@@ -1,4 +1,5 @@
 import { fetchAuditEvents, fetchReadinessSummary, fetchUnreadyWorkers } from "../api/inspection";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecordList } from "./useRecordList";
 

@@ -1,4 +1,5 @@
 import { fetchInviteSheetCounts } from "../api/rosters";
+
 import { useUncachedQuery } from "./useCachedQuery";
 
 export { createInviteSheets } from "../api/rosters";

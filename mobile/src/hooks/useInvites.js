@@ -1,5 +1,6 @@
 import { deleteInvite, fetchInvites, postInvite, postUserInvite } from "../api/invites";
 import { refetchAfterWrite } from "../store/onlineWrites";
+
 import { useRecordList } from "./useRecordList";
 
 const AFFECTED_RESOURCES = ["invites", "users", "organisations", "supporters"];

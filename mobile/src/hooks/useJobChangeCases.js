@@ -3,6 +3,7 @@ import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { getCurrentDateTime } from "../utils/dates";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -11,6 +11,7 @@ import { showSaveToast } from "../store/toast";
 import { toTimestamp } from "../utils/dates";
 import { formatDate } from "../utils/formatDates";
 import { getLessonTitle } from "../utils/lessons";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -14,6 +14,7 @@ import {
   isMeetingCorrection,
 } from "../utils/meetingForm";
 import { buildMeetingPrintParams } from "../utils/meetings";
+
 import { correctMeeting, createMeeting, defineMeetingList } from "./useMeetings";
 import { useRecordForm } from "./useRecordForm";
 import { useRecordList } from "./useRecordList";

@@ -7,6 +7,7 @@ import { submitMutation } from "../store/outboxActions";
 import { toTimestamp } from "../utils/dates";
 import { hasComplianceProblem } from "../utils/interviews";
 import { toInterviewBody } from "../utils/meetingForm";
+
 import { combineQueries } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -14,6 +14,7 @@ import {
 import { invalidateResources } from "../store/queryClient";
 import { storeQueryData } from "../store/recordCache";
 import { reportError } from "../utils/errors";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useAsyncAction } from "./useFeedback";
 import { useIsSocketConnected, useSocketEvent } from "./useSocket";

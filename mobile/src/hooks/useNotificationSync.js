@@ -8,6 +8,7 @@ import { scheduleReminders, showPush } from "../store/deviceNotifications";
 import { visibleThreadId$ } from "../store/messageHistory";
 import { invalidateResources, queryClient } from "../store/queryClient";
 import { reportError } from "../utils/errors";
+
 import { openNotification, UNREAD_COUNT_QUERY, useNotificationPermission } from "./useNotifications";
 import { useIsSocketConnected, useSocketEvent } from "./useSocket";
 

@@ -14,6 +14,7 @@ import { submitMutation } from "../store/outboxActions";
 import { invalidateResources } from "../store/queryClient";
 import { getSessionUserId } from "../store/session";
 import { reportError } from "../utils/errors";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { prefetchIfOutdated } from "../store/prefetch";
 import { addDaysToDate, getJapanToday } from "../utils/dates";
 import { reportError } from "../utils/errors";
+
 import { defineAccompanyRequestList } from "./useAccompanyRequests";
 import { defineAnnouncementList } from "./useAnnouncements";
 import { defineAttachmentList } from "./useAttachments";

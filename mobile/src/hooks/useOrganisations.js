@@ -5,6 +5,7 @@ import { buildSaveMutation } from "../api/mutations";
 import { fetchOrganisation, fetchOrganisations } from "../api/organisations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

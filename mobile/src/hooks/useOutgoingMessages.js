@@ -6,6 +6,7 @@ import { receiveMessage } from "../store/messageHistory";
 import { getSessionUserId } from "../store/session";
 import { showErrorToast } from "../store/toast";
 import { getCurrentDateTime } from "../utils/dates";
+
 import { useDraftState } from "./useDraftState";
 
 /**

@@ -1,4 +1,5 @@
 import { fetchPrintableDocument } from "../api/printing";
+
 import { useUncachedQuery } from "./useCachedQuery";
 
 export function usePrintableDocument(path) {

@@ -4,6 +4,7 @@ import { refetchAfterWrite } from "../store/onlineWrites";
 import { getSessionUserId } from "../store/session";
 import { getJapanToday } from "../utils/dates";
 import { applyPendingMutations } from "../utils/pendingMutations";
+
 import { downloadFile, saveFile } from "./useFiles";
 import { useResourceEntries } from "./useOutbox";
 import { useRecordList } from "./useRecordList";

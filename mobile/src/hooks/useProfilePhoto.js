@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { uploadAttachment } from "../api/attachments";
 import { deleteProfilePhoto, fetchProfilePhotoId } from "../api/profilePhotos";
 import { refetchAfterWrite } from "../store/onlineWrites";
+
 import { chooseFiles } from "./useFiles";
 
 const resource = "profile-photos";

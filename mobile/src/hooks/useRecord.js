@@ -2,6 +2,7 @@ import { prefetchQuery } from "../store/prefetch";
 import { findListedRecord } from "../store/recordCache";
 import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useIsAwaitingCreation, useResourceEntries } from "./useOutbox";
 

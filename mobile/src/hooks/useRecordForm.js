@@ -7,6 +7,7 @@ import { useEffect, useState } from "react";
 import { deleteDraft, getDraft, saveDraft } from "../store/drafts";
 import { findOutboxEntry } from "../store/outbox";
 import { showErrorToast, showSaveToast } from "../store/toast";
+
 import { useRequestForm } from "./useRequestForm";
 
 /** The first value passed in. A form edits this snapshot, so that a concurrent edit is detected. */

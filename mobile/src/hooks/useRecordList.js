@@ -5,6 +5,7 @@ import { prefetchQuery } from "../store/prefetch";
 import { flattenPages } from "../store/recordCache";
 import { isAccessLost } from "../utils/errors";
 import { applyPendingMutations } from "../utils/pendingMutations";
+
 import { combineQueries } from "./useCachedQuery";
 import { useIsAwaitingCreation, useResourceEntries } from "./useOutbox";
 

@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { getErrorMessage } from "../utils/errors";
 import { parseFormValues, validateFormValues } from "../utils/formRules";
+
 import { useAsyncAction } from "./useFeedback";
 
 /**

@@ -1,6 +1,7 @@
 import { buildUpdateMutation } from "../api/mutations";
 import { fetchResidenceRecord, patchResidenceRecord } from "../api/residence";
 import { refetchAfterWrite } from "../store/onlineWrites";
+
 import { useUncachedQuery } from "./useCachedQuery";
 
 export function useResidenceRecord(workerId) {

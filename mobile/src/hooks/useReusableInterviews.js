@@ -2,6 +2,7 @@ import uniqBy from "lodash/uniqBy";
 
 import { fetchReusableInterviews } from "../api/meetings";
 import { isCreation } from "../utils/pendingMutations";
+
 import { useResourceEntries } from "./useOutbox";
 import { useRecordList } from "./useRecordList";
 

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { createRosterImport, createRosterPreview } from "../api/rosters";
 import { refetchAfterWrite } from "../store/onlineWrites";
 import { getErrorMessage } from "../utils/errors";
+
 import { buildFileForm, pickDocument } from "./useFiles";
 
 // Phones label CSV files inconsistently, and the server explains any type that it cannot read.

@@ -2,6 +2,7 @@ import { buildSaveMutation } from "../api/mutations";
 import { fetchSelfChecks } from "../api/selfChecks";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useRecordList } from "./useRecordList";
 
 const resource = "self-checks";

@@ -9,6 +9,7 @@ import { flushOutbox } from "../store/outboxSender";
 import { invalidateResources, queryClient } from "../store/queryClient";
 import { recordStartupQueries } from "../store/startupQueries";
 import { reportError } from "../utils/errors";
+
 import { useIsSessionExpired } from "./useAuth";
 import { useIsOnline } from "./useConnection";
 import { useEndedPairCleanup } from "./useEndedPairCleanup";

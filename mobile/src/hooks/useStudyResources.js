@@ -4,6 +4,7 @@ import i18n from "../i18n";
 import { requestConfirmation } from "../store/dialog";
 import { submitMutation } from "../store/outboxActions";
 import { showSaveToast } from "../store/toast";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

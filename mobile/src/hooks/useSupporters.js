@@ -4,6 +4,7 @@ import { buildActionMutation, buildUpdateMutation } from "../api/mutations";
 import { fetchSupporter, fetchSupporterCounts, fetchSupporters } from "../api/supporters";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

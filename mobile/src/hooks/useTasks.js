@@ -6,6 +6,7 @@ import { submitMutation } from "../store/outboxActions";
 import { showSaveToast } from "../store/toast";
 import { toJapanDate } from "../utils/dates";
 import { getTaskTitle } from "../utils/tasks";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

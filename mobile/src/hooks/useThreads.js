@@ -1,5 +1,6 @@
 import { fetchChatUnreadCounts, fetchContacts, fetchThread, fetchThreads, openThread } from "../api/chat";
 import { invalidateResources, queryClient } from "../store/queryClient";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

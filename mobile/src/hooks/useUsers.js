@@ -1,5 +1,6 @@
 import { fetchUser, fetchUsers, postDeactivation, postReactivation } from "../api/users";
 import { refetchAfterWrite } from "../store/onlineWrites";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -2,6 +2,7 @@ import { buildSaveMutation } from "../api/mutations";
 import { fetchViolationReport, fetchViolationReports } from "../api/violationReports";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

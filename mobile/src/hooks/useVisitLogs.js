@@ -3,6 +3,7 @@ import { buildSaveMutation } from "../api/mutations";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
 import { formatDate } from "../utils/formatDates";
+
 import { useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";
 

@@ -6,6 +6,7 @@ import { buildCreateMutation, buildUpdateMutation } from "../api/mutations";
 import { fetchEmployers, fetchWorker, fetchWorkerCounts, fetchWorkers } from "../api/workers";
 import i18n from "../i18n";
 import { submitMutation } from "../store/outboxActions";
+
 import { useCachedQuery } from "./useCachedQuery";
 import { prefetchRecord, useRecord } from "./useRecord";
 import { useRecordList } from "./useRecordList";

@@ -16,6 +16,7 @@ import { colors, spacing } from "../constants/theme";
 import { useHasElapsed } from "../hooks/useHasElapsed";
 import { useCurrentUser } from "../hooks/useSession";
 import { joinDetails } from "../utils/text";
+
 import { openRoute } from "./openRoute";
 import ReducedMotionPanel from "./ReducedMotionPanel";
 import { getRoleRoutes } from "./roleRoutes";

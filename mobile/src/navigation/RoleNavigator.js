@@ -7,6 +7,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useCurrentUser } from "../hooks/useSession";
 import { useSessionSync } from "../hooks/useSessionSync";
 import ApprovalWaitingScreen from "../screens/supporter/ApprovalWaitingScreen";
+
 import DrawerMenu from "./DrawerMenu";
 import { getRoleRoutes } from "./roleRoutes";
 import RouteStack from "./RouteStack";

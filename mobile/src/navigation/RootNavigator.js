@@ -6,6 +6,7 @@ import { useCurrentUser, useSessionRestore } from "../hooks/useSession";
 import SignInScreen from "../screens/auth/SignInScreen";
 import CrashScreen from "../screens/common/CrashScreen";
 import { reportError } from "../utils/errors";
+
 import CrashBoundary from "./CrashBoundary";
 import RoleNavigator from "./RoleNavigator";
 import RouteStack from "./RouteStack";

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { colors } from "../constants/theme";
+
 import { getRoleRoutes } from "./roleRoutes";
 
 const Stack = createStackNavigator();

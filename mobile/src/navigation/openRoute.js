@@ -1,4 +1,5 @@
 import { session$ } from "../store/session";
+
 import { navigationRef } from "./navigationRef";
 import { getRoleRoutes } from "./roleRoutes";
 

@@ -3,6 +3,7 @@ import { getAdapters } from "../adapters/registry";
 import { abortDownloads } from "../api/files";
 import { INTERFACE_LANGUAGES } from "../i18n/languages";
 import { reportError } from "../utils/errors";
+
 import { clearDeviceNotifications } from "./deviceNotifications";
 import { closeDialog } from "./dialog";
 import { loadDrafts, unloadDrafts } from "./drafts";

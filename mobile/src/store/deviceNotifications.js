@@ -2,6 +2,7 @@
 import { getAdapters } from "../adapters/registry";
 import { toTimestamp } from "../utils/dates";
 import { reportError } from "../utils/errors";
+
 import { getSessionUserId } from "./session";
 import { buildUserKey, readJson, writeJson } from "./storage";
 

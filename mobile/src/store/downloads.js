@@ -3,6 +3,7 @@ import difference from "lodash/difference";
 
 import { getAdapters } from "../adapters/registry";
 import { isAccessLost, reportError } from "../utils/errors";
+
 import { queryClient } from "./queryClient";
 import { flattenPages } from "./recordCache";
 

@@ -1,6 +1,7 @@
 import { getAdapters } from "../adapters/registry";
 import { fetchNotifications, fetchNotificationSettings, fetchReminders } from "../api/notifications";
 import { toTimestamp } from "../utils/dates";
+
 import { resetAccountState, restoreSession } from "./account";
 import { readLastShownTimestamp, scheduleReminders, showPush } from "./deviceNotifications";
 import { getSessionUserId } from "./session";

@@ -3,6 +3,7 @@ import { observable } from "@legendapp/state";
 import unionBy from "lodash/unionBy";
 
 import { fetchMessages } from "../api/chat";
+
 import { queryClient } from "./queryClient";
 import { storeQueryData } from "./recordCache";
 

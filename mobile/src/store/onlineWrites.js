@@ -1,4 +1,5 @@
 import { reportError } from "../utils/errors";
+
 import { invalidateResources } from "./queryClient";
 
 /** For a write that bypasses the outbox: resolves to the response of `request`, and refetches `resources`. */

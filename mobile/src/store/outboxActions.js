@@ -3,6 +3,7 @@ import omit from "lodash/omit";
 
 import { ApiError } from "../utils/errors";
 import { isCreation, listEntriesToDiscard } from "../utils/pendingMutations";
+
 import { isOnline$ } from "./connection";
 import {
   enqueueMutation,

@@ -2,6 +2,7 @@
 import { sendMutation } from "../api/mutations";
 import { ApiError, reportError } from "../utils/errors";
 import { isCreation, listSendableEntries } from "../utils/pendingMutations";
+
 import { findOutboxEntry, getOutboxEntries, removeOutboxEntries, saveOutboxEntry } from "./outbox";
 import { queryClient } from "./queryClient";
 import { cacheMutationResponse } from "./recordCache";

@@ -5,6 +5,7 @@ import { QueryCache, QueryClient } from "@tanstack/react-query";
 import { version } from "../../package.json";
 import { waitForFirstHandshake } from "../api/socket";
 import { isAccessLost, reportError } from "../utils/errors";
+
 import { cacheStorage } from "./cacheStorage";
 
 const STALE_TIME_MS = 30_000;

@@ -3,6 +3,7 @@ import maxBy from "lodash/maxBy";
 
 import { reportError } from "../utils/errors";
 import { isCreation } from "../utils/pendingMutations";
+
 import { queryClient, queryPersister } from "./queryClient";
 
 const findListQueries = (resource) => queryClient.getQueryCache().findAll({ queryKey: [resource, "list"] });

@@ -2,6 +2,7 @@
 import i18n from "../i18n";
 import { updateServerOffset } from "../utils/clock";
 import { reportError } from "../utils/errors";
+
 import { buildDeviceKey, readJson, writeJson } from "./storage";
 
 // changeLanguage re-renders every translated component, even for the current language.

@@ -5,6 +5,7 @@ import { getAdapters } from "../adapters/registry";
 import { uploadAttachment } from "../api/attachments";
 import i18n from "../i18n";
 import { ApiError, reportError } from "../utils/errors";
+
 import { getOutboxEntries, subscribeToOutbox } from "./outbox";
 import { getSessionUserId } from "./session";
 

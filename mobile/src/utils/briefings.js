@@ -3,6 +3,7 @@ import sumBy from "lodash/sumBy";
 
 import { BRIEFING_HOURS } from "../constants/briefings";
 import i18n from "../i18n";
+
 import { getNow } from "./clock";
 import { buildJapanDateTime, toTimestamp } from "./dates";
 

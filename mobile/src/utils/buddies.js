@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 
 import { PURPOSE_ICONS } from "../constants/community";
 import i18n from "../i18n";
+
 import { getCountryName } from "./countries";
 import { countDaysUntil, toTimestamp } from "./dates";
 import { formatLanguageList, getLanguageLabel } from "./languageList";

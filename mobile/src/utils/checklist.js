@@ -1,4 +1,5 @@
 import { DUTY_CATEGORIES } from "../constants/duties";
+
 import { getLastMeetingDate, getMeetingUrgency } from "./meetingDue";
 import { getEffectiveTime, getTaskDisplayStatus, isTaskOpen, sortTasksByRelevance } from "./tasks";
 

@@ -1,6 +1,7 @@
 import { Linking } from "react-native";
 
 import i18n from "../i18n";
+
 import { joinDetails } from "./text";
 
 /** Opens the phone's mail app with `address` as the recipient. */

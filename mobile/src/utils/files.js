@@ -1,5 +1,6 @@
 import { BYTES_PER_MEGABYTE, FILE_KINDS } from "../constants/files";
 import i18n from "../i18n";
+
 import { UserFacingError } from "./errors";
 
 export const getFileKind = ({ mimeType }) => /^(image|video)\//.exec(mimeType)?.[1] ?? "document";

@@ -4,6 +4,7 @@ import pickBy from "lodash/pickBy";
 
 import requestRules from "../api/requestRules.json";
 import i18n from "../i18n";
+
 import { getJapanToday } from "./dates";
 
 const isNumeric = (rule) => rule.type === "integer" || rule.type === "number";

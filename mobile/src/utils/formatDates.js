@@ -3,6 +3,7 @@ import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
 import i18n from "../i18n";
+
 import { countDaysUntil, getJapanToday, JAPAN_OFFSET_MINUTES, toJapanDate, toJapanTime } from "./dates";
 
 const RELATIVE_DAY_KEYS = { "-1": "dates:yesterday", 0: "dates:today", 1: "dates:tomorrow" };

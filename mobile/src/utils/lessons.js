@@ -1,4 +1,5 @@
 import i18n from "../i18n";
+
 import { countDaysUntil, toTimestamp } from "./dates";
 import { formatAppointment } from "./formatDates";
 import { joinDetails } from "./text";

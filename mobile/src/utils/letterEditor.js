@@ -4,6 +4,7 @@ import escape from "lodash/escape";
 
 import { colors, radii } from "../constants/theme";
 import i18n from "../i18n";
+
 import { buildLetterPage } from "./referenceLetter";
 
 // Each execCommand name, with the SVG path of its icon.

@@ -1,4 +1,5 @@
 import i18n from "../i18n";
+
 import { countDaysUntil, toJapanDate } from "./dates";
 
 const MEETING_WARNING_DAYS = 14;

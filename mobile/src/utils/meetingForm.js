@@ -5,6 +5,7 @@ import mapValues from "lodash/mapValues";
 import pick from "lodash/pick";
 
 import { INTERVIEW_GROUPS, INTERVIEW_KINDS } from "../constants/interviews";
+
 import { getCurrentDateTime, toJapanDate } from "./dates";
 import {
   findIncompleteStep,

@@ -1,5 +1,6 @@
 import PHRASES from "../constants/phrases.json";
 import i18n from "../i18n";
+
 import { matchesSearch } from "./search";
 
 export const PHRASE_SITUATIONS = [...new Set(PHRASES.map((phrase) => phrase.situation))];

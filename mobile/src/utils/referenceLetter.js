@@ -2,6 +2,7 @@ import escape from "lodash/escape";
 
 import { colors } from "../constants/theme";
 import i18n from "../i18n";
+
 import { getJapanToday } from "./dates";
 import { formatFullDate } from "./formatDates";
 

@@ -1,4 +1,5 @@
 import { VIDEO_CATEGORIES } from "../constants/duties";
+
 import { addDaysToDate, getJapanToday } from "./dates";
 import { getTaskNotes, getTaskTitle, getTemplateText } from "./tasks";
 

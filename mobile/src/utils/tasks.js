@@ -2,6 +2,7 @@ import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 
 import i18n from "../i18n";
+
 import { countDaysUntil, toTimestamp } from "./dates";
 
 export function listTemplateKeys(category) {

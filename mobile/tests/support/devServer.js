@@ -7,6 +7,7 @@ import { waitFor } from "@testing-library/react-native";
 
 import { getPythonPath, SERVER_DIRECTORY } from "../../../scripts/python";
 import { apiClient } from "../../src/api/client";
+
 import { mockServer } from "./mockServer";
 
 /** Node's own fetch, which the React Native preset replaces in the test's context. */

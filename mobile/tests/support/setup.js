@@ -7,6 +7,7 @@ import { registerAdapters } from "../../src/adapters/registry";
 import { resetAccountState } from "../../src/store/account";
 import { connection$ } from "../../src/store/connection";
 import { queryClient } from "../../src/store/queryClient";
+
 import { mockServer } from "./mockServer";
 
 process.env.EXPO_PUBLIC_API_URL = "https://otonari.example.com";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import MenuButton from "../layout/MenuButton";
 import { deleteAttachment, updateAttachment } from "../../hooks/useAttachments";
 import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";
 import { useCurrentUser } from "../../hooks/useSession";
+import MenuButton from "../layout/MenuButton";
 
 export default function AttachmentMenuButton({ attachment, isQueued }) {
   const { t } = useTranslation();

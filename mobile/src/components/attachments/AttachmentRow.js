@@ -16,6 +16,7 @@ import SegmentedBar from "../ui/SegmentedBar";
 import Tag from "../ui/Tag";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
+
 import AttachmentImage from "./AttachmentImage";
 
 const THUMBNAIL_SIZE = 52;

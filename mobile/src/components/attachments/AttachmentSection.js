@@ -7,6 +7,7 @@ import QueryStatus from "../ui/QueryStatus";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import AttachmentRow from "./AttachmentRow";
 
 /**

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { showMenu } from "../../hooks/useFeedback";
+
 import AttachmentSection from "./AttachmentSection";
 
 export default function DocumentsTab({ worker }) {

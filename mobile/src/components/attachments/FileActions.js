@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import ButtonRow from "../ui/ButtonRow";
-import Button from "../ui/Button";
 import { saveFile, shareFile } from "../../hooks/useFiles";
+import Button from "../ui/Button";
+import ButtonRow from "../ui/ButtonRow";
 
 /** Saves or shares the local file that `loadFile` resolves to. */
 export default function FileActions({ saveLabel, loadFile }) {

@@ -6,6 +6,7 @@ import { requestEmailCode } from "../../hooks/useAuth";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import EmailField from "../form/EmailField";
 import SubmitButton from "../form/SubmitButton";
+
 import EmailCodeForm from "./EmailCodeForm";
 
 /** Asks for an address, then for the code that was mailed to it. */

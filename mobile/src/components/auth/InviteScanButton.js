@@ -5,6 +5,7 @@ import { Keyboard } from "react-native";
 import { getAdapters } from "../../adapters/registry";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
+
 import InviteScannerSheet from "./InviteScannerSheet";
 
 /** Asks for the camera, then scans the QR code of an invite. */

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useRequestForm } from "../../hooks/useRequestForm";
 import SubmitButton from "../form/SubmitButton";
 import TextField from "../form/TextField";
+
 import InviteScanButton from "./InviteScanButton";
 
 export default function InviteSignInForm({ onSubmitCode }) {

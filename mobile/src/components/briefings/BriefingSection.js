@@ -13,6 +13,7 @@ import Notice from "../ui/Notice";
 import QueryContent from "../ui/QueryContent";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import BriefingContent from "./BriefingContent";
 import DurationNotice from "./DurationNotice";
 import SignatureCard from "./SignatureCard";

@@ -7,6 +7,7 @@ import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
+
 import SignatureImage from "./SignatureImage";
 
 export default function SignatureCard({ briefing, isStaff }) {

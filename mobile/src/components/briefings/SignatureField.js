@@ -8,6 +8,7 @@ import { useField } from "../../hooks/useField";
 import Field from "../form/Field";
 import Button from "../ui/Button";
 import InputBox from "../ui/InputBox";
+
 import SignatureImage from "./SignatureImage";
 
 const { width, height } = SIGNATURE_SIZE;

@@ -1,11 +1,11 @@
 import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import StateScreen from "../layout/StateScreen";
 import { useTaskBriefing } from "../../hooks/useBriefings";
 import { combineQueries } from "../../hooks/useCachedQuery";
 import { useWorker } from "../../hooks/useWorkers";
 import QueryGate from "../layout/QueryGate";
+import StateScreen from "../layout/StateScreen";
 import StateMessage from "../ui/StateMessage";
 
 /** Loads the route's briefing and its worker, then shows the screen that `children(briefing, worker)` returns. */

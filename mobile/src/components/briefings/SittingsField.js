@@ -10,6 +10,7 @@ import IconButton from "../ui/IconButton";
 import InputBox from "../ui/InputBox";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
+
 import DurationNotice from "./DurationNotice";
 
 function SittingCard({ number, sitting, onChange, onRemove }) {

@@ -9,6 +9,7 @@ import Button from "../ui/Button";
 import HeroPanel from "../ui/HeroPanel";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
+
 import OpenChatButton from "./OpenChatButton";
 
 /** The worker's view of their buddy. */

@@ -10,6 +10,7 @@ import ButtonRow from "../ui/ButtonRow";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
+
 import OpenChatButton from "./OpenChatButton";
 
 /** The supporter's view of one of their buddies. */

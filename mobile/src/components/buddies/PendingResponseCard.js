@@ -9,6 +9,7 @@ import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
+
 import ResponseButtons from "./ResponseButtons";
 
 /** A pair or accompaniment request that awaits the supporter. Each of `facts` is `{icon, text}`. */

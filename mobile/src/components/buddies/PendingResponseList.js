@@ -13,6 +13,7 @@ import {
 import { formatDateTime } from "../../utils/formatDates";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import PendingResponseCard from "./PendingResponseCard";
 
 export default function PendingResponseList({ pairs, requests }) {

@@ -9,6 +9,7 @@ import {
 import { useCurrentUser } from "../../hooks/useSession";
 import { isAwaitingVisitLog } from "../../utils/buddies";
 import Button from "../ui/Button";
+
 import ResponseButtons from "./ResponseButtons";
 
 /** What the signed-in user can do with an open accompaniment request. */

@@ -6,6 +6,7 @@ import { joinDetails } from "../../utils/text";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+
 import RequestStatusTag from "./RequestStatusTag";
 
 /** A heading over rows that open accompaniment requests. Renders nothing without `requests`. */

@@ -5,6 +5,7 @@ import { closePairProposal, endBuddyPair } from "../../hooks/useBuddyPairs";
 import { describeSupporter } from "../../utils/buddies";
 import ListRow from "../ui/ListRow";
 import ContactCard from "../users/ContactCard";
+
 import PairStatusTag from "./PairStatusTag";
 
 /** A requested or active pair, with what staff can do about it. */

@@ -4,6 +4,7 @@ import { useAccompanyRequests } from "../../hooks/useAccompanyRequests";
 import { isRequestOpen } from "../../utils/buddies";
 import { countDaysUntil } from "../../utils/dates";
 import QueryContent from "../ui/QueryContent";
+
 import RequestSection from "./RequestSection";
 
 /** A worker's accompaniment requests that are still open or whose day has not passed. */

@@ -10,6 +10,7 @@ import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import TextBox from "../ui/TextBox";
+
 import QuickPhraseSheet from "./QuickPhraseSheet";
 
 const MAX_MESSAGE_LENGTH = 4000;

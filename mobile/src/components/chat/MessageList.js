@@ -3,7 +3,6 @@ import { setStringAsync as writeClipboard } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import AudienceNotice from "../ui/AudienceNotice";
 import { spacing } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useConnection";
 import { showMenu, showToast } from "../../hooks/useFeedback";
@@ -12,10 +11,12 @@ import { getMessageText, getThreadAudience } from "../../utils/chat";
 import { toJapanDate } from "../../utils/dates";
 import { formatDay } from "../../utils/formatDates";
 import ScrollBody from "../layout/ScrollBody";
+import AudienceNotice from "../ui/AudienceNotice";
 import Button from "../ui/Button";
 import Notice from "../ui/Notice";
 import StateMessage from "../ui/StateMessage";
 import Typography from "../ui/Typography";
+
 import MessageBubble from "./MessageBubble";
 
 function HistoryStart({ thread, history }) {

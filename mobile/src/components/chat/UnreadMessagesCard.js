@@ -6,6 +6,7 @@ import { useChatUnreadCounts, useThreads } from "../../hooks/useThreads";
 import { getMessageText } from "../../utils/chat";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
+
 import AnnouncementsRow from "./AnnouncementsRow";
 
 /** The unread chat count of a home screen, with the newest unread message. */

@@ -9,6 +9,7 @@ import Avatar from "../ui/Avatar";
 import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+
 import ElapsedDaysTag from "./ElapsedDaysTag";
 import SupportLeadActions from "./SupportLeadActions";
 

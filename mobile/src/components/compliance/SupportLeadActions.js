@@ -8,6 +8,7 @@ import { dialPhoneNumber } from "../../utils/phoneCalls";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
+
 import RemindButton from "./RemindButton";
 
 function SupportLeadContact({ supportLead }) {

@@ -6,6 +6,7 @@ import Card from "../ui/Card";
 import PersonHeader from "../ui/PersonHeader";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+
 import ConsultationMatter from "./ConsultationMatter";
 import ConsultationStatusTag from "./ConsultationStatusTag";
 

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import AudienceNotice from "../ui/AudienceNotice";
 import { useConsultationReaders } from "../../hooks/useConsultations";
 import { useField } from "../../hooks/useField";
 import ChoiceField from "../form/ChoiceField";
+import AudienceNotice from "../ui/AudienceNotice";
 import Notice from "../ui/Notice";
 
 /** Names who will read a confidential record. The field `soleReaderId` narrows two readers to one. */

@@ -10,6 +10,7 @@ import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
 import Typography from "../ui/Typography";
+
 import DeadlineTag from "./DeadlineTag";
 
 export default function DeadlineDetails({ deadline }) {

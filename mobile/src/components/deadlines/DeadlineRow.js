@@ -6,6 +6,7 @@ import { formatDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
+
 import DeadlineTag from "./DeadlineTag";
 
 const ICONS = {

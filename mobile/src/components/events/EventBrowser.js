@@ -19,6 +19,7 @@ import FilterBar from "../ui/FilterBar";
 import MonthCalendar from "../ui/MonthCalendar";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import EventCard from "./EventCard";
 
 function EventList({ query, header, emptyMessage }) {

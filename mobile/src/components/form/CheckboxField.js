@@ -1,6 +1,7 @@
 import { useField } from "../../hooks/useField";
 import CheckboxRow from "../ui/CheckboxRow";
 import RowGroup from "../ui/RowGroup";
+
 import Field from "./Field";
 
 export default function CheckboxField({ name, label, description }) {

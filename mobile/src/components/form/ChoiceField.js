@@ -3,6 +3,7 @@ import xor from "lodash/xor";
 import { useField } from "../../hooks/useField";
 import Chip from "../ui/Chip";
 import Row from "../ui/Row";
+
 import Field from "./Field";
 
 /** A few `{value, label, icon?}` options as chips. With `isMultiple`, the field's value is a list. */

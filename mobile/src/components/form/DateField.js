@@ -4,6 +4,7 @@ import { getAdapters } from "../../adapters/registry";
 import { useField } from "../../hooks/useField";
 import IconButton from "../ui/IconButton";
 import InputBox from "../ui/InputBox";
+
 import Field from "./Field";
 
 /** The value is YYYY-MM-DD, or HH:mm with `mode` "time", or null. */

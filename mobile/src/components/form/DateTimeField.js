@@ -6,6 +6,7 @@ import { useField } from "../../hooks/useField";
 import { buildJapanDateTime, getJapanToday, toJapanDate, toJapanTime } from "../../utils/dates";
 import InputBox from "../ui/InputBox";
 import Row from "../ui/Row";
+
 import Field from "./Field";
 
 const DEFAULT_TIME = "10:00";

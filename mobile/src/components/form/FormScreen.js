@@ -6,12 +6,13 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AudienceNotice from "../ui/AudienceNotice";
 import { pageContentStyle } from "../../constants/layout";
 import { spacing } from "../../constants/theme";
 import Screen from "../layout/Screen";
 import ScreenFooter from "../layout/ScreenFooter";
+import AudienceNotice from "../ui/AudienceNotice";
 import Notice from "../ui/Notice";
+
 import { ScrollToFieldContext } from "./Field";
 import SubmitButton from "./SubmitButton";
 

@@ -8,6 +8,7 @@ import { useField } from "../../hooks/useField";
 import Button from "../ui/Button";
 import InputBox from "../ui/InputBox";
 import Sheet from "../ui/Sheet";
+
 import Field from "./Field";
 import PickerTrigger from "./PickerTrigger";
 

@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import InputBox from "../ui/InputBox";
+
 import Field from "./Field";
 import PickerTrigger from "./PickerTrigger";
 

@@ -2,6 +2,7 @@ import { useField } from "../../hooks/useField";
 import Chip from "../ui/Chip";
 import Row from "../ui/Row";
 import TextBox from "../ui/TextBox";
+
 import Field from "./Field";
 
 const MAX_SUGGESTION_COUNT = 6;

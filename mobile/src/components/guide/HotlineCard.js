@@ -8,6 +8,7 @@ import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
+
 import CallButton from "./CallButton";
 
 const TOPIC_ICONS = { daily_life: "home", residence: "id-card", work: "briefcase", wellbeing: "heart" };

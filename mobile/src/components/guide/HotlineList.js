@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useHotlines } from "../../hooks/useHotlines";
 import QueryContent from "../ui/QueryContent";
 import SectionHeading from "../ui/SectionHeading";
+
 import HotlineCard from "./HotlineCard";
 
 /** The outside consultation lines, under their own heading. Empty until an admin adds one. */

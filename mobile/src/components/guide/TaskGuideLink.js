@@ -4,6 +4,7 @@ import { getTaskArticleKey, GUIDE_ARTICLES } from "../../constants/lifeGuide";
 import { joinDetails } from "../../utils/text";
 import DetailRow from "../ui/DetailRow";
 import RowGroup from "../ui/RowGroup";
+
 import GuideArticleRow from "./GuideArticleRow";
 
 export default function TaskGuideLink({ task }) {

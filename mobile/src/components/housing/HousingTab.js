@@ -8,6 +8,7 @@ import QueryContent from "../ui/QueryContent";
 import Row from "../ui/Row";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import ContractList from "./ContractList";
 import HousingDetails from "./HousingDetails";
 

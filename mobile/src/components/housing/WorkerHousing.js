@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useHousing } from "../../hooks/useHousing";
 import QueryContent from "../ui/QueryContent";
 import SectionHeading from "../ui/SectionHeading";
+
 import ContractList from "./ContractList";
 import HousingDetails from "./HousingDetails";
 

@@ -11,6 +11,7 @@ import TextField from "../form/TextField";
 import Icon from "../ui/Icon";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
+
 import LanguageFields from "./LanguageFields";
 
 const FORMATS = ["in_person", "online"];

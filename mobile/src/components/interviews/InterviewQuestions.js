@@ -7,6 +7,7 @@ import { useField } from "../../hooks/useField";
 import { fillRemainingAnswers } from "../../utils/interviews";
 import Notice from "../ui/Notice";
 import SectionHeading from "../ui/SectionHeading";
+
 import QuestionCard from "./QuestionCard";
 import SelfCheckAnswers from "./SelfCheckAnswers";
 

@@ -8,6 +8,7 @@ import {
 } from "../../utils/interviews";
 import ListRow from "../ui/ListRow";
 import Tag from "../ui/Tag";
+
 import AnswerTag from "./AnswerTag";
 
 const ICONS = { worker: "person", supervisor: "briefcase" };

@@ -16,6 +16,7 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import SegmentedControl from "../ui/SegmentedControl";
 import Typography from "../ui/Typography";
+
 import InterviewDetailsFields from "./InterviewDetailsFields";
 import InterviewQuestions from "./InterviewQuestions";
 import SharedInterviewField from "./SharedInterviewField";

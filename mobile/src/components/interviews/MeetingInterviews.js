@@ -7,6 +7,7 @@ import { isMeetingIncomplete, listFollowUpItems } from "../../utils/interviews";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+
 import InterviewRow from "./InterviewRow";
 
 /** A recorded meeting's two interviews, and the follow-up tasks that they suggest. */

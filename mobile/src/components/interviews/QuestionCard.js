@@ -2,6 +2,7 @@ import { INTERVIEW_MAX_DETAILS_LENGTH } from "../../constants/interviews";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
 import TextBox from "../ui/TextBox";
+
 import AnswerOption from "./AnswerOption";
 import QuestionText from "./QuestionText";
 

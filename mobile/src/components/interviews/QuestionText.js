@@ -1,4 +1,5 @@
 import { getItemNumber } from "../../utils/interviews";
+
 import BilingualText from "./BilingualText";
 
 /** The numbered question of `item`, as it is put to the worker or the supervisor (`kind`). */

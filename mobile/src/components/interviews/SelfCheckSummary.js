@@ -6,6 +6,7 @@ import { useSelfChecks } from "../../hooks/useSelfChecks";
 import Card from "../ui/Card";
 import SectionHeading from "../ui/SectionHeading";
 import Typography from "../ui/Typography";
+
 import QuestionText from "./QuestionText";
 import SelfCheckAnswers from "./SelfCheckAnswers";
 

@@ -7,6 +7,7 @@ import { formatFullDate } from "../../utils/formatDates";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Typography from "../ui/Typography";
+
 import QrCode from "./QrCode";
 
 /** A newly issued invite, as text and as a QR code. It is shared in the recipient's `language`. */

@@ -5,6 +5,7 @@ import { useIsOnline } from "../../hooks/useConnection";
 import { requestConfirmation } from "../../hooks/useFeedback";
 import NeedsConnection from "../ui/NeedsConnection";
 import StateMessage from "../ui/StateMessage";
+
 import InviteCodeCard from "./InviteCodeCard";
 
 /** Creates and shows an invite code for `person`, a worker or a user. `onIssue` resolves to the invite. */

@@ -6,6 +6,7 @@ import { joinDetails } from "../../utils/text";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+
 import JobChangeDetails from "./JobChangeDetails";
 
 /** The open or else the latest case in full, and a row for each of the others. */

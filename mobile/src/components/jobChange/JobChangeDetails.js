@@ -1,5 +1,6 @@
 import { useCurrentUser } from "../../hooks/useSession";
 import FailedChanges from "../outbox/FailedChanges";
+
 import CandidateSection from "./CandidateSection";
 import JobChangeActions from "./JobChangeActions";
 import JobChangeSummary from "./JobChangeSummary";

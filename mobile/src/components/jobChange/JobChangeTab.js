@@ -5,6 +5,7 @@ import { useJobChangeCases } from "../../hooks/useJobChangeCases";
 import Button from "../ui/Button";
 import QueryContent from "../ui/QueryContent";
 import StateMessage from "../ui/StateMessage";
+
 import JobChangeCases from "./JobChangeCases";
 
 export default function JobChangeTab({ worker }) {

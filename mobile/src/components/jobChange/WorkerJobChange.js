@@ -1,5 +1,6 @@
 import { useJobChangeCases } from "../../hooks/useJobChangeCases";
 import QueryContent from "../ui/QueryContent";
+
 import JobChangeCases from "./JobChangeCases";
 
 export default function WorkerJobChange({ workerId }) {

@@ -1,6 +1,7 @@
-import StateScreen from "./StateScreen";
 import { useIsOnline } from "../../hooks/useConnection";
 import NeedsConnection from "../ui/NeedsConnection";
+
+import StateScreen from "./StateScreen";
 
 /** Shows the screen in `children` while online, and a "Needs connection" screen otherwise. */
 export default function ConnectionGate({ title, children }) {

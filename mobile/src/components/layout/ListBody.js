@@ -1,11 +1,11 @@
 import { FlatList, StyleSheet, View } from "react-native";
 
-import Skeleton from "../ui/Skeleton";
 import { pageContentStyle } from "../../constants/layout";
 import { spacing } from "../../constants/theme";
 import { refetchVisibleQueries } from "../../hooks/useCachedQuery";
 import { useAsyncAction } from "../../hooks/useFeedback";
 import QueryStatus from "../ui/QueryStatus";
+import Skeleton from "../ui/Skeleton";
 
 /**
  * The virtualised content of a Screen, for a useRecordList `query`. It loads further pages on scroll and

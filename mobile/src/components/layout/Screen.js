@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "../../constants/theme";
 import { useIsTabScreen } from "../../hooks/useIsTabScreen";
 import SyncStrip from "../outbox/SyncStrip";
+
 import ScreenFooter from "./ScreenFooter";
 import TitleBar from "./TitleBar";
 

@@ -11,6 +11,7 @@ import IconTile from "../ui/IconTile";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
 import Touchable from "../ui/Touchable";
+
 import LessonActions, { hasLessonActions } from "./LessonActions";
 import LessonTags from "./LessonTags";
 

@@ -5,6 +5,7 @@ import { useLessons } from "../../hooks/useLessons";
 import ListBody from "../layout/ListBody";
 import FilterBar from "../ui/FilterBar";
 import StateMessage from "../ui/StateMessage";
+
 import LessonCard from "./LessonCard";
 
 const PERIODS = ["upcoming", "past"];

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import ShortcutGrid from "../ui/ShortcutGrid";
 import StateMessage from "../ui/StateMessage";
+
 import LessonList from "./LessonList";
 
 export default function StaffLessonsList({ header }) {

@@ -1,6 +1,7 @@
 import { useStudyResources } from "../../hooks/useStudyResources";
 import ListBody from "../layout/ListBody";
 import StateMessage from "../ui/StateMessage";
+
 import StudyResourceCard from "./StudyResourceCard";
 
 export default function StudyResourceList({ header, emptyMessage, renderAction }) {

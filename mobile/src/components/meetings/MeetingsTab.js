@@ -8,6 +8,7 @@ import Notice from "../ui/Notice";
 import QueryContent from "../ui/QueryContent";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import MeetingBookings from "./MeetingBookings";
 import MeetingCard from "./MeetingCard";
 import MeetingStateTag from "./MeetingStateTag";

@@ -5,6 +5,7 @@ import FailedChanges from "../outbox/FailedChanges";
 import DetailRow from "../ui/DetailRow";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+
 import BreachSummary from "./BreachSummary";
 
 export default function ReportSummary({ report }) {

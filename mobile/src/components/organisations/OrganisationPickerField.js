@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useField } from "../../hooks/useField";
 import { useOrganisation } from "../../hooks/useOrganisations";
 import SheetPickerField from "../form/SheetPickerField";
+
 import OrganisationSheet from "./OrganisationSheet";
 
 /** The field's value is an organisation's id, or null. */

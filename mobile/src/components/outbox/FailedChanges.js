@@ -1,4 +1,5 @@
 import { useOutboxEntries } from "../../hooks/useOutbox";
+
 import OutboxEntryCard from "./OutboxEntryCard";
 
 /** On a record's detail screen: each rejected change of that record, with its reason and the choices. */

@@ -11,6 +11,7 @@ import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import TitleBlock from "../ui/TitleBlock";
 import Typography from "../ui/Typography";
+
 import ConflictChoice from "./ConflictChoice";
 import SyncTag from "./SyncTag";
 

@@ -11,6 +11,7 @@ import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+
 import SpeakButton from "./SpeakButton";
 
 export default function PhraseCard({ phrase, isFavourite, onToggleFavourite }) {

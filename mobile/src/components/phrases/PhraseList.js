@@ -1,14 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import ListBody from "../layout/ListBody";
 import { useFavouritePhrases } from "../../hooks/useFavouritePhrases";
 import { useIsJapaneseVoiceMissing } from "../../hooks/useSpeech";
 import { listPhrases, PHRASE_SITUATIONS } from "../../utils/phrases";
+import ListBody from "../layout/ListBody";
 import FilterBar from "../ui/FilterBar";
 import Notice from "../ui/Notice";
 import SearchInput from "../ui/SearchInput";
 import StateMessage from "../ui/StateMessage";
+
 import PhraseCard from "./PhraseCard";
 
 /** The phrases are part of the app, so the list works offline. */

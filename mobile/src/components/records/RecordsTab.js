@@ -9,6 +9,7 @@ import Notice from "../ui/Notice";
 import QueryContent from "../ui/QueryContent";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
+
 import ResidenceSection from "./ResidenceSection";
 import WorkerGapsCard from "./WorkerGapsCard";
 

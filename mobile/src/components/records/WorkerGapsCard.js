@@ -1,4 +1,5 @@
 import RowGroup from "../ui/RowGroup";
+
 import GapRow from "./GapRow";
 
 /** `header` is an optional first row. */

@@ -10,6 +10,7 @@ import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnounce
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+
 import CallControls from "./CallControls";
 import CallNotices from "./CallNotices";
 import ParticipantGrid from "./ParticipantGrid";

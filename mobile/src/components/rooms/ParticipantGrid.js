@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useCurrentUser } from "../../hooks/useSession";
+
 import ParticipantTile from "./ParticipantTile";
 
 const GAP = spacing.sm;

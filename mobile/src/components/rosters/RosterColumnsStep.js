@@ -7,6 +7,7 @@ import Button from "../ui/Button";
 import ListRow from "../ui/ListRow";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
+
 import RosterColumnList from "./RosterColumnList";
 
 export default function RosterColumnsStep({ rosterImport, stepSelector, onContinue }) {

@@ -3,8 +3,6 @@ import xor from "lodash/xor";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import DateOrderChoice from "./DateOrderChoice";
-import RosterRowCard from "./RosterRowCard";
 import { requestConfirmation } from "../../hooks/useFeedback";
 import { getJapanToday } from "../../utils/dates";
 import { listAcceptedRows } from "../../utils/rosters";
@@ -18,6 +16,9 @@ import HeroPanel from "../ui/HeroPanel";
 import NoResultsMessage from "../ui/NoResultsMessage";
 import Notice from "../ui/Notice";
 import RowGroup from "../ui/RowGroup";
+
+import DateOrderChoice from "./DateOrderChoice";
+import RosterRowCard from "./RosterRowCard";
 
 const STATUS_COLORS = {
   new: "onPrimarySuccess",

@@ -5,6 +5,7 @@ import Card from "../ui/Card";
 import PersonHeader from "../ui/PersonHeader";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+
 import ApprovalStatusTag from "./ApprovalStatusTag";
 
 export default function ApprovalCard({ supporter, onPress }) {

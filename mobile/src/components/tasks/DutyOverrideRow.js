@@ -8,6 +8,7 @@ import { formatFullDate } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import ListRow from "../ui/ListRow";
+
 import DutyStatusTag from "./DutyStatusTag";
 
 export default function DutyOverrideRow({ worker, override }) {

@@ -1,11 +1,11 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useActivePair } from "../../hooks/useBuddyPairs";
-import { joinDetails } from "../../utils/text";
 import { VIDEO_CATEGORIES } from "../../constants/duties";
+import { useActivePair } from "../../hooks/useBuddyPairs";
 import { useCurrentUser } from "../../hooks/useSession";
 import { useStaffMembers } from "../../hooks/useUsers";
+import { joinDetails } from "../../utils/text";
 import ChoiceField from "../form/ChoiceField";
 import DateTimeField from "../form/DateTimeField";
 import SelectField from "../form/SelectField";

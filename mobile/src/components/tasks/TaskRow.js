@@ -12,6 +12,7 @@ import {
 import { joinDetails } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import ListRow from "../ui/ListRow";
+
 import DutyStatusTag from "./DutyStatusTag";
 
 /** Opens the task. `detail` follows the time, and defaults to the place. */

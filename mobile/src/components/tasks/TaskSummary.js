@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../ui/SummaryCard";
 import { DUTY_ICONS } from "../../constants/duties";
 import { useCurrentUser } from "../../hooks/useSession";
 import { formatAppointment, formatDateTime } from "../../utils/formatDates";
@@ -17,7 +16,9 @@ import DetailRow from "../ui/DetailRow";
 import Notice from "../ui/Notice";
 import Row from "../ui/Row";
 import RowGroup from "../ui/RowGroup";
+import SummaryCard from "../ui/SummaryCard";
 import Typography from "../ui/Typography";
+
 import DutyStatusTag from "./DutyStatusTag";
 
 export default function TaskSummary({ task }) {

@@ -7,6 +7,7 @@ import QueryContent from "../ui/QueryContent";
 import RowGroup from "../ui/RowGroup";
 import SectionHeading from "../ui/SectionHeading";
 import StateMessage from "../ui/StateMessage";
+
 import DutyOverrideRow from "./DutyOverrideRow";
 import TaskRow from "./TaskRow";
 import UnstartedDutyRow from "./UnstartedDutyRow";

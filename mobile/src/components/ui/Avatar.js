@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../constants/theme";
 import { useProfilePhotoId } from "../../hooks/useProfilePhoto";
 import AttachmentImage from "../attachments/AttachmentImage";
+
 import Typography from "./Typography";
 
 function AvatarPhoto({ userId }) {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, shadows, spacing } from "../../constants/theme";
+
 import Touchable from "./Touchable";
 
 export default function Card({ onPress, style, ...containerProps }) {

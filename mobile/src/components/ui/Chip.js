@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 import Typography from "./Typography";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii } from "../../constants/theme";
+
 import Typography from "./Typography";
 
 const MAX_DISPLAYED_COUNT = 99;

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+
 import Icon from "./Icon";
 import Row from "./Row";
 import Typography from "./Typography";

@@ -3,9 +3,10 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, ScrollView } from "react-native";
 
-import Icon from "./Icon";
 import { closeDialog, getDialogRequest, isDialogVisible$ } from "../../store/dialog";
+
 import Button from "./Button";
+import Icon from "./Icon";
 import ListRow from "./ListRow";
 import Sheet from "./Sheet";
 import Typography from "./Typography";

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useScrollToSelection } from "../../hooks/useScrollToSelection";
+
 import Chip from "./Chip";
 
 /** A scrolling row of exclusive filters. `leading` and `children` are further chips before and after them. */

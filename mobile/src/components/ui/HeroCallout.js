@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
+
 import Icon from "./Icon";
 import Row from "./Row";
 import Typography from "./Typography";

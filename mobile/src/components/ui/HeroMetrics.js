@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../constants/theme";
+
 import Touchable from "./Touchable";
 import Typography from "./Typography";
 

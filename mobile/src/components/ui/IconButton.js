@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { colors, radii } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import CountBadge from "./CountBadge";
 import Icon from "./Icon";
 import Touchable from "./Touchable";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, tones } from "../../constants/theme";
+
 import Icon from "./Icon";
 
 export default function IconTile({ icon, tone = "info", size = 44, isRound }) {

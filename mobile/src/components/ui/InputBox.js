@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import Icon from "./Icon";
 
 /** The outline shared by text inputs and pickers. */

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import TitleBlock from "./TitleBlock";

@@ -9,6 +9,7 @@ import { colors, radii, spacing } from "../../constants/theme";
 import { getJapanToday } from "../../utils/dates";
 import { formatFullDate, formatMonth } from "../../utils/formatDates";
 import { joinDetails } from "../../utils/text";
+
 import Card from "./Card";
 import IconButton from "./IconButton";
 import Row from "./Row";

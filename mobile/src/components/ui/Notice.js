@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones } from "../../constants/theme";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
+
 import Button from "./Button";
 import Icon from "./Icon";
 import Typography from "./Typography";

@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import Skeleton from "./Skeleton";
 import { refetchVisibleQueries } from "../../hooks/useCachedQuery";
 import { getErrorMessage, isNetworkError } from "../../utils/errors";
+
 import NeedsConnection from "./NeedsConnection";
 import Notice from "./Notice";
+import Skeleton from "./Skeleton";
 import StateMessage from "./StateMessage";
 
 /**

@@ -2,6 +2,7 @@ import { Children } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../constants/theme";
+
 import Card from "./Card";
 
 /** A card of rows with a divider between them. */

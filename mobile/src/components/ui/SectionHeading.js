@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { spacing } from "../../constants/theme";
+
 import Button from "./Button";
 import Row from "./Row";
 import Typography from "./Typography";

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, radii, spacing } from "../../constants/theme";
+
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Typography from "./Typography";

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../constants/theme";
+
 import Card from "./Card";
 import IconTile from "./IconTile";
 import Typography from "./Typography";

@@ -2,10 +2,11 @@ import times from "lodash/times";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { colors, radii, spacing } from "../../constants/theme";
+
+import Card from "./Card";
 import Row from "./Row";
 import RowGroup from "./RowGroup";
-import Card from "./Card";
-import { colors, radii, spacing } from "../../constants/theme";
 
 const DOCUMENT_LINE_COUNT = 10;
 

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { spacing } from "../../constants/theme";
 import { useScreenReaderAnnouncement } from "../../hooks/useScreenReaderAnnouncement";
 import { joinDetails } from "../../utils/text";
+
 import Button from "./Button";
 import Card from "./Card";
 import IconTile from "./IconTile";

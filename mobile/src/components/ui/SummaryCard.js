@@ -1,7 +1,7 @@
-import TitleBlock from "./TitleBlock";
+import Card from "./Card";
 import IconTile from "./IconTile";
 import Row from "./Row";
-import Card from "./Card";
+import TitleBlock from "./TitleBlock";
 
 /** The first card of a detail screen: the record's icon and title, then `children`. */
 export default function SummaryCard({ icon, tone, title, subtitle, children }) {

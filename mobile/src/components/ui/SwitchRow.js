@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import Icon from "./Icon";
 import TitleBlock from "./TitleBlock";
 import Touchable from "./Touchable";

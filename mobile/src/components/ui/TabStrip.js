@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { colors, spacing } from "../../constants/theme";
 import { useScrollToSelection } from "../../hooks/useScrollToSelection";
+
 import Icon from "./Icon";
 import TabButton from "./TabButton";
 import Typography from "./Typography";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones } from "../../constants/theme";
+
 import Icon from "./Icon";
 import Typography from "./Typography";
 

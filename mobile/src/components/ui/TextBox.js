@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 
 import { colors, spacing, typography } from "../../constants/theme";
 import { useScale } from "../../hooks/useSession";
+
 import InputBox from "./InputBox";
 
 /** An outlined TextInput. Inside a form, use TextField. */

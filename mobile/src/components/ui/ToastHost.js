@@ -5,6 +5,7 @@ import ToastContainer from "react-native-toast-notifications";
 
 import { colors, radii, spacing } from "../../constants/theme";
 import { isLatestToast, toastRef } from "../../store/toast";
+
 import Icon from "./Icon";
 import Typography from "./Typography";
 

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import Avatar from "../ui/Avatar";
 import ListRow from "../ui/ListRow";
 import RowGroup from "../ui/RowGroup";
+
 import UserStatusTag from "./UserStatusTag";
 
 /** A staff member, supporter or admin. Opens their account. */

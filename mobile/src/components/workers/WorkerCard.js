@@ -17,6 +17,7 @@ import PersonHeader from "../ui/PersonHeader";
 import Row from "../ui/Row";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
+
 import MeetingDueTag from "./MeetingDueTag";
 
 function StatusTag({ worker }) {

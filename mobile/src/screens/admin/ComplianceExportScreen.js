@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
-import AudienceNotice from "../../components/ui/AudienceNotice";
 import ConnectionGate from "../../components/layout/ConnectionGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import ExportContents from "../../components/rosters/ExportContents";
+import AudienceNotice from "../../components/ui/AudienceNotice";
 import Button from "../../components/ui/Button";
 import { exportWorkbook } from "../../hooks/useExports";
 

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import NeedsConnection from "../../components/ui/NeedsConnection";
 import ChoiceField from "../../components/form/ChoiceField";
 import EmailField from "../../components/form/EmailField";
 import FormScreen from "../../components/form/FormScreen";
@@ -12,6 +11,7 @@ import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import OrganisationPickerField from "../../components/organisations/OrganisationPickerField";
 import Button from "../../components/ui/Button";
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import Notice from "../../components/ui/Notice";
 import { useIsOnline } from "../../hooks/useConnection";
 import { createInvite } from "../../hooks/useInvites";

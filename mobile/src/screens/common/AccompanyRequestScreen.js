@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../../components/ui/SummaryCard";
 import OpenChatButton from "../../components/buddies/OpenChatButton";
 import RequestActions from "../../components/buddies/RequestActions";
 import RequestStatusTag from "../../components/buddies/RequestStatusTag";
@@ -14,6 +13,7 @@ import ListRow from "../../components/ui/ListRow";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
+import SummaryCard from "../../components/ui/SummaryCard";
 import Typography from "../../components/ui/Typography";
 import { useAccompanyRequest } from "../../hooks/useAccompanyRequests";
 import { useCurrentUser } from "../../hooks/useSession";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import NeedsConnection from "../../components/ui/NeedsConnection";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import IconTile from "../../components/ui/IconTile";
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import Row from "../../components/ui/Row";
 import SectionHeading from "../../components/ui/SectionHeading";
 import Typography from "../../components/ui/Typography";

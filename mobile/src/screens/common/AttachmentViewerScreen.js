@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import FileActions from "../../components/attachments/FileActions";
 import AttachmentMenuButton from "../../components/attachments/AttachmentMenuButton";
 import DocumentFileView from "../../components/attachments/DocumentFileView";
+import FileActions from "../../components/attachments/FileActions";
 import VideoPreview from "../../components/attachments/VideoPreview";
 import ZoomableImage from "../../components/attachments/ZoomableImage";
 import QueryGate from "../../components/layout/QueryGate";

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import ConsultationMatter from "../../components/consultations/ConsultationMatter";
 import ConsultationStatusTag from "../../components/consultations/ConsultationStatusTag";
@@ -16,6 +15,7 @@ import DetailRow from "../../components/ui/DetailRow";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
+import SummaryCard from "../../components/ui/SummaryCard";
 import { CONSULTATION_TOPIC_STYLES } from "../../constants/community";
 import { updateConsultation, useConsultation } from "../../hooks/useConsultations";
 import { requestConfirmation, showSaveToast } from "../../hooks/useFeedback";

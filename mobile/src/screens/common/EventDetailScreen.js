@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../../components/ui/SummaryCard";
 import RequestSection from "../../components/buddies/RequestSection";
 import AttendEventButton from "../../components/events/AttendEventButton";
 import MenuButton from "../../components/layout/MenuButton";
@@ -15,6 +14,7 @@ import Notice from "../../components/ui/Notice";
 import QueryContent from "../../components/ui/QueryContent";
 import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
+import SummaryCard from "../../components/ui/SummaryCard";
 import Typography from "../../components/ui/Typography";
 import { EVENT_KIND_STYLES } from "../../constants/community";
 import { useEventRequests } from "../../hooks/useAccompanyRequests";

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { useCurrentUser } from "../../hooks/useSession";
 import JobChangeDetails from "../../components/jobChange/JobChangeDetails";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
 import QueryContent from "../../components/ui/QueryContent";
 import { useJobChangeCase } from "../../hooks/useJobChangeCases";
+import { useCurrentUser } from "../../hooks/useSession";
 
 export default function JobChangeCaseScreen({ route }) {
   const { t } = useTranslation();

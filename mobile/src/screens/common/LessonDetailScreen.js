@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import MenuButton from "../../components/layout/MenuButton";
 import QueryGate from "../../components/layout/QueryGate";
@@ -14,6 +13,7 @@ import FailedChanges from "../../components/outbox/FailedChanges";
 import DetailRow from "../../components/ui/DetailRow";
 import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
+import SummaryCard from "../../components/ui/SummaryCard";
 import Typography from "../../components/ui/Typography";
 import { useLessonPhase } from "../../hooks/useLessonClock";
 import { cancelLesson, useLesson } from "../../hooks/useLessons";

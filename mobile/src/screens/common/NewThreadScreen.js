@@ -1,18 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import QueryContent from "../../components/ui/QueryContent";
-import { useBuddyPairs } from "../../hooks/useBuddyPairs";
 import NoBuddyMessage from "../../components/buddies/NoBuddyMessage";
 import ListBody from "../../components/layout/ListBody";
 import Screen from "../../components/layout/Screen";
 import Avatar from "../../components/ui/Avatar";
 import IconTile from "../../components/ui/IconTile";
 import ListRow from "../../components/ui/ListRow";
+import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
 import SearchInput from "../../components/ui/SearchInput";
 import SegmentedControl from "../../components/ui/SegmentedControl";
 import StateMessage from "../../components/ui/StateMessage";
+import { useBuddyPairs } from "../../hooks/useBuddyPairs";
 import { showMenu } from "../../hooks/useFeedback";
 import { useSearch } from "../../hooks/useSearch";
 import { useCurrentUser } from "../../hooks/useSession";

@@ -1,6 +1,6 @@
-import DocumentPreview from "../../components/printing/DocumentPreview";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
+import DocumentPreview from "../../components/printing/DocumentPreview";
 import { usePrintableDocument } from "../../hooks/usePrintableDocument";
 
 /** Route params: the API `path` of an HTML document, and its `title`. */

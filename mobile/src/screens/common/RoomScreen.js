@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import StateScreen from "../../components/layout/StateScreen";
 import { getAdapters } from "../../adapters/registry";
+import StateScreen from "../../components/layout/StateScreen";
 import CallStage from "../../components/rooms/CallStage";
 import Button from "../../components/ui/Button";
 import StateMessage from "../../components/ui/StateMessage";

@@ -1,8 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import ButtonRow from "../../components/ui/ButtonRow";
-import { useIsSignatureDue } from "../../hooks/useBriefings";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import BriefingSection from "../../components/briefings/BriefingSection";
 import TaskGuideLink from "../../components/guide/TaskGuideLink";
@@ -15,8 +13,10 @@ import StaffTaskActions from "../../components/tasks/StaffTaskActions";
 import TaskMenuButton from "../../components/tasks/TaskMenuButton";
 import TaskSummary from "../../components/tasks/TaskSummary";
 import Button from "../../components/ui/Button";
+import ButtonRow from "../../components/ui/ButtonRow";
 import QueryStatus from "../../components/ui/QueryStatus";
 import { FILE_KINDS } from "../../constants/files";
+import { useIsSignatureDue } from "../../hooks/useBriefings";
 import { useCurrentUser } from "../../hooks/useSession";
 import { changeTaskStatus, useTask } from "../../hooks/useTasks";
 import { getTaskDisplayStatus } from "../../utils/tasks";

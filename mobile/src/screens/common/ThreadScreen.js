@@ -4,20 +4,20 @@ import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import NeedsConnection from "../../components/ui/NeedsConnection";
 import MessageComposer from "../../components/chat/MessageComposer";
 import MessageList from "../../components/chat/MessageList";
 import QueryGate from "../../components/layout/QueryGate";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
+import NeedsConnection from "../../components/ui/NeedsConnection";
 import Notice from "../../components/ui/Notice";
 import QueryStatus from "../../components/ui/QueryStatus";
 import { useIsOnline } from "../../hooks/useConnection";
 import { useMessageHistory } from "../../hooks/useMessageHistory";
 import { useOutgoingMessages } from "../../hooks/useOutgoingMessages";
+import { useCurrentUser } from "../../hooks/useSession";
 import { useIsSocketConnected } from "../../hooks/useSocket";
 import { useThread } from "../../hooks/useThreads";
-import { useCurrentUser } from "../../hooks/useSession";
 import { getThreadCaption, getThreadTitle } from "../../utils/chat";
 
 function ThreadFooter({ thread, history, onSend }) {

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import QueryStatus from "../../components/ui/QueryStatus";
 import NextVisitCallout from "../../components/buddies/NextVisitCallout";
 import PendingResponseList from "../../components/buddies/PendingResponseList";
 import RequestSection from "../../components/buddies/RequestSection";
@@ -11,6 +10,7 @@ import ScrollBody from "../../components/layout/ScrollBody";
 import AddEmailNotice from "../../components/profile/AddEmailNotice";
 import TaskRow from "../../components/tasks/TaskRow";
 import QueryContent from "../../components/ui/QueryContent";
+import QueryStatus from "../../components/ui/QueryStatus";
 import RowGroup from "../../components/ui/RowGroup";
 import SectionHeading from "../../components/ui/SectionHeading";
 import ShortcutGrid from "../../components/ui/ShortcutGrid";

@@ -1,13 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import StateScreen from "../../components/layout/StateScreen";
 import NoBuddyMessage from "../../components/buddies/NoBuddyMessage";
 import ChoiceField from "../../components/form/ChoiceField";
 import DateTimeField from "../../components/form/DateTimeField";
 import FormScreen from "../../components/form/FormScreen";
 import TextField from "../../components/form/TextField";
 import QueryGate from "../../components/layout/QueryGate";
+import StateScreen from "../../components/layout/StateScreen";
 import { PURPOSE_ICONS } from "../../constants/community";
 import { createAccompanyRequest } from "../../hooks/useAccompanyRequests";
 import { useBuddyPairs } from "../../hooks/useBuddyPairs";

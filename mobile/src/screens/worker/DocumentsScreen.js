@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import AudienceNotice from "../../components/ui/AudienceNotice";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import Screen from "../../components/layout/Screen";
 import ScrollBody from "../../components/layout/ScrollBody";
+import AudienceNotice from "../../components/ui/AudienceNotice";
 import { useCurrentUser } from "../../hooks/useSession";
 
 export default function DocumentsScreen() {

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import SummaryCard from "../../components/ui/SummaryCard";
 import AttachmentSection from "../../components/attachments/AttachmentSection";
 import WorkerHousing from "../../components/housing/WorkerHousing";
 import WorkerJobChange from "../../components/jobChange/WorkerJobChange";
@@ -12,6 +11,7 @@ import Button from "../../components/ui/Button";
 import Notice from "../../components/ui/Notice";
 import QueryContent from "../../components/ui/QueryContent";
 import RowGroup from "../../components/ui/RowGroup";
+import SummaryCard from "../../components/ui/SummaryCard";
 import Typography from "../../components/ui/Typography";
 import { DUTY_ICONS } from "../../constants/duties";
 import { useChecklist } from "../../hooks/useDuties";

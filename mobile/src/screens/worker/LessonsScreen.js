@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import StateMessage from "../../components/ui/StateMessage";
 import Screen from "../../components/layout/Screen";
 import LessonList from "../../components/lessons/LessonList";
 import StudyResourceList from "../../components/lessons/StudyResourceList";
 import PhraseList from "../../components/phrases/PhraseList";
 import SegmentedControl from "../../components/ui/SegmentedControl";
+import StateMessage from "../../components/ui/StateMessage";
 
 const TABS = ["lessons", "phrases", "study"];
 

@@ -7,6 +7,7 @@ import { MAX_VIDEO_PARTICIPANT_COUNT, VIDEO_CONSTRAINTS } from "../../constants/
 import { getNow } from "../../utils/clock";
 import { toTimestamp } from "../../utils/dates";
 import { reportError } from "../../utils/errors";
+
 import { PeerMesh } from "./PeerMesh";
 
 const HEARTBEAT_INTERVAL_MS = 5000;

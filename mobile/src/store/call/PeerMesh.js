@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import { sendSignal } from "../../api/rooms";
 import { reportError } from "../../utils/errors";
+
 import { Peer } from "./Peer";
 
 // The rejections of a signal whose sender or recipient has just left the room.
