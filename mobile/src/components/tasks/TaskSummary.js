@@ -24,16 +24,16 @@ import DutyStatusTag from "./DutyStatusTag";
 export default function TaskSummary({ task }) {
   const { t } = useTranslation();
   const isWorker = useCurrentUser().role === "worker";
+  const title = getTaskTitle(task);
+  const dutyName = t(isWorker ? `duties:workerNames.${task.category}` : `duties:staffNames.${task.category}`);
   const notes = getTaskNotes(task);
   return (
     <>
       <SummaryCard
         icon={DUTY_ICONS[task.category]}
         tone={task.category}
-        title={getTaskTitle(task)}
-        subtitle={
-          isWorker ? t(`duties:workerNames.${task.category}`) : t(`duties:staffNames.${task.category}`)
-        }
+        title={title}
+        subtitle={dutyName !== title && dutyName}
       >
         <Row gap="sm" isWrapping>
           <DutyStatusTag status={getTaskDisplayStatus(task)} />
